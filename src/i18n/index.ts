@@ -1,0 +1,15 @@
+import { createInstance } from 'i18next'
+
+import { englishCatalogue } from './resources'
+
+export const i18n = createInstance()
+
+void i18n.init({
+  lng: 'en',
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  resources: { en: englishCatalogue },
+  initAsync: false,
+  // Values are shown in Text components and on canvases, never as HTML.
+  interpolation: { escapeValue: false },
+})
