@@ -1,0 +1,19 @@
+import type { AudioPlayer } from '../media'
+import type { AudioOutput } from './audioOutput'
+import { StreamingPlayback } from './StreamingPlayback'
+import { type FileReader, openWavSource } from './wavSource'
+
+/** Creates a player whose memory use is independent of a sound's duration. */
+export function createStreamingPlayer(
+  fileReader: FileReader,
+  createOutput: () => AudioOutput
+): AudioPlayer {
+  return {
+    async openPlayback(wavPaths) {
+      const sources = await Promise.all(
+        wavPaths.map((wavPath) => openWavSource(fileReader, wavPath))
+      )
+      return new StreamingPlayback(sources, createOutput())
+    },
+  }
+}
