@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { Icon, type IconName } from './Icon'
+import { ThemedText } from './ThemedText'
+import { useColors } from './useColors'
+
+interface StatusMessageProps {
+  icon: IconName
+  title: string
+  message: string
+  tone?: 'accent' | 'warning'
+  children?: ReactNode
+}
+
+/** An empty or blocking state, centered in the space that it is given. */
+export function StatusMessage({
+  icon,
+  title,
+  message,
+  tone = 'accent',
+  children,
+}: StatusMessageProps): ReactElement {
+  const colors = useColors()
+  return (
+    <View
+      role={tone === 'warning' ? 'alert' : undefined}
+      style={styles.message}
+    >
+      <View
+        style={[styles.badge, { backgroundColor: colors[`${tone}Surface`] }]}
+      >
+        <Icon name={icon} size={32} color={tone} />
+      </View>
+      <ThemedText role="heading" variant="title" isCentered>
+        {title}
+      </ThemedText>
+      <ThemedText color="textMuted" isCentered>
+        {message}
+      </ThemedText>
+      {children}
+    </View>
+  )
+}
+
+/** A `StatusMessage` that fills a screen and scrolls when text is large. */
+export function ScrollingStatusMessage(
+  props: StatusMessageProps
+): ReactElement {
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.scrollContent}
+    >
+      <StatusMessage {...props} />
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
+  message: {
+    flexGrow: 1,
+    paddingHorizontal: 36,
+    paddingVertical: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+  },
+  badge: {
+    width: 72,
+    height: 72,
+    marginBottom: 8,
+    borderRadius: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+})
