@@ -6,6 +6,7 @@ import library from './locales/en/library.json'
 import processing from './locales/en/processing.json'
 import scene from './locales/en/scene.json'
 import settings from './locales/en/settings.json'
+import titles from './locales/en/titles.json'
 import transcript from './locales/en/transcript.json'
 import viewer from './locales/en/viewer.json'
 import voices from './locales/en/voices.json'
@@ -19,6 +20,7 @@ export const englishCatalogue = {
   processing,
   scene,
   settings,
+  titles,
   transcript,
   viewer,
   voices,
