@@ -23,6 +23,11 @@ export interface TranscriptLine extends SpeakerRange {
   embedding: number[]
   isTextEdited: boolean
   isSpeakerEdited: boolean
+  /**
+   * A time at which the speaker chosen by the user talks. It identifies that
+   * speaker after a change of speaker count has renumbered the speakers.
+   */
+  speakerAnchorMs?: number
 }
 
 /** `lines` is sorted by `startMs`, and is empty unless `status` is `ready`. */

@@ -1,0 +1,18 @@
+import { existsSync } from 'node:fs'
+import { join, resolve } from 'node:path'
+
+/** Git-ignored; both native builds bundle it. */
+export const SPEECH_MODEL_DIRECTORY = resolve(
+  __dirname,
+  '../../assets/speech-model'
+)
+
+/** The expected files of the model, in `sha256sum` format. */
+export const CHECKSUMS_PATH = join(__dirname, 'model.sha256')
+
+/** An installed model holds a copy of its checksums under this name. */
+export const INSTALLED_CHECKSUMS_NAME = 'SHA256SUMS'
+
+export function isSpeechModelInstalled(): boolean {
+  return existsSync(join(SPEECH_MODEL_DIRECTORY, INSTALLED_CHECKSUMS_NAME))
+}
