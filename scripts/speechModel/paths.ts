@@ -3,12 +3,12 @@ import { join, resolve } from 'node:path'
 
 /** Git-ignored; both native builds bundle it. */
 export const SPEECH_MODEL_DIRECTORY = resolve(
-  __dirname,
+  import.meta.dirname,
   '../../assets/speech-model'
 )
 
 /** The expected files of the model, in `sha256sum` format. */
-export const CHECKSUMS_PATH = join(__dirname, 'model.sha256')
+export const CHECKSUMS_PATH = join(import.meta.dirname, 'model.sha256')
 
 /** An installed model holds a copy of its checksums under this name. */
 export const INSTALLED_CHECKSUMS_NAME = 'SHA256SUMS'
