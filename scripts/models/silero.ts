@@ -38,7 +38,7 @@ function groupByTap({ rowCount, values }: Matrix): Matrix {
   }
 }
 
-/** Returns the tensors that voice_activity_model.cpp reads. */
+/** Returns the tensors that VoiceActivityModel.cpp reads. */
 export function convertSilero(onnxFile: Uint8Array): Tensor[] {
   const model = onnxProto.onnx.ModelProto.decode(onnxFile)
 

@@ -1,5 +1,5 @@
 /**
- * Writer of the format that modules/analysis/cpp/speakers/weights_file.h reads
+ * Writer of the format that modules/analysis/cpp/speakers/WeightsFile.hpp reads
  * and documents.
  */
 

@@ -81,7 +81,7 @@ function convertLinear(name: string, weight: Matrix): Tensor[] {
   ]
 }
 
-/** Returns the tensors that xvector_model.cpp reads. */
+/** Returns the tensors that XvectorModel.cpp reads. */
 export function convertXvector(sources: XvectorSources): Tensor[] {
   const mean = parseTextVector(sources.mean)
   const [weight, bias] = convertAffine(sources.network, 'tdnn6')
