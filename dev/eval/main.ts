@@ -1,0 +1,27 @@
+import { Argument, program } from 'commander'
+
+import type { ReportRow } from './report'
+import { evaluateSpeakers } from './speakers/evaluateSpeakers'
+
+const TOPICS: Record<string, () => Promise<ReportRow[]>> = {
+  speakers: evaluateSpeakers,
+}
+
+async function printTopics(topicNames: string[]): Promise<void> {
+  if (!process.env.CORPUS_DIRECTORY) {
+    program.error('Set CORPUS_DIRECTORY to the evaluation corpus.')
+  }
+  for (const name of topicNames.length > 0 ? topicNames : Object.keys(TOPICS)) {
+    console.log(`\n${name}`)
+    console.table(await TOPICS[name]())
+  }
+}
+
+await program
+  .name('npm run eval --')
+  .description('Prints accuracy figures measured on $CORPUS_DIRECTORY.')
+  .addArgument(
+    new Argument('[topics...]', 'all if omitted').choices(Object.keys(TOPICS))
+  )
+  .action(printTopics)
+  .parseAsync()
