@@ -1,6 +1,6 @@
 import { describe, it } from 'vitest'
 
-import { isSpeechModelInstalled } from '../scripts/speechModel/paths'
+import { isSpeechModelInstalled } from '../../scripts/speechModel/paths'
 
 const REASON = 'the speech model is not installed (npm run prepare-models)'
 
