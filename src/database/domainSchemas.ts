@@ -44,6 +44,10 @@ const transcriptLineSchema = speakerRangeSchema.extend({
   embedding: z.array(z.number()),
   isTextEdited: z.boolean(),
   isSpeakerEdited: z.boolean(),
+  speakerAnchorMs: z
+    .number()
+    .nullish()
+    .transform((timeMs) => timeMs ?? undefined),
 })
 
 export const storedAnalysisSchema: z.ZodType<StoredAnalysis> = z.object({
@@ -60,6 +64,14 @@ export const storedAnalysisSchema: z.ZodType<StoredAnalysis> = z.object({
     lines: z.array(transcriptLineSchema),
   }),
 })
+
+export const labeledVoiceSchema = z.object({
+  label: z.string(),
+  ranges: z.array(timeRangeSchema),
+})
+
+/** A speaker's name with the time ranges in which that speaker talks. */
+export type LabeledVoice = z.infer<typeof labeledVoiceSchema>
 
 export const paletteIndexSchema = indexSchema
   .lt(PALETTE_COUNT)

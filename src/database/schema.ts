@@ -113,6 +113,7 @@ export const transcriptLines = sqliteTable(
     isSpeakerEdited: integer('is_speaker_edited', {
       mode: 'boolean',
     }).notNull(),
+    speakerAnchorMs: integer('speaker_anchor_ms'),
     words: text('words', { mode: 'json' }).notNull(),
     embedding: text('embedding', { mode: 'json' }).notNull(),
   },
@@ -124,6 +125,14 @@ export const transcriptLines = sqliteTable(
     }).onDelete('cascade'),
   ]
 )
+
+/** Speaker names that a lower speaker count left without a speaker. */
+export const unassignedLabels = sqliteTable('unassigned_labels', {
+  soundId: text('sound_id')
+    .primaryKey()
+    .references(() => sounds.id, { onDelete: 'cascade' }),
+  labels: text('labels', { mode: 'json' }).notNull(),
+})
 
 export const viewStates = sqliteTable(
   'view_states',

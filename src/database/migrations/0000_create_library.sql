@@ -86,10 +86,17 @@ CREATE TABLE `transcript_lines` (
 	`text` text NOT NULL,
 	`is_text_edited` integer NOT NULL,
 	`is_speaker_edited` integer NOT NULL,
+	`speaker_anchor_ms` integer,
 	`words` text NOT NULL,
 	`embedding` text NOT NULL,
 	PRIMARY KEY(`sound_id`, `id`),
 	FOREIGN KEY (`sound_id`,`speaker_index`) REFERENCES `speakers`(`sound_id`,`index`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `unassigned_labels` (
+	`sound_id` text PRIMARY KEY NOT NULL,
+	`labels` text NOT NULL,
+	FOREIGN KEY (`sound_id`) REFERENCES `sounds`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `view_states` (

@@ -101,7 +101,7 @@ export function replaceAnalysis(
 export function getAnalysis(
   database: Database,
   soundId: string
-): { analysis: StoredAnalysis; featuresPath: string } {
+): StoredAnalysis {
   const row = database
     .select({ analysis: analyses, durationMs: sounds.durationMs })
     .from(analyses)
@@ -111,7 +111,7 @@ export function getAnalysis(
   if (row === undefined) {
     throw new Error(`No analysis has soundId "${soundId}"`)
   }
-  const analysis = storedAnalysisSchema.parse({
+  return storedAnalysisSchema.parse({
     ...row.analysis,
     durationMs: row.durationMs,
     speakers: database
@@ -136,7 +136,6 @@ export function getAnalysis(
         .all(),
     },
   })
-  return { analysis, featuresPath: row.analysis.featuresPath }
 }
 
 export function listFeaturesPaths(database: Database): string[] {

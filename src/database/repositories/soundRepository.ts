@@ -1,5 +1,6 @@
-import { desc, eq, ne, sql } from 'drizzle-orm'
+import { and, desc, eq, inArray, ne, sql } from 'drizzle-orm'
 
+import type { SoundSource, SoundStatus } from '@/domain/sound'
 import type { ViewState } from '@/domain/viewState'
 import type { Database } from '@/services/storage'
 
@@ -40,8 +41,22 @@ export function findSound(
   return database.select().from(sounds).where(eq(sounds.id, soundId)).get()
 }
 
-export function listSounds(database: Database): StoredSound[] {
-  return database.select().from(sounds).orderBy(sounds.createdAt).all()
+/** Oldest first. `filter` selects by status or by source. */
+export function listSounds(
+  database: Database,
+  filter: { statuses?: SoundStatus[]; source?: SoundSource } = {}
+): StoredSound[] {
+  return database
+    .select()
+    .from(sounds)
+    .where(
+      and(
+        filter.statuses && inArray(sounds.status, filter.statuses),
+        filter.source && eq(sounds.source, filter.source)
+      )
+    )
+    .orderBy(sounds.createdAt)
+    .all()
 }
 
 /** Newest first. With `soundId`, returns that sound only. */

@@ -1,0 +1,111 @@
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+import {
+  listSoundSummaries,
+  type SoundSummary,
+} from '@/database/repositories/soundRepository'
+import type { Sound } from '@/domain/sound'
+import type { Services } from '@/services/Services'
+
+import type { AppInstance } from '../launch/appInstance'
+import { resolveLibraryPath } from './libraryPaths'
+import { getSculptureKey, VIDEO_THUMBNAIL_KEY } from './thumbnailKey'
+
+export interface ThumbnailRequest {
+  soundId: string
+  thumbnailKey: string
+}
+
+export interface LibraryItem extends Sound {
+  thumbnailUri: string | null
+  /** One per speaker; empty until the sound is ready. */
+  speakerColorIndexes: number[]
+  paletteIndex: number
+  /** Set while the sound is ready and its thumbnail is absent or stale. */
+  thumbnailRequest: ThumbnailRequest | null
+}
+
+export interface LibraryState {
+  /** Newest first. An item keeps its identity until its sound changes. */
+  items: LibraryItem[]
+  /** Recordings that this launch recovered, until the notice is dismissed. */
+  recoveredSoundIds: string[]
+  /** Captures that failed; they are not repeated before the next launch. */
+  skippedThumbnails: ThumbnailRequest[]
+}
+
+export type LibraryStore = StoreApi<LibraryState>
+
+export function createLibraryStore(): LibraryStore {
+  return createStore<LibraryState>(() => ({
+    items: [],
+    recoveredSoundIds: [],
+    skippedThumbnails: [],
+  }))
+}
+
+function createLibraryItem(
+  { fileSystem, graphics }: Services,
+  { sound, look, speakerColorIndexes }: SoundSummary
+): LibraryItem {
+  const thumbnailKey = getSculptureKey(look, speakerColorIndexes.length)
+  const needsThumbnail =
+    sound.status === 'ready' &&
+    sound.thumbnailKey !== VIDEO_THUMBNAIL_KEY &&
+    sound.thumbnailKey !== thumbnailKey
+  return {
+    ...sound,
+    thumbnailUri:
+      sound.thumbnailPath &&
+      graphics.getImageUri(resolveLibraryPath(fileSystem, sound.thumbnailPath)),
+    speakerColorIndexes,
+    paletteIndex: look.paletteIndex,
+    thumbnailRequest: needsThumbnail
+      ? { soundId: sound.id, thumbnailKey }
+      : null,
+  }
+}
+
+function readLibraryItems(services: Services, soundId?: string): LibraryItem[] {
+  return listSoundSummaries(services.database, soundId).map((summary) =>
+    createLibraryItem(services, summary)
+  )
+}
+
+export function reloadLibrary(app: AppInstance): void {
+  app.library.setState({ items: readLibraryItems(app.services) })
+}
+
+/** Adds, replaces or removes the item of `soundId` to match the database. */
+export function reloadLibraryItem(app: AppInstance, soundId: string): void {
+  const reloadedItems = readLibraryItems(app.services, soundId)
+  app.library.setState(({ items }) => ({
+    items: items.some((item) => item.id === soundId)
+      ? items.flatMap((item) => (item.id === soundId ? reloadedItems : item))
+      : [...reloadedItems, ...items],
+  }))
+}
+
+/** Changes the item without the database, for a write that already happened or failed. */
+export function patchLibraryItem(
+  app: AppInstance,
+  soundId: string,
+  changes: Partial<Sound>
+): void {
+  app.library.setState(({ items }) => ({
+    items: items.map((item) =>
+      item.id === soundId ? { ...item, ...changes } : item
+    ),
+  }))
+}
+
+export function findLibraryItem(
+  state: LibraryState,
+  soundId: string
+): LibraryItem | undefined {
+  return state.items.find((item) => item.id === soundId)
+}
+
+export function dismissRecoveryNotice(app: AppInstance): void {
+  app.library.setState({ recoveredSoundIds: [] })
+}
