@@ -1,9 +1,15 @@
 import { Argument, program } from 'commander'
 
+import { evaluateOnsets } from './onsets'
+import { evaluatePitch } from './pitch'
+import { evaluateProfiles } from './profiles'
 import type { ReportRow } from './report'
 import { evaluateSpeakers } from './speakers/evaluateSpeakers'
 
 const TOPICS: Record<string, () => Promise<ReportRow[]>> = {
+  pitch: evaluatePitch,
+  onsets: evaluateOnsets,
+  profiles: evaluateProfiles,
   speakers: evaluateSpeakers,
 }
 

@@ -4,7 +4,7 @@ const PROFILES: VoiceProfile[] = [
   {
     archetype: 'spark',
     adjectives: ['bright', 'quick', 'lively'],
-    metaphor: 'spark',
+    metaphor: 'spark.texture',
     weight: 'light',
     medianPitchHz: 215,
     range: 0.8,
@@ -15,8 +15,8 @@ const PROFILES: VoiceProfile[] = [
   },
   {
     archetype: 'tide',
-    adjectives: ['deep', 'slow', 'steady'],
-    metaphor: 'tide',
+    adjectives: ['deep', 'unhurried', 'steady'],
+    metaphor: 'tide.rhythm',
     weight: 'heavy',
     medianPitchHz: 108,
     range: 0.3,
@@ -27,8 +27,8 @@ const PROFILES: VoiceProfile[] = [
   },
   {
     archetype: 'crystal',
-    adjectives: ['clear', 'precise', 'bright'],
-    metaphor: 'crystal',
+    adjectives: ['clear', 'pure', 'bright'],
+    metaphor: 'crystal.roughness',
     weight: 'light',
     medianPitchHz: 250,
     range: 0.55,
@@ -40,7 +40,7 @@ const PROFILES: VoiceProfile[] = [
   {
     archetype: 'ember',
     adjectives: ['warm', 'husky', 'lively'],
-    metaphor: 'ember',
+    metaphor: 'ember.contour',
     weight: 'heavy',
     medianPitchHz: 140,
     range: 0.6,

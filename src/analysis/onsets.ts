@@ -2,31 +2,60 @@ import { FRAME_HOP_MS, type FrameFeatures } from '@/domain/frames'
 
 import { computeMovingAverage } from './statistics'
 
-const PEAK_RADIUS = 3
-const AVERAGE_RADIUS = 10
-/** How far a peak must exceed the average strength around it. */
-const MIN_PROMINENCE = 0.25
+/** An onset is the strongest frame within this many frames on each side. */
+const PEAK_RADIUS = 5
+/** How far it must exceed the mean strength of those frames. */
+const MIN_PROMINENCE = 0.08
+
+/** Steady noise has random peaks of up to this multiple of its mean strength. */
+const MIN_BACKGROUND_RATIO = 4
+const BACKGROUND_AVERAGE_RADIUS = 10
+const BACKGROUND_SEARCH_RADIUS = 50
 
 /** Returns the sorted times at which notes, hits and syllables begin. */
 export function pickOnsets({ onsetStrength }: FrameFeatures): number[] {
-  const average = computeMovingAverage(onsetStrength, AVERAGE_RADIUS)
+  const average = computeMovingAverage(onsetStrength, PEAK_RADIUS)
+  const background = computeMovingAverage(
+    onsetStrength,
+    BACKGROUND_AVERAGE_RADIUS
+  )
+
   const onsetsMs: number[] = []
   for (let index = 0; index < onsetStrength.length; index++) {
-    if (
-      onsetStrength[index] > average[index] + MIN_PROMINENCE &&
-      isLocalMaximum(onsetStrength, index)
-    ) {
-      onsetsMs.push(index * FRAME_HOP_MS)
-      index += PEAK_RADIUS
-    }
+    const strength = onsetStrength[index]
+    if (strength <= average[index] + MIN_PROMINENCE) continue
+
+    const isPeak = !hasNeighbor(
+      onsetStrength,
+      index,
+      PEAK_RADIUS,
+      (value) => value > strength
+    )
+    if (!isPeak) continue
+
+    const exceedsBackground = hasNeighbor(
+      background,
+      index,
+      BACKGROUND_SEARCH_RADIUS,
+      (value) => value * MIN_BACKGROUND_RATIO < strength
+    )
+    if (!exceedsBackground) continue
+
+    onsetsMs.push(index * FRAME_HOP_MS)
+    index += PEAK_RADIUS
   }
   return onsetsMs
 }
 
-function isLocalMaximum(values: Float32Array, index: number): boolean {
-  const end = Math.min(values.length - 1, index + PEAK_RADIUS)
-  for (let other = Math.max(0, index - PEAK_RADIUS); other <= end; other++) {
-    if (values[other] > values[index]) return false
+function hasNeighbor(
+  values: Float32Array,
+  index: number,
+  radius: number,
+  matches: (value: number) => boolean
+): boolean {
+  const end = Math.min(values.length - 1, index + radius)
+  for (let other = Math.max(0, index - radius); other <= end; other++) {
+    if (matches(values[other])) return true
   }
-  return true
+  return false
 }

@@ -1,0 +1,68 @@
+import {
+  TRAIT_NAMES,
+  type Archetype,
+  type TraitName,
+  type Traits,
+  type VoiceProfile,
+} from '@/domain/speaker'
+import type { englishCatalogue } from '@/i18n/resources'
+
+import { PROTOTYPES } from './archetypes'
+import { TRAIT_MIDPOINT } from './traits'
+
+export type AdjectiveKey = keyof typeof englishCatalogue.voices.adjectives
+export type MetaphorKey = `${Archetype}.${TraitName}`
+
+/** Each list divides the scores from 0 to 1 into equal intervals. */
+// prettier-ignore
+const ADJECTIVE_SCALES: Record<TraitName, AdjectiveKey[]> = {
+  range: ['focused', 'centered', 'poised', 'balanced', 'open', 'expressive', 'sweeping', 'soaring'],
+  texture: ['silvery', 'bright', 'airy', 'clear', 'rounded', 'warm', 'mellow', 'deep'],
+  rhythm: ['serene', 'unhurried', 'gentle', 'easygoing', 'lively', 'nimble', 'quick', 'crisp'],
+  contour: ['still', 'steady', 'calm', 'even', 'flowing', 'lilting', 'melodic', 'playful'],
+  roughness: ['pure', 'silken', 'smooth', 'polished', 'earthy', 'grainy', 'husky', 'rugged'],
+}
+
+/**
+ * Prefers traits that agree with the archetype, so that a card reads as one
+ * character even when the two-speaker rule chose its archetype.
+ */
+const AGREEMENT_BONUS = 0.25
+
+/** Returns the adjectives of the three most distinctive traits. */
+export function selectAdjectives(
+  traits: Traits,
+  archetype: Archetype
+): VoiceProfile['adjectives'] {
+  const [first, second, third] = rankTraits(traits, archetype).map((name) => {
+    const scale = ADJECTIVE_SCALES[name]
+    const index = Math.floor(traits[name] * scale.length)
+    return scale[Math.min(index, scale.length - 1)]
+  })
+  return [first, second, third]
+}
+
+/**
+ * Returns the archetype's metaphor for the most distinctive trait, skipping
+ * `usedKeys`. Each archetype has more metaphors than a sound has speakers.
+ */
+export function selectMetaphor(
+  traits: Traits,
+  archetype: Archetype,
+  usedKeys: string[]
+): MetaphorKey {
+  return rankTraits(traits, archetype)
+    .map((name): MetaphorKey => `${archetype}.${name}`)
+    .filter((key) => !usedKeys.includes(key))[0]
+}
+
+function rankTraits(traits: Traits, archetype: Archetype): TraitName[] {
+  function getSalience(name: TraitName): number {
+    const offset = traits[name] - TRAIT_MIDPOINT
+    const agrees = offset * (PROTOTYPES[archetype][name] - TRAIT_MIDPOINT) > 0
+    return Math.abs(offset) + (agrees ? AGREEMENT_BONUS : 0)
+  }
+  return [...TRAIT_NAMES].sort(
+    (first, second) => getSalience(second) - getSalience(first)
+  )
+}
