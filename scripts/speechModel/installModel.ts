@@ -1,15 +1,11 @@
 import { createHash } from 'node:crypto'
-import {
-  mkdir,
-  mkdtemp,
-  readFile,
-  rename,
-  rm,
-  writeFile,
-} from 'node:fs/promises'
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
 
 import { INSTALLED_CHECKSUMS_NAME } from './paths'
+
+/** For one file; the largest has 24 MB. */
+const DOWNLOAD_TIMEOUT_MS = 300_000
 
 /** Returns the file at `relativePath` within the model. */
 export type ModelSource = (relativePath: string) => Promise<Uint8Array>
@@ -28,7 +24,9 @@ export function createDirectorySource(directory: string): ModelSource {
 export function createDownloadSource(baseUrl: string): ModelSource {
   return async (relativePath) => {
     const url = `${baseUrl}/${relativePath}`
-    const response = await fetch(url)
+    const response = await fetch(url, {
+      signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS),
+    })
     if (!response.ok) {
       throw new Error(`GET ${url} returned status ${response.status}`)
     }
@@ -49,7 +47,8 @@ export async function installModel(
   }
   await rm(outputDirectory, { recursive: true, force: true })
   await mkdir(outputDirectory, { recursive: true })
-  const stagingDirectory = await mkdtemp(`${outputDirectory}.partial-`)
+  const stagingDirectory = `${outputDirectory}.partial`
+  await rm(stagingDirectory, { recursive: true, force: true })
   try {
     for (const [relativePath, checksum] of parseChecksums(checksums)) {
       const bytes = await source(relativePath)
