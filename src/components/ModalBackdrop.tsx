@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react'
-import { Modal, Pressable, StyleSheet } from 'react-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { Pressable, StyleSheet } from 'react-native'
+import Animated, { FadeIn } from 'react-native-reanimated'
 
+import { ModalWindow } from './ModalWindow'
 import { useColors } from './useColors'
+
+const FADE_DURATION_MS = 140
 
 interface ModalBackdropProps {
   /** Called by the system's back action. */
@@ -19,26 +22,23 @@ export function ModalBackdrop({
 }: ModalBackdropProps): ReactElement {
   const colors = useColors()
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
-      {/* On Android a modal is a separate window with its own gesture root. */}
-      <GestureHandlerRootView>
+    <ModalWindow onClose={onClose}>
+      <Animated.View
+        entering={FadeIn.duration(FADE_DURATION_MS)}
+        style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+      >
         <Pressable
           aria-hidden
           tabIndex={-1}
           onPress={onBackdropPress}
-          style={[
-            StyleSheet.absoluteFill,
-            { backgroundColor: colors.backdrop },
-          ]}
+          style={StyleSheet.absoluteFill}
         />
         {children}
-      </GestureHandlerRootView>
-    </Modal>
+      </Animated.View>
+    </ModalWindow>
   )
 }
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1 },
+})

@@ -1,13 +1,18 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack'
 
+import type { Result } from '@/domain/result'
+import type { StopReason } from '@/features/capture/captureState'
 import type { ExternalFile } from '@/services/system'
 
 export type RouteParameters = {
   Library: undefined
   Capture: undefined
-  /** Without `file`, the screen opens the system picker. */
-  Import: { file: ExternalFile } | undefined
-  Processing: { soundId: string }
+  /** The outcome of the system picker, or a file shared from another app. */
+  Import: { selection: Result<ExternalFile> }
+  Processing: { soundId: string; stopReason?: StopReason }
   Viewer: { soundId: string }
   Voices: { soundId: string }
   Export: { soundId: string }
@@ -17,3 +22,5 @@ export type RouteParameters = {
 
 export type ScreenProps<Name extends keyof RouteParameters> =
   NativeStackScreenProps<RouteParameters, Name>
+
+export type RootNavigation = NativeStackNavigationProp<RouteParameters>

@@ -1,0 +1,121 @@
+import { type ReactElement, useCallback, useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { ActionCard } from '@/components/ActionCard'
+import { Button } from '@/components/Button'
+import { ModalWindow } from '@/components/ModalWindow'
+import { Screen } from '@/components/Screen'
+import { useAppInstance } from '@/features/launch/appInstance'
+import { useLibraryItems } from '@/features/library/libraryHooks'
+import type { LibraryItem } from '@/features/library/libraryStore'
+import type { ScreenProps } from '@/navigation/routes'
+
+import { usePickFile } from '../import/usePickFile'
+import { EmptyLibrary } from './components/EmptyLibrary'
+import { LibraryHeader } from './components/LibraryHeader'
+import { LibraryOverview } from './components/LibraryOverview'
+import { LibrarySearch } from './components/LibrarySearch'
+import { SoundGrid } from './components/SoundGrid'
+import { SoundMenu } from './components/SoundMenu'
+
+export function LibraryScreen({
+  navigation,
+}: ScreenProps<'Library'>): ReactElement {
+  const { t } = useTranslation('library')
+  const { externalFiles } = useAppInstance().services
+  const items = useLibraryItems()
+  const pickFile = usePickFile('push')
+  const [isSearching, setIsSearching] = useState(false)
+  const [menuItem, setMenuItem] = useState<LibraryItem | null>(null)
+  const [actionCardHeight, setActionCardHeight] = useState(0)
+
+  // The Library is the root screen, so it is mounted whenever a file arrives.
+  useEffect(
+    () =>
+      externalFiles.subscribeToSharedFiles((file) =>
+        navigation.push('Import', { selection: { ok: true, value: file } })
+      ),
+    [externalFiles, navigation]
+  )
+
+  const openItem = useCallback(
+    ({ id, status }: LibraryItem) =>
+      navigation.navigate(status === 'ready' ? 'Viewer' : 'Processing', {
+        soundId: id,
+      }),
+    [navigation]
+  )
+
+  const closeMenu = (): void => setMenuItem(null)
+
+  const examples = items.filter((item) => item.source === 'example')
+  const userItems = items.filter((item) => item.source !== 'example')
+
+  return (
+    <Screen>
+      {isSearching ? (
+        <LibrarySearch
+          onOpen={openItem}
+          onShowMenu={setMenuItem}
+          onClose={() => setIsSearching(false)}
+        />
+      ) : (
+        <>
+          <LibraryHeader
+            onSearch={() => setIsSearching(true)}
+            onOpenSettings={() => navigation.navigate('Settings')}
+          />
+          <SoundGrid
+            items={userItems}
+            header={
+              <LibraryOverview
+                examples={examples}
+                hasUserSounds={userItems.length > 0}
+                onOpen={openItem}
+              />
+            }
+            emptyState={<EmptyLibrary />}
+            bottomInset={actionCardHeight}
+            onOpen={openItem}
+            onShowMenu={setMenuItem}
+          />
+          <View
+            style={styles.actions}
+            onLayout={(event) =>
+              setActionCardHeight(event.nativeEvent.layout.height)
+            }
+          >
+            <ActionCard direction="row">
+              <Button
+                label={t('record')}
+                icon="circle-dot"
+                variant="recording"
+                onPress={() => navigation.navigate('Capture')}
+                style={styles.record}
+              />
+              <Button
+                label={t('import')}
+                icon="file-up"
+                variant="secondary"
+                onPress={pickFile}
+                style={styles.import}
+              />
+            </ActionCard>
+          </View>
+        </>
+      )}
+      {menuItem && (
+        <ModalWindow onClose={closeMenu}>
+          <SoundMenu item={menuItem} onClose={closeMenu} />
+        </ModalWindow>
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  actions: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  record: { flexGrow: 20 },
+  import: { flexGrow: 1 },
+})

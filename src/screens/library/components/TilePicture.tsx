@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react'
+import { Image, StyleSheet, View } from 'react-native'
+
+import { FIXED_COLORS, RADII } from '@/components/theme'
+import { ThemedText } from '@/components/ThemedText'
+import { useColors } from '@/components/useColors'
+
+interface TilePictureProps {
+  uri: string | null
+  aspectRatio: number
+  children: ReactNode
+}
+
+export function TilePicture({
+  uri,
+  aspectRatio,
+  children,
+}: TilePictureProps): ReactElement {
+  const colors = useColors()
+  return (
+    <View style={[styles.picture, { aspectRatio }]}>
+      {uri !== null && (
+        <Image
+          source={{ uri }}
+          accessibilityIgnoresInvertColors
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {children}
+      <View style={[styles.outline, { borderColor: colors.border }]} />
+    </View>
+  )
+}
+
+interface TileBadgeProps {
+  text: string
+  corner: 'topLeft' | 'bottomRight'
+}
+
+export function TileBadge({ text, corner }: TileBadgeProps): ReactElement {
+  return (
+    <View style={[styles.badge, styles[corner]]}>
+      <ThemedText
+        variant="badge"
+        isTabular
+        maxFontSizeMultiplier={1.6}
+        style={styles.badgeText}
+      >
+        {text}
+      </ThemedText>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    marginBottom: 5,
+    borderRadius: RADII.thumbnail,
+    overflow: 'hidden',
+    backgroundColor: FIXED_COLORS.picture,
+  },
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: RADII.thumbnail,
+    borderWidth: StyleSheet.hairlineWidth,
+    opacity: 0.7,
+  },
+  badge: {
+    position: 'absolute',
+    paddingHorizontal: 7,
+    paddingVertical: 3,
+    borderRadius: 6,
+    backgroundColor: FIXED_COLORS.pictureBadge,
+  },
+  topLeft: { top: 6, left: 6 },
+  bottomRight: { bottom: 6, right: 6 },
+  badgeText: { color: FIXED_COLORS.white },
+})
