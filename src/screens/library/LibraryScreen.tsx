@@ -18,6 +18,7 @@ import { LibraryOverview } from './components/LibraryOverview'
 import { LibrarySearch } from './components/LibrarySearch'
 import { SoundGrid } from './components/SoundGrid'
 import { SoundMenu } from './components/SoundMenu'
+import { ThumbnailCapturer } from './components/ThumbnailCapturer'
 
 export function LibraryScreen({
   navigation,
@@ -53,7 +54,7 @@ export function LibraryScreen({
   const userItems = items.filter((item) => item.source !== 'example')
 
   return (
-    <Screen>
+    <Screen background={<ThumbnailCapturer />}>
       {isSearching ? (
         <LibrarySearch
           onOpen={openItem}

@@ -28,7 +28,7 @@ export function ExampleTile({ item, onOpen }: ExampleTileProps): ReactElement {
       onPress={() => onOpen(item)}
       style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
     >
-      <TilePicture uri={item.thumbnailUri} aspectRatio={0.91}>
+      <TilePicture uri={item.thumbnailUri}>
         <TileBadge text={t('example')} corner="topLeft" />
       </TilePicture>
       <ThemedText weight="medium" numberOfLines={2} style={styles.title}>

@@ -63,7 +63,7 @@ export const SoundTile = memo(function SoundTile({
         pressed && styles.pressed,
       ]}
     >
-      <TilePicture uri={item.thumbnailUri} aspectRatio={0.91}>
+      <TilePicture uri={item.thumbnailUri}>
         <TileStatus item={item} />
         <TileBadge text={duration} corner="bottomRight" />
       </TilePicture>

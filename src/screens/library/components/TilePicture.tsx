@@ -5,20 +5,17 @@ import { FIXED_COLORS, RADII } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import { useColors } from '@/components/useColors'
 
+export const TILE_ASPECT_RATIO = 0.91
+
 interface TilePictureProps {
   uri: string | null
-  aspectRatio: number
   children: ReactNode
 }
 
-export function TilePicture({
-  uri,
-  aspectRatio,
-  children,
-}: TilePictureProps): ReactElement {
+export function TilePicture({ uri, children }: TilePictureProps): ReactElement {
   const colors = useColors()
   return (
-    <View style={[styles.picture, { aspectRatio }]}>
+    <View style={styles.picture}>
       {uri !== null && (
         <Image
           source={{ uri }}
@@ -54,6 +51,7 @@ export function TileBadge({ text, corner }: TileBadgeProps): ReactElement {
 
 const styles = StyleSheet.create({
   picture: {
+    aspectRatio: TILE_ASPECT_RATIO,
     marginBottom: 5,
     borderRadius: RADII.thumbnail,
     overflow: 'hidden',

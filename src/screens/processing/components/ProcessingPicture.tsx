@@ -5,6 +5,7 @@ import { FIXED_COLORS, RADII } from '@/components/theme'
 import type { LibraryItem } from '@/features/library/libraryStore'
 import type { ProcessingJob } from '@/features/processing/processingProgress'
 
+import { GrowingSculpture } from './GrowingSculpture'
 import { WaitingRings } from './WaitingRings'
 
 interface ProcessingPictureProps {
@@ -12,11 +13,22 @@ interface ProcessingPictureProps {
   item?: LibraryItem
 }
 
-export function ProcessingPicture(props: ProcessingPictureProps): ReactElement {
-  void props
+export function ProcessingPicture({
+  job: { audioAnalysis, diarization, progress },
+  item,
+}: ProcessingPictureProps): ReactElement {
   return (
     <View aria-hidden style={styles.picture}>
-      <WaitingRings />
+      {item && audioAnalysis && diarization ? (
+        <GrowingSculpture
+          item={item}
+          audioAnalysis={audioAnalysis}
+          diarization={diarization}
+          fraction={progress}
+        />
+      ) : (
+        <WaitingRings />
+      )}
     </View>
   )
 }
