@@ -14,7 +14,7 @@ const lightColors = {
   accentPressed: '#3A3EC2',
   onAccent: '#FFFFFF',
   accentSurface: '#E4E5FF',
-  accentSurfacePressed: '#D5D7FF',
+  accentSurfacePressed: '#DBDDFF',
 
   recording: '#B80F23',
   recordingSolid: '#CF202D',
