@@ -1,0 +1,166 @@
+import type { SkShader } from '@shopify/react-native-skia'
+
+import type { GridMesh } from '../primitives'
+import type { Bounds } from '../scene'
+import {
+  drawTransientVertices,
+  getCommonUniforms,
+  selectIndexes,
+  type DrawFunction,
+  type RetainContext,
+} from './context'
+import { ATTRIBUTE_PAGE_COUNT, encodeMeshAttributes } from './meshAttributes'
+import type { Projection } from './projection'
+import { getMeshShader } from './shaders'
+import {
+  ALPHA_PREMULTIPLIED,
+  COLOR_RGBA_8888,
+  FILTER_LINEAR,
+  MIPMAP_NONE,
+  TILE_CLAMP,
+  TRIANGLE_STRIP,
+} from './skia'
+
+/** One strip: each pair of rows has two vertices a column and one at each end. */
+interface MeshBuffers {
+  /** The index into `GridMesh.positions` of each drawn column of row 0. */
+  columnOffsets: number[]
+  positions: Float32Array
+  textureCoordinates: Float32Array
+  colors: Uint32Array
+}
+
+function createBuffers(mesh: GridMesh, stride: number): MeshBuffers {
+  const { rowCount, columnCount } = mesh
+  const columns = selectIndexes(0, columnCount, stride)
+  const vertexCount = (rowCount - 1) * (2 * columns.length + 2)
+  const textureCoordinates = new Float32Array(2 * vertexCount)
+  const colors = new Uint32Array(vertexCount)
+  for (let row = 0, vertex = 1; row < rowCount - 1; row++, vertex += 2) {
+    for (let i = 0; i < columns.length; i++, vertex += 2) {
+      const column = columns[i]
+      textureCoordinates[2 * vertex] = column
+      textureCoordinates[2 * vertex + 1] = row
+      textureCoordinates[2 * vertex + 2] = column
+      textureCoordinates[2 * vertex + 3] = row + 1
+      colors[vertex] = mesh.colors[row * columnCount + column]
+      colors[vertex + 1] = mesh.colors[(row + 1) * columnCount + column]
+    }
+  }
+  return {
+    columnOffsets: columns.map((column) => 3 * column),
+    positions: new Float32Array(2 * vertexCount),
+    textureCoordinates,
+    colors,
+  }
+}
+
+/** The hot loop: each point is written to the strips above and below its row. */
+function projectMesh(
+  { rowCount, columnCount, positions: points }: GridMesh,
+  { columnOffsets, positions }: MeshBuffers,
+  projection: Projection
+): void {
+  const [xx, xy, xz, x0] = projection.x
+  const [yx, yy, yz, y0] = projection.y
+  const [wx, wy, wz, w0] = projection.w
+  const drawnCount = columnOffsets.length
+  const stripSize = 4 * drawnCount + 4
+  for (let row = 0; row < rowCount; row++) {
+    const rowOffset = 3 * row * columnCount
+    // The first and last rows belong to one strip, and are written to it twice.
+    let below = row * stripSize + 2
+    let above = below - stripSize + 2
+    if (row === 0) above = below
+    if (row === rowCount - 1) below = above
+    for (let column = 0; column < drawnCount; column++) {
+      const i = rowOffset + columnOffsets[column]
+      const x = points[i]
+      const y = points[i + 1]
+      const z = points[i + 2]
+      const w = wx * x + wy * y + wz * z + w0
+      positions[above] = positions[below] = (xx * x + xy * y + xz * z + x0) / w
+      positions[above + 1] = positions[below + 1] =
+        (yx * x + yy * y + yz * z + y0) / w
+      above += 4
+      below += 4
+    }
+  }
+  for (let start = 0; start < positions.length; start += stripSize) {
+    const end = start + stripSize
+    positions[start] = positions[start + 2]
+    positions[start + 1] = positions[start + 3]
+    positions[end - 2] = positions[end - 4]
+    positions[end - 1] = positions[end - 3]
+  }
+}
+
+function retainTexture(
+  { skia, retain }: RetainContext,
+  pixels: Uint8Array,
+  width: number,
+  height: number
+): SkShader {
+  // Declared premultiplied so that Skia samples all four channels unchanged.
+  const image = skia.Image.MakeImage(
+    {
+      width,
+      height,
+      colorType: COLOR_RGBA_8888,
+      alphaType: ALPHA_PREMULTIPLIED,
+    },
+    retain(skia.Data.fromBytes(pixels)),
+    4 * width
+  )
+  if (!image) throw new Error(`Cannot create a ${width} x ${height} texture`)
+  return retain(
+    retain(image).makeShaderOptions(
+      TILE_CLAMP,
+      TILE_CLAMP,
+      FILTER_LINEAR,
+      MIPMAP_NONE
+    )
+  )
+}
+
+/** `stride` greater than 1 drops columns, for a lower detail. */
+export function retainMesh(
+  retainContext: RetainContext,
+  mesh: GridMesh,
+  stride: number,
+  bounds: Bounds
+): DrawFunction {
+  const { skia, getEffect } = retainContext
+  const { rowCount, columnCount, material } = mesh
+  const buffers = createBuffers(mesh, stride)
+  const { positions, textureCoordinates, colors } = buffers
+  const { pixels, birthRangeMs } = encodeMeshAttributes(mesh, bounds)
+  const height = ATTRIBUTE_PAGE_COUNT * rowCount
+  const attributes = retainTexture(retainContext, pixels, columnCount, height)
+  const effect = getEffect(getMeshShader(material.lighting))
+  const meshUniforms = [
+    rowCount,
+    ...birthRangeMs,
+    Math.max(1, material.isolinesPerStrip),
+    material.isolineShare,
+    material.sheen,
+  ]
+
+  return (context) => {
+    const { projection, object } = context
+    const { right, up, towardCamera } = projection
+    projectMesh(mesh, buffers, projection)
+    const uniforms = getCommonUniforms(context, 1).concat(
+      [0, 1, 2].flatMap((i) => [right[i], up[i], towardCamera[i]]),
+      projection.pixelsPerUnit,
+      projection.lineScale,
+      object.fog * bounds.radius,
+      meshUniforms
+    )
+    drawTransientVertices(
+      context,
+      skia.MakeVertices(TRIANGLE_STRIP, positions, textureCoordinates, colors),
+      effect.makeShaderWithChildren(uniforms, [attributes])
+    )
+  }
+}

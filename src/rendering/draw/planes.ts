@@ -1,0 +1,175 @@
+import type {
+  SkPaint,
+  SkRuntimeEffect,
+  SkVertices,
+} from '@shopify/react-native-skia'
+
+import { lerp } from '../math'
+import {
+  ALWAYS_VISIBLE_MS,
+  type Plane,
+  type PlanePose,
+  type PlaneShape,
+} from '../primitives'
+import type { DrawContext, DrawFunction, RetainContext } from './context'
+import { getDot } from './projection'
+import { DIM_GAIN, FADE_MS, FRESH_GAIN, PLANE_PREAMBLE } from './shaders'
+import {
+  BLEND_DESTINATION,
+  BLEND_MODULATE,
+  BLEND_SCREEN,
+  TRIANGLE_STRIP,
+  TRIANGLES,
+} from './skia'
+
+/** The number of floats that `PLANE_PREAMBLE` declares. */
+const PREAMBLE_UNIFORM_COUNT = 10
+const MAX_GAIN = 1.5
+
+interface RetainedShape {
+  vertices: SkVertices
+  effect: SkRuntimeEffect | null
+  paint: SkPaint
+  uniforms: number[]
+  birthMs: number
+}
+
+interface PosedPlane {
+  pose: PlanePose
+  shapes: RetainedShape[]
+  depth: number
+}
+
+/** The script's counterpart of `getRevealGain` in the shaders. */
+function getRevealGain(context: DrawContext, birthMs: number): number {
+  if (birthMs === ALWAYS_VISIBLE_MS || context.completion === 1) return 1
+  const ageMs = context.timeMs - birthMs
+  if (ageMs < 0) return context.object.previewGain
+  const gain = DIM_GAIN + FRESH_GAIN * Math.exp(-ageMs / FADE_MS)
+  return lerp(gain, 1, context.completion)
+}
+
+function drawPlanes(context: DrawContext, planes: PosedPlane[]): void {
+  const { canvas, projection, object, timeMs, completion } = context
+  const [xx, xy, xz, x0] = projection.x
+  const [yx, yy, yz, y0] = projection.y
+  const [wx, wy, wz, w0] = projection.w
+  const fog = object.fog * projection.distance
+  const matrix = [0, 0, 0, 0, 0, 0, 0, 0, 0]
+
+  for (let index = 0; index < planes.length; index++) {
+    const { pose, shapes } = planes[index]
+    const { gain = 1 } = pose
+    if (gain === 0) continue
+    for (let column = 0; column < 3; column++) {
+      const vector =
+        column === 0 ? pose.xAxis : column === 1 ? pose.yAxis : pose.origin
+      const x = vector[0]
+      const y = vector[1]
+      const z = vector[2]
+      matrix[column] = xx * x + xy * y + xz * z
+      matrix[column + 3] = yx * x + yy * y + yz * z
+      matrix[column + 6] = wx * x + wy * y + wz * z
+    }
+    const w = (matrix[8] += w0)
+    const screenX = (matrix[2] += x0) / w
+    const screenY = (matrix[5] += y0) / w
+    const planeGain = gain * Math.exp(fog * (1 - w))
+
+    canvas.save()
+    canvas.concat(matrix)
+    for (let i = 0; i < shapes.length; i++) {
+      const { vertices, effect, paint, uniforms, birthMs } = shapes[i]
+      if (!effect) {
+        if (birthMs <= timeMs) {
+          canvas.drawVertices(vertices, BLEND_DESTINATION, paint)
+        }
+        continue
+      }
+      const shapeGain = planeGain * getRevealGain(context, birthMs)
+      if (shapeGain === 0) continue
+      uniforms[0] = timeMs
+      uniforms[1] = completion
+      uniforms[2] = object.previewGain
+      uniforms[3] = shapeGain < MAX_GAIN ? shapeGain : MAX_GAIN
+      uniforms[4] = (matrix[0] - screenX * matrix[6]) / w
+      uniforms[5] = (matrix[3] - screenY * matrix[6]) / w
+      uniforms[6] = (matrix[1] - screenX * matrix[7]) / w
+      uniforms[7] = (matrix[4] - screenY * matrix[7]) / w
+      uniforms[8] = projection.lineScale
+      uniforms[9] = projection.lineGain
+      const shader = effect.makeShader(uniforms)
+      paint.setShader(shader)
+      canvas.drawVertices(vertices, BLEND_MODULATE, paint)
+      shader.dispose()
+    }
+    canvas.restore()
+  }
+}
+
+export function retainPlanes(
+  { skia, getEffect, retain }: RetainContext,
+  planes: Plane[]
+): DrawFunction {
+  const paints = new Map<string, SkPaint>()
+  const effects = new Map<string, SkRuntimeEffect>()
+
+  function getPaint({ isOpaque, shader }: PlaneShape): SkPaint {
+    const key = `${isOpaque}:${shader === null}`
+    const paint = paints.get(key) ?? retain(skia.Paint())
+    if (!isOpaque) paint.setBlendMode(BLEND_SCREEN)
+    paints.set(key, paint)
+    return paint
+  }
+
+  function getPlaneEffect(shader: string): SkRuntimeEffect {
+    const effect = effects.get(shader) ?? getEffect(PLANE_PREAMBLE + shader)
+    effects.set(shader, effect)
+    return effect
+  }
+
+  function retainShape(shape: PlaneShape): RetainedShape {
+    const { positions, textureCoordinates, colors, shader } = shape
+    const mode = shape.topology === 'strip' ? TRIANGLE_STRIP : TRIANGLES
+    return {
+      vertices: retain(
+        skia.MakeVertices(mode, positions, textureCoordinates, colors)
+      ),
+      effect: shader === null ? null : getPlaneEffect(shader),
+      paint: getPaint(shape),
+      uniforms: new Array<number>(PREAMBLE_UNIFORM_COUNT)
+        .fill(0)
+        .concat(shape.uniforms),
+      birthMs: shape.birthMs,
+    }
+  }
+
+  const posedPlanes = planes.map((plane): PosedPlane => ({
+    pose: plane,
+    shapes: plane.shapes
+      .filter((shape) => shape.colors.length > 0)
+      .map(retainShape),
+    depth: 0,
+  }))
+  // `Screen` is commutative, so only opaque shapes need an order.
+  const needsSorting = planes.some((plane) =>
+    plane.shapes.some((shape) => shape.isOpaque)
+  )
+
+  return (context) => {
+    const { right, up, towardCamera } = context.projection
+    const frame = { timeMs: context.timeMs, right, up, towardCamera }
+    for (let i = 0; i < planes.length; i++) {
+      const posed = posedPlanes[i]
+      const { getPose } = planes[i]
+      if (getPose) posed.pose = getPose(frame)
+      if (needsSorting) posed.depth = getDot(towardCamera, posed.pose.origin)
+    }
+    drawPlanes(
+      context,
+      needsSorting
+        ? posedPlanes.slice().sort((a, b) => a.depth - b.depth)
+        : posedPlanes
+    )
+  }
+}

@@ -1,0 +1,210 @@
+import { mat4 } from 'gl-matrix'
+
+import { HOME_CAMERA, type Camera } from '../camera'
+import { lerp, smoothstep, type Vector3 } from '../math'
+import type { Bounds, SceneObject } from '../scene'
+import { samplePath } from '../toolkit/points'
+
+export interface Rectangle {
+  x: number
+  y: number
+  width: number
+  height: number
+}
+
+/** The frame in which widths and sizes are specified. */
+export const REFERENCE_WIDTH = 720
+const REFERENCE_FRAME = { width: REFERENCE_WIDTH, height: 1280 }
+const FILL_WIDTH = 0.86
+const FILL_HEIGHT = 0.82
+/** How far an orbited sculpture may exceed its fitted size. */
+const ORBIT_TOLERANCE = 1.1
+/** In bounding radii; keeps all geometry in front of the camera. */
+const MIN_DISTANCE = 2
+
+/** A row of a matrix: the weights of x, y and z, then a constant. */
+export type MatrixRow = [number, number, number, number]
+
+/** A point `p` maps to the pixel (x·p / w·p, y·p / w·p). */
+export interface Projection {
+  x: MatrixRow
+  y: MatrixRow
+  /** 1 at the center of the sculpture; grows with depth. */
+  w: MatrixRow
+  right: Vector3
+  up: Vector3
+  towardCamera: Vector3
+  distance: number
+  pixelsPerUnit: number
+  /** Multiplies nominal widths; at least 1. */
+  lineScale: number
+  /** Dims lines where `lineScale` is larger than proportional. */
+  lineGain: number
+}
+
+interface Extent {
+  centerX: number
+  centerY: number
+  width: number
+  height: number
+}
+
+type Axes = [right: Vector3, up: Vector3, towardCamera: Vector3]
+
+export function getDot(row: number[], point: Vector3): number {
+  return row[0] * point[0] + row[1] * point[1] + row[2] * point[2]
+}
+
+export function projectPoint(
+  { x, y, w }: Projection,
+  point: Vector3
+): [x: number, y: number] {
+  const scale = 1 / (getDot(w, point) + w[3])
+  return [(getDot(x, point) + x[3]) * scale, (getDot(y, point) + y[3]) * scale]
+}
+
+/** The camera's yaw turns about the upright axis, also in a rolled home view. */
+function getAxes({ view }: SceneObject, roll: number, camera: Camera): Axes {
+  const m = mat4.create()
+  mat4.rotateZ(m, m, camera.roll)
+  mat4.rotateX(m, m, camera.pitch + view.pitch)
+  mat4.rotateY(m, m, camera.yaw)
+  mat4.rotateX(m, m, -view.pitch)
+  mat4.rotateZ(m, m, roll)
+  mat4.rotateX(m, m, view.pitch)
+  mat4.rotateY(m, m, view.yaw)
+  return [
+    [m[0], m[4], m[8]],
+    [m[1], m[5], m[9]],
+    [m[2], m[6], m[10]],
+  ]
+}
+
+/** The projected bounding box of `points`, in scene units with y up. */
+function measureExtent(
+  points: ArrayLike<number>,
+  { center }: Bounds,
+  [[rx, ry, rz], [ux, uy, uz], [tx, ty, tz]]: Axes,
+  distance: number
+): Extent {
+  let left = Infinity
+  let right = -Infinity
+  let bottom = Infinity
+  let top = -Infinity
+  for (let i = 0; i < points.length; i += 3) {
+    const x = points[i] - center[0]
+    const y = points[i + 1] - center[1]
+    const z = points[i + 2] - center[2]
+    const scale = distance / (distance - (tx * x + ty * y + tz * z))
+    const viewX = (rx * x + ry * y + rz * z) * scale
+    const viewY = (ux * x + uy * y + uz * z) * scale
+    if (viewX < left) left = viewX
+    if (viewX > right) right = viewX
+    if (viewY < bottom) bottom = viewY
+    if (viewY > top) top = viewY
+  }
+  return {
+    centerX: (left + right) / 2,
+    centerY: (bottom + top) / 2,
+    width: right - left,
+    height: top - bottom,
+  }
+}
+
+function getFitScale(
+  extent: Extent,
+  frame: { width: number; height: number },
+  { radius }: Bounds
+): number {
+  return Math.min(
+    (FILL_WIDTH * frame.width) / Math.max(extent.width, radius / 2),
+    (FILL_HEIGHT * frame.height) / Math.max(extent.height, radius / 2)
+  )
+}
+
+/** 0 for a portrait or square rectangle, 1 at 16:9, continuous between. */
+function getLandscapeWeight({ width, height }: Rectangle): number {
+  return smoothstep(1, 1.75, width / height)
+}
+
+/** Staggers a sound and its layer along the long side of `subject`. */
+export function splitSubject(subject: Rectangle): [Rectangle, Rectangle] {
+  const weight = smoothstep(-0.6, 0.6, Math.log(subject.width / subject.height))
+  const width = subject.width * lerp(0.78, 0.56, weight)
+  const height = subject.height * lerp(0.6, 0.96, weight)
+  const x = subject.x + subject.width - width
+  const y = subject.y + subject.height - height
+  return [
+    { ...subject, width, height },
+    { x, y, width, height },
+  ]
+}
+
+/** Fits `object` into `subject` (in pixels), then applies `camera`. */
+export function createProjection(
+  object: SceneObject,
+  camera: Camera,
+  subject: Rectangle,
+  timeMs: number
+): Projection {
+  const { view, bounds } = object
+  const distance = Math.max(view.distance, MIN_DISTANCE * bounds.radius)
+  const { landscapeRoll = view.roll } = view
+  const roll = lerp(view.roll, landscapeRoll, getLandscapeWeight(subject))
+  const axes = getAxes(object, roll, camera)
+  const [right, up, towardCamera] = axes
+
+  function measureHomeExtent(homeRoll: number): Extent {
+    const homeAxes = getAxes(object, homeRoll, HOME_CAMERA)
+    return measureExtent(bounds.hull, bounds, homeAxes, distance)
+  }
+
+  const referenceExtent = measureHomeExtent(view.roll)
+  const homeExtent =
+    roll === view.roll ? referenceExtent : measureHomeExtent(roll)
+  const extent = measureExtent(bounds.hull, bounds, axes, distance)
+  const fitScale = Math.min(
+    getFitScale(homeExtent, subject, bounds),
+    ORBIT_TOLERANCE * getFitScale(extent, subject, bounds)
+  )
+  const scale = fitScale * camera.zoom
+
+  // The zoom leaves this point where the fitted view has it.
+  const focusPoint = samplePath(
+    object.focusPath,
+    timeMs / object.sound.durationMs
+  )
+  const focus = measureExtent(focusPoint, bounds, axes, distance)
+  const pan = camera.follow * (1 - 1 / camera.zoom)
+  const targetX = lerp(extent.centerX, focus.centerX, pan)
+  const targetY = lerp(extent.centerY, focus.centerY, pan)
+  const originX = subject.x + subject.width / 2 - scale * targetX
+  const originY = subject.y + subject.height / 2 + scale * targetY
+
+  function createRow(
+    axis: Vector3,
+    axisScale: number,
+    origin: number
+  ): MatrixRow {
+    const [x, y, z] = axis.map(
+      (value, i) => value * axisScale - (origin * towardCamera[i]) / distance
+    )
+    return [x, y, z, origin - getDot([x, y, z], bounds.center)]
+  }
+
+  const proportionalScale =
+    (fitScale / getFitScale(referenceExtent, REFERENCE_FRAME, bounds)) *
+    Math.sqrt(camera.zoom)
+  return {
+    x: createRow(right, scale, originX),
+    y: createRow(up, -scale, originY),
+    w: createRow(towardCamera, 0, 1),
+    right,
+    up,
+    towardCamera,
+    distance,
+    pixelsPerUnit: scale,
+    lineScale: Math.max(1, proportionalScale),
+    lineGain: Math.min(1, proportionalScale),
+  }
+}

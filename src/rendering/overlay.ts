@@ -1,0 +1,54 @@
+import type { LegendEntry, Overlay, SceneObject, SceneTexts } from './scene'
+import { formatTime } from './toolkit/scales'
+import type { Visualization } from './visualization'
+
+function createLegend(
+  { sound, colors }: SceneObject,
+  texts: SceneTexts
+): LegendEntry[] {
+  return sound.speakers.map(({ index, label, medianPitchHz }) => {
+    const totalMs = sound.segments
+      .filter((segment) => segment.speakerIndex === index)
+      .reduce((sum, segment) => sum + segment.endMs - segment.startMs, 0)
+    const duration = formatTime(totalMs, texts)
+    const defaultLabel = sound.hasSpeech
+      ? texts('legend.speaker', { number: index + 1 })
+      : texts('legend.source')
+    return {
+      title: label ?? defaultLabel,
+      detail:
+        medianPitchHz === null
+          ? duration
+          : texts('legend.pitchAndDuration', {
+              pitchHz: Math.round(medianPitchHz),
+              duration,
+            }),
+      color: colors.getHexColor(index),
+    }
+  })
+}
+
+export function createOverlay(
+  { id, speakerLimit }: Visualization,
+  objects: SceneObject[],
+  summary: string | undefined,
+  texts: SceneTexts
+): Overlay {
+  const [legend, layerLegend = []] = objects.map((object) =>
+    createLegend(object, texts).slice(0, speakerLimit)
+  )
+  const durations = objects
+    .map(({ sound }) => formatTime(sound.durationMs, texts))
+    .join(' + ')
+  return {
+    title: texts(`visualizations.${id}`).toUpperCase(),
+    summary: summary ? `${durations} · ${summary}` : durations,
+    legend: [
+      ...legend,
+      ...layerLegend.map((entry) => ({
+        ...entry,
+        title: texts('legend.layer', { name: entry.title }),
+      })),
+    ],
+  }
+}

@@ -1,0 +1,130 @@
+/**
+ * The five primitives that a visualization builds. Coordinates: x right, y up,
+ * z toward the home camera, about 1 unit from center to edge. Widths and sizes
+ * are pixels of a 720 x 1280 frame.
+ */
+import type { Vector3 } from './math'
+
+/** ARGB in linear light, from `packColor`. */
+export type PackedColor = number
+
+/** The birth time of geometry that is always visible and never dims. */
+export const ALWAYS_VISIBLE_MS = -1e6
+
+export interface PointList {
+  /** Three values a point. */
+  positions: Float32Array
+  colors: Uint32Array
+  /** The playback time at which each point appears. */
+  birthsMs: Float32Array
+}
+
+/** Polylines that are drawn in one call, as strips that face the camera. */
+export interface Ribbons extends PointList {
+  halfWidths: Float32Array
+  /** The exclusive end index of each polyline. */
+  polylineEnds: number[]
+  /**
+   * SkSL that defines `float getCoverage(float birthMs, float offset, float
+   * polylineIndex)`; `offset` runs from -1 to 1 across the strip.
+   */
+  coverageShader?: string
+}
+
+export interface Sprites extends PointList {
+  radii: Float32Array
+}
+
+export interface MeshMaterial {
+  /**
+   * `fold` brightens surfaces seen at a grazing angle, `glass` adds specular
+   * highlights and dims back faces, `ink` is the density of a thin shell.
+   */
+  lighting: 'flat' | 'fold' | 'glass' | 'ink'
+  /** Lines along the rows, per strip between two rows. */
+  isolinesPerStrip: number
+  /** The fraction of the light that the isolines carry, in [0, 1]. */
+  isolineShare: number
+  /** Strength of the anisotropic highlight along the rows, in [0, 1]. */
+  sheen: number
+}
+
+/** Row-major points; a row is a polyline. Normals are column x row direction. */
+export interface GridMesh extends PointList {
+  rowCount: number
+  columnCount: number
+  material: MeshMaterial
+}
+
+/** Retained 2D geometry in the coordinates of its plane. */
+export interface PlaneShape {
+  topology: 'strip' | 'triangles'
+  /** Two values a vertex. */
+  positions: Float32Array
+  textureCoordinates: Float32Array
+  colors: Uint32Array
+  /**
+   * SkSL that defines `half4 main(float2 textureCoordinate)`, appended to
+   * `PLANE_PREAMBLE`; the result multiplies the vertex color. Null draws the
+   * vertex colors as they are, without dimming.
+   */
+  shader: string | null
+  /** Values of the uniforms that `shader` declares, in order. */
+  uniforms: number[]
+  /** An opaque shape hides the planes behind it. */
+  isOpaque: boolean
+  birthMs: number
+}
+
+/** Maps the plane point (x, y) to `origin + x * xAxis + y * yAxis`. */
+export interface PlanePose {
+  origin: Vector3
+  xAxis: Vector3
+  yAxis: Vector3
+  /** Multiplies the light of shaded shapes, default 1; 0 skips the plane. */
+  gain?: number
+}
+
+export interface FrameContext {
+  timeMs: number
+  /** Unit vectors of the camera in scene coordinates. */
+  right: Vector3
+  up: Vector3
+  towardCamera: Vector3
+}
+
+/** Planes are drawn first, from far to near by the depth of `origin`. */
+export interface Plane extends PlanePose {
+  shapes: PlaneShape[]
+  /** A pure function that moves the plane; framing uses the static pose. */
+  getPose?: (frame: FrameContext) => PlanePose
+}
+
+export type FontName = 'regular' | 'semiBold' | 'monospace'
+
+export interface TextStyle {
+  font: FontName
+  size: number
+  /** An sRGB hex string. */
+  color: string
+}
+
+/** Upright text. A label that would overlap an earlier one is skipped. */
+export interface Label extends TextStyle {
+  text: string
+  position: Vector3
+  align: 'left' | 'center' | 'right'
+  /** Pixels from the projected position, with y down. */
+  offset?: [x: number, y: number]
+  /** The label is hidden while this direction points away from the camera. */
+  normal?: Vector3
+  birthMs?: number
+}
+
+export interface Geometry {
+  ribbons?: Ribbons[]
+  meshes?: GridMesh[]
+  sprites?: Sprites[]
+  planes?: Plane[]
+  labels?: Label[]
+}

@@ -1,0 +1,303 @@
+/** Plates and a floor dial for the Instrument style, with true scales. */
+import { FRAME_HOP_MS, UNVOICED_PITCH_HZ } from '@/domain/frames'
+
+import { clamp, TAU, type Vector3 } from '../math'
+import type { Geometry, Plane, PlanePose } from '../primitives'
+import type { BuildContext } from '../visualization'
+import { resampleFrames } from './features'
+import { mergeGeometry } from './geometry'
+import {
+  createScaleLabel,
+  INSTRUMENT_COLORS,
+  INSTRUMENT_PAINTS,
+} from './instrumentStyle'
+import { createRibbonBuilder, createSpriteBuilder } from './points'
+import { formatTime, getTicks, getTimeStepMs } from './scales'
+import {
+  createFill,
+  createRectangle,
+  createStroke,
+  type Polyline,
+} from './shapes'
+import { getPercentiles } from './tracks'
+
+/** The points of one plate; `createInstrumentStage` uses twice as many. */
+export const PLATE_POINT_COUNT = 400
+const LEVEL_RANGE_DB = 60
+const LEVEL_STEP_DB = 20
+const PITCH_OCTAVES_HZ = [25, 50, 100, 200, 400, 800, 1600, 3200]
+const DIAL_SEGMENT_COUNT = 120
+
+/** A plate spans x in [0, width] (the value) and y in [0, height] (time). */
+export interface PlateLayout extends PlanePose {
+  width: number
+  height: number
+}
+
+interface ScaleTick {
+  /** In [0, 1] across the plate. */
+  fraction: number
+  text: string
+}
+
+function getPlatePoint(
+  layout: PlateLayout,
+  across: number,
+  along: number
+): Vector3 {
+  const { origin, xAxis, yAxis } = layout
+  const x = across * layout.width
+  const y = along * layout.height
+  return [
+    origin[0] + x * xAxis[0] + y * yAxis[0],
+    origin[1] + x * xAxis[1] + y * yAxis[1],
+    origin[2] + x * xAxis[2] + y * yAxis[2],
+  ]
+}
+
+function createPlate(
+  { sound }: BuildContext,
+  layout: PlateLayout,
+  title: string,
+  ticks: ScaleTick[]
+): Geometry {
+  const { width, height } = layout
+  const { plate, grid, edge, tick } = INSTRUMENT_PAINTS
+
+  function createTimeLines(
+    maxCount: number,
+    length: number,
+    colors: number
+  ): Polyline[] {
+    const stepMs = getTimeStepMs(sound.durationMs, maxCount)
+    return getTicks(0, sound.durationMs, stepMs).map((timeMs) => {
+      const y = (height * timeMs) / sound.durationMs
+      return { points: [0, y, length, y], colors }
+    })
+  }
+
+  const lines: Polyline[] = [
+    ...createTimeLines(8, width, grid),
+    ...createTimeLines(8, 0.12 * width, tick),
+    ...createTimeLines(70, 0.06 * width, edge),
+    ...ticks.map(({ fraction }) => ({
+      points: [fraction * width, 0, fraction * width, height],
+      colors: grid,
+    })),
+    ...[0, width].map((x) => ({ points: [x, 0, x, height], colors: edge })),
+    ...[0, height].map((y) => ({ points: [0, y, width, y], colors: edge })),
+  ]
+  const shapes = [
+    createRectangle([0, 0, width, height], plate),
+    createStroke(lines),
+  ]
+  return {
+    planes: [{ ...layout, shapes }],
+    labels: [
+      createScaleLabel(title, getPlatePoint(layout, 0.5, 1), {
+        offset: [0, -42],
+        color: INSTRUMENT_COLORS.title,
+      }),
+      ...ticks.map(({ fraction, text }) =>
+        createScaleLabel(text, getPlatePoint(layout, fraction, 1), {
+          offset: [0, -16],
+          size: 13,
+        })
+      ),
+    ],
+  }
+}
+
+/** The level in dBFS as a line, with times labeled along the edge x = 0. */
+export function createLevelPlate(
+  context: BuildContext,
+  layout: PlateLayout
+): Geometry {
+  const { sound, colors, texts, features, budgetShare } = context
+  const { durationMs, frames } = sound
+  const peakDb = features.levelRangeDb[1] - frames.levelGainDb
+  const maxDb = Math.min(0, 10 * Math.ceil((peakDb + 3) / 10))
+
+  function getFraction(levelDb: number): number {
+    return clamp((maxDb - levelDb) / LEVEL_RANGE_DB)
+  }
+
+  const line = createRibbonBuilder()
+  const length = PLATE_POINT_COUNT * budgetShare
+  resampleFrames(frames.rmsDb, { length }).forEach((levelDb, i) => {
+    const progress = (i + 0.5) / length
+    const timeMs = progress * durationMs
+    const across = getFraction(levelDb - frames.levelGainDb)
+    const color = colors.getColor(colors.getSpeakerIndex(timeMs), 0, 0.8)
+    line.addPoint(
+      ...getPlatePoint(layout, across, progress),
+      1.2,
+      color,
+      timeMs
+    )
+  })
+
+  const ticks = getTicks(maxDb - LEVEL_RANGE_DB, maxDb, LEVEL_STEP_DB).map(
+    (levelDb) => ({
+      fraction: getFraction(levelDb),
+      text: String(levelDb).replace('-', '−'),
+    })
+  )
+  const stepMs = getTimeStepMs(durationMs, 7 * budgetShare)
+  const labels = getTicks(0, durationMs, stepMs).map((timeMs) =>
+    createScaleLabel(
+      formatTime(timeMs, texts),
+      getPlatePoint(layout, 0, timeMs / durationMs),
+      { align: 'right', offset: [-7, 0] }
+    )
+  )
+  return mergeGeometry(
+    createPlate(context, layout, texts('plates.level'), ticks),
+    { ribbons: [line.buildRibbons()], labels }
+  )
+}
+
+/** The pitch of voiced frames on a logarithmic scale, with a bar a phrase. */
+export function createPitchPlate(
+  context: BuildContext,
+  layout: PlateLayout
+): Geometry {
+  const { sound, colors, texts, features, budgetShare } = context
+  const { durationMs, frames } = sound
+  const [low, high] = getPercentiles(features.getLogPitchTrack(), [0.02, 0.98])
+  const octaveCount = clamp(high - low + 0.6, 2, 4)
+  const minLogPitch = (low + high - octaveCount) / 2
+
+  function getFraction(pitchHz: number): number {
+    return (Math.log2(pitchHz) - minLogPitch) / octaveCount
+  }
+
+  const dots = createSpriteBuilder()
+  const count = PLATE_POINT_COUNT * budgetShare
+  for (let i = 0; i < count; i++) {
+    const frame = Math.floor((i / count) * frames.frameCount)
+    const pitchHz = frames.pitchHz[frame]
+    const across = getFraction(pitchHz)
+    if (pitchHz === UNVOICED_PITCH_HZ || across !== clamp(across)) continue
+    const timeMs = frame * FRAME_HOP_MS
+    const color = colors.getColor(colors.getSpeakerIndex(timeMs), 0, 1.6)
+    const point = getPlatePoint(layout, across, timeMs / durationMs)
+    dots.addPoint(...point, 2.4, color, timeMs)
+  }
+
+  const x = 1.08 * layout.width
+  const scale = layout.height / durationMs
+  const phraseBars = sound.phrases.map(({ startMs, endMs, speakerIndex }) => ({
+    points: [x, startMs * scale, x, endMs * scale],
+    colors: colors.getColor(speakerIndex, 0, 1),
+  }))
+  const ticks = PITCH_OCTAVES_HZ.map((pitchHz) => ({
+    fraction: getFraction(pitchHz),
+    text: String(pitchHz),
+  })).filter(({ fraction }) => fraction === clamp(fraction))
+  return mergeGeometry(
+    createPlate(context, layout, texts('plates.pitch'), ticks),
+    {
+      sprites: [dots.buildSprites()],
+      planes: [
+        { ...layout, shapes: [createStroke(phraseBars, { halfWidth: 2 })] },
+      ],
+    }
+  )
+}
+
+function createCircle(radius: number, colors: number): Polyline {
+  const points = Array.from({ length: DIAL_SEGMENT_COUNT + 1 }, (_, i) => {
+    const angle = (TAU * i) / DIAL_SEGMENT_COUNT
+    return [radius * Math.sin(angle), radius * Math.cos(angle)]
+  })
+  return { points: points.flat(), colors }
+}
+
+/** A horizontal disc around the y axis, with a tick every 3 degrees. */
+export function createFloorDial(
+  { texts, budgetShare }: BuildContext,
+  { y, radius }: { y: number; radius: number }
+): Geometry {
+  const { plate, grid, edge, tick } = INSTRUMENT_PAINTS
+
+  function createRadial(
+    degrees: number,
+    start: number,
+    colors: number
+  ): Polyline {
+    const x = radius * Math.sin((TAU * degrees) / 360)
+    const z = radius * Math.cos((TAU * degrees) / 360)
+    return { points: [start * x, start * z, x, z], colors }
+  }
+
+  const lines = [
+    createCircle(radius, edge),
+    ...[0.25, 0.5, 0.75].map((fraction) =>
+      createCircle(fraction * radius, grid)
+    ),
+    ...getTicks(0, 359, 3).map((degrees) => createRadial(degrees, 0.96, edge)),
+    ...getTicks(0, 359, 30).flatMap((degrees) => [
+      createRadial(degrees, 0.25, grid),
+      createRadial(degrees, 0.9, tick),
+    ]),
+  ]
+  const plane: Plane = {
+    origin: [0, y, 0],
+    xAxis: [1, 0, 0],
+    yAxis: [0, 0, 1],
+    shapes: [
+      createFill(createCircle(radius, plate), createCircle(0, plate)),
+      createStroke(lines, { margin: 0.025 }),
+    ],
+  }
+  const labels = getTicks(0, 359, budgetShare < 1 ? 90 : 30).map((value) => {
+    const x = Math.sin((TAU * value) / 360)
+    const z = Math.cos((TAU * value) / 360)
+    return createScaleLabel(
+      texts('units.degrees', { value }),
+      [1.12 * radius * x, y, 1.12 * radius * z],
+      { normal: [x, 0, z], offset: [0, 10], size: 13 }
+    )
+  })
+  return { planes: [plane], labels }
+}
+
+export interface StageLayout {
+  bottom: number
+  top: number
+  /** The sculpture's radius around the y axis. */
+  radius: number
+}
+
+/**
+ * A floor dial and both plates around a sculpture, for a home view with yaw and
+ * roll 0. It takes 4 planes and, times `budgetShare`, 30 labels and 800 points.
+ */
+export function createInstrumentStage(
+  context: BuildContext,
+  { bottom, top, radius }: StageLayout
+): Required<Geometry> {
+  const height = top - bottom
+  const width = Math.max(0.2 * height, 0.45 * radius)
+  const innerX = 1.08 * radius
+  const [cos, sin] = [Math.cos(0.3), Math.sin(0.3)]
+  const yAxis: Vector3 = [0, 1, 0]
+  return mergeGeometry(
+    createLevelPlate(context, {
+      origin: [-innerX - width * cos, bottom, width * sin],
+      xAxis: [cos, 0, -sin],
+      yAxis,
+      width,
+      height,
+    }),
+    createPitchPlate(context, {
+      origin: [innerX, bottom, 0],
+      xAxis: [cos, 0, sin],
+      yAxis,
+      width,
+      height,
+    }),
+    createFloorDial(context, { y: bottom, radius })
+  )
+}

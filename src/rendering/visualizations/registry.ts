@@ -1,0 +1,29 @@
+import type { Mapping, ViewState, VisualizationId } from '@/domain/viewState'
+
+import { composeScene, type SceneInput } from '../composeScene'
+import type { Scene } from '../scene'
+import type { Visualization } from '../visualization'
+import { soundRings } from './soundRings'
+
+export const VISUALIZATIONS: Partial<Record<VisualizationId, Visualization>> = {
+  'sound-rings': soundRings,
+}
+
+export function getVisualization(id: VisualizationId): Visualization {
+  return VISUALIZATIONS[id] ?? soundRings
+}
+
+/** The user's mappings for the selected visualization, or its defaults. */
+export function getMappings({
+  visualization,
+  mappings,
+}: Pick<ViewState, 'visualization' | 'mappings'>): Mapping[] {
+  return (
+    mappings[visualization] ?? getVisualization(visualization).defaultMappings
+  )
+}
+
+/** Call once per change of sound, layer or `input.viewState`. */
+export function buildScene(input: SceneInput): Scene {
+  return composeScene(getVisualization(input.viewState.visualization), input)
+}

@@ -1,0 +1,227 @@
+/**
+ * Nested rings that appear from the center outward, one per time step. Each
+ * leans about an axis that turns from ring to ring, which folds the disc into a
+ * spiral.
+ */
+import { lerp, smoothstep, TAU, type Vector3 } from '../math'
+import type { Plane, PlanePose } from '../primitives'
+import type { HomeView, Sculpture } from '../scene'
+import { mergeGeometry } from '../toolkit/geometry'
+import { createInstrumentStage } from '../toolkit/instrument'
+import { createPath } from '../toolkit/points'
+import { createRandom } from '../toolkit/random'
+import { createDots, createStroke, type Dot } from '../toolkit/shapes'
+import {
+  getMean,
+  integrateTrack,
+  sampleTrack,
+  standardizeTrack,
+} from '../toolkit/tracks'
+import type { BuildContext, Visualization } from '../visualization'
+
+const RING_COUNTS = { glow: 160, instrument: 96 }
+const SEGMENT_COUNT = 150
+/** Colors are computed for every this many points of a ring. */
+const COLOR_STRIDE = 3
+const LOBE_ORDERS = [2, 3, 4, 5, 6, 7]
+const MAX_SPARK_COUNT = 60
+const PLAYHEAD_PERIOD_MS = 5_000
+const PLAYHEAD_STEP_MS = 120
+
+const VIEWS: Record<'glow' | 'instrument', HomeView> = {
+  glow: {
+    yaw: 0,
+    pitch: 0.66,
+    roll: 1,
+    landscapeRoll: 0.2,
+    distance: 3.5,
+    startZoom: 3.2,
+  },
+  instrument: { yaw: 0, pitch: 0.4, roll: 0, distance: 14 },
+}
+
+const ANGLES = Array.from(
+  { length: SEGMENT_COUNT + 1 },
+  (_, i) => (TAU * i) / SEGMENT_COUNT
+)
+const COSINES = ANGLES.map(Math.cos)
+const SINES = ANGLES.map(Math.sin)
+
+interface Ring extends PlanePose {
+  radius: number
+}
+
+/** Returns the pose and radius of the ring at a progress in [0, 1]. */
+function createRingLayout(context: BuildContext): (progress: number) => Ring {
+  const { features, getPropertyTrack, style, sound } = context
+  const height = getPropertyTrack('height', 1 / 30)
+  const size = getPropertyTrack('size', 1 / 120)
+  const twist = getPropertyTrack('twist', 1 / 40)
+  const growth = integrateTrack(size.map((value) => 0.35 + value))
+  const turn = integrateTrack(twist.map((value) => 0.3 + value))
+  // Higher voices wind the spiral tighter; the climax is where it leans most.
+  const octave = getMean(features.getLogPitchTrack()) - Math.log2(100)
+  const turnRate = lerp(3.2, 7.5, smoothstep(0, 2, octave))
+  const climax = sound.climaxMs / sound.durationMs
+  const totalGrowth = sampleTrack(growth, 1)
+
+  return (progress) => {
+    const extent = sampleTrack(growth, progress) / totalGrowth
+    const lean =
+      1.05 * (1 - progress) ** 0.8 +
+      0.3 * (sampleTrack(twist, progress) - 0.5) +
+      0.3 * Math.exp(-(((progress - climax) / 0.2) ** 2)) * (1 - progress)
+    const axisAngle = turnRate * sampleTrack(turn, progress)
+    const cos = Math.cos(axisAngle)
+    const sin = Math.sin(axisAngle)
+    const lift = (sampleTrack(height, progress) - 0.5) * (0.04 + 0.14 * extent)
+    // In the Instrument style, time also rises along the plates.
+    const isStacked = style === 'instrument'
+    const tilt = isStacked ? 0.45 * lean : lean
+    return {
+      radius: 0.06 + 0.94 * extent ** 1.1,
+      origin: [0, lift + (isStacked ? 3.4 * progress : 0), 0],
+      xAxis: [cos, 0, sin],
+      yAxis: [-sin * Math.cos(tilt), Math.sin(tilt), cos * Math.cos(tilt)],
+    }
+  }
+}
+
+/** `lobes` holds one relative amplitude for each of `LOBE_ORDERS`. */
+function createOutline(
+  radius: number,
+  lobes: number[],
+  ripple: number
+): number[] {
+  const radii = new Array<number>(SEGMENT_COUNT + 1).fill(radius)
+  const amplitudes = [...lobes, ripple]
+  for (let j = 0; j < amplitudes.length; j++) {
+    const order = LOBE_ORDERS[j] ?? 19
+    const amplitude = radius * amplitudes[j]
+    const wave = j % 2 === 0 ? COSINES : SINES
+    for (let i = 0; i <= SEGMENT_COUNT; i++) {
+      radii[i] += amplitude * wave[(i * order) % SEGMENT_COUNT]
+    }
+  }
+  const points: number[] = []
+  for (let i = 0; i <= SEGMENT_COUNT; i++) {
+    points.push(radii[i] * COSINES[i], radii[i] * SINES[i])
+  }
+  return points
+}
+
+function createRingPlanes(
+  context: BuildContext,
+  getRing: (progress: number) => Ring
+): Plane[] {
+  const { sound, colors, features, style, getPropertyTrack } = context
+  const isGlow = style === 'glow'
+  const ringCount = Math.round(
+    RING_COUNTS[style] * Math.sqrt(context.budgetShare)
+  )
+  const intensity = getPropertyTrack('intensity', 0.25 / ringCount)
+  const hue = getPropertyTrack('hue', 1 / ringCount)
+  const turbulence = getPropertyTrack('turbulence', 1 / 40)
+  const onsets = features.getTrack('onsetStrength')
+  const lobeTracks = LOBE_ORDERS.map((_, j) =>
+    standardizeTrack(features.getMfccTrack(j + 1, 1 / 25))
+  )
+  const random = createRandom(context.seed)
+
+  return Array.from({ length: ringCount }, (_, index) => {
+    const progress = index / (ringCount - 1)
+    const birthMs = (index / ringCount) * sound.durationMs
+    const ring = getRing(progress)
+    const level = sampleTrack(intensity, progress)
+    const ripple = sampleTrack(turbulence, progress)
+    const strike = smoothstep(0.6, 1, sampleTrack(onsets, progress))
+    const lobes = lobeTracks.map(
+      (track, j) =>
+        ((0.006 + 0.022 * ripple) * sampleTrack(track, progress)) /
+        (1 + 0.7 * j)
+    )
+    const points = createOutline(ring.radius, lobes, 0.005 * ripple ** 3)
+
+    const speakerIndex = colors.getDominantSpeakerIndex(birthMs)
+    const hueShift = 0.6 * level + 1.1 * sampleTrack(hue, progress) - 1.2
+    const brightness = isGlow
+      ? 2.1 *
+        (0.07 + 0.6 * level ** 4 + 1.4 * strike) *
+        (0.4 + 0.6 * ring.radius)
+      : 0.16 + 0.7 * level ** 2
+    const pointColors = new Uint32Array(SEGMENT_COUNT + 1)
+    for (let i = 0; i <= SEGMENT_COUNT; i += COLOR_STRIDE) {
+      const z =
+        ring.radius * (COSINES[i] * ring.xAxis[2] + SINES[i] * ring.yAxis[2])
+      const highlight = isGlow ? 0.22 + 1.7 * ((1 + COSINES[i]) / 2) ** 4 : 1
+      const color = colors.getColor(
+        speakerIndex,
+        isGlow ? hueShift + 0.45 * COSINES[i] : 0.5 * hueShift,
+        brightness * highlight * Math.exp(0.8 * z)
+      )
+      pointColors.fill(color, i, i + COLOR_STRIDE)
+    }
+
+    const shapes = [
+      createStroke([{ points, colors: pointColors }], { birthMs }),
+    ]
+    const sparkCount = isGlow ? MAX_SPARK_COUNT * strike * ring.radius : 0
+    const sparks = Array.from({ length: sparkCount }, (): Dot => {
+      const i = 2 * Math.floor(SEGMENT_COUNT * random())
+      const spread = 1 + 0.07 * random() ** 3
+      return {
+        x: points[i] * spread + 0.02 * (random() - 0.5),
+        y: points[i + 1] * spread + 0.02 * (random() - 0.5),
+        radius: 0.005 + 0.004 * random(),
+        color: colors.getColor(speakerIndex, 0.4, 0.2 + 2 * random() ** 3),
+      }
+    })
+    if (sparks.length > 0) shapes.push(createDots(sparks, birthMs))
+    return { ...ring, shapes }
+  })
+}
+
+function buildSculpture(context: BuildContext): Sculpture {
+  const { sound, style, texts } = context
+  const getRing = createRingLayout(context)
+  const planes = createRingPlanes(context, getRing)
+  const stage =
+    style === 'instrument'
+      ? createInstrumentStage(context, { bottom: 0, top: 3.4, radius: 1.02 })
+      : {}
+
+  const pathLength = Math.max(
+    100,
+    Math.round(sound.durationMs / PLAYHEAD_STEP_MS)
+  )
+  const playheadPath = createPath(pathLength, (progress): Vector3 => {
+    const { origin, xAxis, yAxis, radius } = getRing(progress)
+    const angle = (TAU * progress * sound.durationMs) / PLAYHEAD_PERIOD_MS
+    const x = radius * Math.cos(angle)
+    const y = radius * Math.sin(angle)
+    return [
+      x * xAxis[0] + y * yAxis[0],
+      origin[1] + y * yAxis[1],
+      x * xAxis[2] + y * yAxis[2],
+    ]
+  })
+
+  return {
+    ...mergeGeometry({ planes }, stage),
+    view: VIEWS[style],
+    playheadPath,
+    summary: texts('soundRings.summary', { ringCount: planes.length }),
+  }
+}
+
+export const soundRings: Visualization = {
+  id: 'sound-rings',
+  defaultMappings: [
+    { feature: 'rmsDb', property: 'height' },
+    { feature: 'rmsDb', property: 'intensity' },
+    { feature: 'spectralCentroid', property: 'hue' },
+    { feature: 'mfcc', property: 'turbulence' },
+    { feature: 'pitchHz', property: 'twist' },
+  ],
+  buildSculpture,
+}
