@@ -24,7 +24,7 @@ const SILENCE_DB = -100
 const ROOM_TONE_DB = -62
 
 function createSilentFrames(durationMs: number): FrameFeatures {
-  const frameCount = Math.floor(durationMs / FRAME_HOP_MS) + 1
+  const frameCount = Math.ceil(durationMs / FRAME_HOP_MS)
   return {
     frameCount,
     levelGainDb: 0,

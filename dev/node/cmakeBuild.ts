@@ -1,0 +1,51 @@
+import { mkdir } from 'node:fs/promises'
+import { availableParallelism } from 'node:os'
+import { join } from 'node:path'
+import { fileURLToPath } from 'node:url'
+
+import { execa } from 'execa'
+import { lock } from 'proper-lockfile'
+
+const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url))
+
+/** Waits up to ten minutes for another process's build. */
+const LOCK_OPTIONS = {
+  stale: 60_000,
+  retries: { retries: 3_000, factor: 1, minTimeout: 200 },
+}
+
+const pendingBuilds = new Map<string, Promise<string>>()
+
+async function runBuild(
+  moduleName: string,
+  buildDirectory: string
+): Promise<string> {
+  const target = `phonolith-${moduleName}`
+  await mkdir(buildDirectory, { recursive: true })
+  const releaseLock = await lock(buildDirectory, LOCK_OPTIONS)
+  try {
+    await execa`cmake -S ${join(ROOT_DIRECTORY, 'modules', moduleName)} -B ${buildDirectory}`
+    await execa`cmake --build ${buildDirectory} --target ${target} --parallel ${availableParallelism()}`
+  } finally {
+    await releaseLock()
+  }
+  return join(buildDirectory, target)
+}
+
+/**
+ * Builds a module's host executable if it is stale, once per process, and
+ * returns its path. Rejects with the compiler's output if the build fails.
+ */
+export function buildModuleExecutable(
+  moduleName: 'analysis' | 'media',
+  buildDirectory = join(ROOT_DIRECTORY, 'build', moduleName)
+): Promise<string> {
+  const pendingBuild =
+    pendingBuilds.get(buildDirectory) ??
+    runBuild(moduleName, buildDirectory).catch((error: unknown) => {
+      pendingBuilds.delete(buildDirectory)
+      throw error
+    })
+  pendingBuilds.set(buildDirectory, pendingBuild)
+  return pendingBuild
+}
