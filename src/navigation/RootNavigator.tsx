@@ -13,6 +13,7 @@ import { ImportScreen } from '@/screens/import/ImportScreen'
 import { LibraryScreen } from '@/screens/library/LibraryScreen'
 import { ProcessingScreen } from '@/screens/processing/ProcessingScreen'
 import { SettingsScreen } from '@/screens/settings/SettingsScreen'
+import { VoicesScreen } from '@/screens/voices/VoicesScreen'
 
 import type { RouteParameters } from './routes'
 
@@ -55,7 +56,7 @@ export function RootNavigator(): ReactElement {
             contentStyle: { backgroundColor: COLOR_SCHEMES.dark.background },
           }}
         >
-          {null}
+          <Stack.Screen name="Voices" component={VoicesScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
