@@ -6,6 +6,7 @@ import {
 } from '@/database/repositories/soundRepository'
 import type { Sound } from '@/domain/sound'
 import type { Services } from '@/services/Services'
+import type { Database } from '@/services/storage'
 
 import type { AppInstance } from '../launch/appInstance'
 import { resolveLibraryPath } from './libraryPaths'
@@ -76,17 +77,27 @@ export function reloadLibrary(app: AppInstance): void {
   app.library.setState({ items: readLibraryItems(app.services) })
 }
 
-/** Adds, replaces or removes the item of `soundId` to match the database. */
-export function reloadLibraryItem(app: AppInstance, soundId: string): void {
-  const reloadedItems = readLibraryItems(app.services, soundId)
+/**
+ * Runs `write` in a transaction, then adds or replaces the item of `soundId`.
+ * If it throws, neither the database nor the store has changed.
+ */
+export function commitSoundChange(
+  app: AppInstance,
+  soundId: string,
+  write: (transaction: Database) => void
+): void {
+  const changedItems = app.services.database.transaction((transaction) => {
+    write(transaction)
+    return readLibraryItems({ ...app.services, database: transaction }, soundId)
+  })
   app.library.setState(({ items }) => ({
     items: items.some((item) => item.id === soundId)
-      ? items.flatMap((item) => (item.id === soundId ? reloadedItems : item))
-      : [...reloadedItems, ...items],
+      ? items.flatMap((item) => (item.id === soundId ? changedItems : item))
+      : [...changedItems, ...items],
   }))
 }
 
-/** Changes the item without the database, for a write that already happened or failed. */
+/** Changes the item in memory only. */
 export function patchLibraryItem(
   app: AppInstance,
   soundId: string,

@@ -6,22 +6,23 @@ import { DEFAULT_VIEW_STATE } from '@/domain/viewState'
 
 import type { AppInstance } from '../launch/appInstance'
 import { getAudioPath } from './libraryPaths'
-import { reloadLibraryItem } from './libraryStore'
+import { commitSoundChange } from './libraryStore'
 
 export type DraftSound = Omit<NewSound, 'audioPath' | 'status' | 'createdAt'>
 
 /** Adds a sound whose WAV file is complete. Throws if the write fails. */
 export function createDraft(app: AppInstance, draft: DraftSound): void {
   const { lastPalette, lastStyle } = app.preferences.getState()
-  insertSound(
-    app.services.database,
-    {
-      ...draft,
-      audioPath: getAudioPath(draft.id),
-      status: 'draft',
-      createdAt: new Date(),
-    },
-    { ...DEFAULT_VIEW_STATE, paletteIndex: lastPalette, style: lastStyle }
+  commitSoundChange(app, draft.id, (transaction) =>
+    insertSound(
+      transaction,
+      {
+        ...draft,
+        audioPath: getAudioPath(draft.id),
+        status: 'draft',
+        createdAt: new Date(),
+      },
+      { ...DEFAULT_VIEW_STATE, paletteIndex: lastPalette, style: lastStyle }
+    )
   )
-  reloadLibraryItem(app, draft.id)
 }

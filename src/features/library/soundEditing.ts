@@ -21,7 +21,7 @@ import { updatePreferences } from '../settings/preferences'
 import {
   findLibraryItem,
   patchLibraryItem,
-  reloadLibraryItem,
+  commitSoundChange,
 } from './libraryStore'
 import { updateLoadedAnalysis, updateLoadedSound } from './loadedSounds'
 import { runDatabaseTask, runStorageTask } from './storageErrors'
@@ -103,13 +103,14 @@ export function saveViewState(
       : { ...newViewState, layerSoundId: null }
   return runDatabaseTask(() => {
     const previous = getViewState(database, soundId)
-    updateViewState(database, soundId, viewState)
+    commitSoundChange(app, soundId, (transaction) =>
+      updateViewState(transaction, soundId, viewState)
+    )
     updateLoadedSound(app, soundId, () => ({ viewState }))
     if (paletteIndex !== previous.paletteIndex)
       void updatePreferences(app, { lastPalette: paletteIndex })
     if (style !== previous.style)
       void updatePreferences(app, { lastStyle: style })
-    reloadLibraryItem(app, soundId)
   })
 }
 

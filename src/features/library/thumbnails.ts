@@ -9,7 +9,7 @@ import {
 } from './libraryFiles'
 import { createThumbnailPath } from './libraryPaths'
 import {
-  reloadLibraryItem,
+  commitSoundChange,
   type LibraryState,
   type ThumbnailRequest,
 } from './libraryStore'
@@ -58,9 +58,10 @@ export async function storeThumbnail(
     // The sound may have been deleted during the write.
     const sound = findSound(database, soundId)
     if (sound !== undefined) {
-      updateSound(database, soundId, { thumbnailPath, thumbnailKey })
+      commitSoundChange(app, soundId, (transaction) =>
+        updateSound(transaction, soundId, { thumbnailPath, thumbnailKey })
+      )
       unreferencedPath = sound.thumbnailPath
-      reloadLibraryItem(app, soundId)
     }
     return createSuccess(undefined)
   })

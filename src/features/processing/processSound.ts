@@ -19,7 +19,7 @@ import { getFeaturesPath, resolveLibraryPath } from '../library/libraryPaths'
 import {
   findLibraryItem,
   patchLibraryItem,
-  reloadLibraryItem,
+  commitSoundChange,
 } from '../library/libraryStore'
 import { deleteSound } from '../library/soundDeletion'
 import { runDatabaseTask, runStorageTask } from '../library/storageErrors'
@@ -41,7 +41,7 @@ async function storeAnalysis(
   soundId: string,
   analysis: SoundAnalysis
 ): Promise<void> {
-  const { database, fileSystem } = app.services
+  const { fileSystem } = app.services
   const featuresPath = getFeaturesPath(soundId)
   await createLibraryFile(fileSystem, featuresPath, (outputPath) =>
     fileSystem.writeFile(
@@ -49,11 +49,10 @@ async function storeAnalysis(
       new Uint8Array(writeFeaturesFile(analysis.frames))
     )
   )
-  database.transaction((transaction) => {
+  commitSoundChange(app, soundId, (transaction) => {
     replaceAnalysis(transaction, soundId, analysis, featuresPath)
     updateSound(transaction, soundId, { status: 'ready', errorCode: null })
   })
-  reloadLibraryItem(app, soundId)
 }
 
 async function runJob(

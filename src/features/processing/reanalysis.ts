@@ -20,7 +20,7 @@ import {
   getFeaturesPath,
   resolveLibraryPath,
 } from '../library/libraryPaths'
-import { reloadLibraryItem } from '../library/libraryStore'
+import { commitSoundChange } from '../library/libraryStore'
 import { readFrames, updateLoadedAnalysis } from '../library/loadedSounds'
 import { saveTranscript } from '../library/soundEditing'
 import { runStorageTask } from '../library/storageErrors'
@@ -99,7 +99,7 @@ async function storeDiarization(
   // Read again, because a speaker may have been renamed during the await.
   const previous = getAnalysis(database, soundId)
   const speakerAnalysis = analyzeSpeakers(
-    { frames, onsetsMs: previous.onsetsMs, phrases: findPhrases(frames) },
+    { frames, phrases: findPhrases(frames) },
     diarization
   )
   const { speakers, unassignedVoices } = assignLabels(
@@ -117,12 +117,11 @@ async function storeDiarization(
     transcript,
     requestedSpeakerCount,
   }
-  database.transaction((transaction) => {
+  commitSoundChange(app, soundId, (transaction) => {
     replaceAnalysis(transaction, soundId, analysis, getFeaturesPath(soundId))
     replaceUnassignedLabels(transaction, soundId, unassignedVoices)
   })
   updateLoadedAnalysis(app, soundId, analysis)
-  reloadLibraryItem(app, soundId)
   return createSuccess(undefined)
 }
 

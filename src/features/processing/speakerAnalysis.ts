@@ -1,6 +1,6 @@
 import { splitPhrasesBySpeaker } from '@/analysis/phrases'
+import { createVoiceProfiles } from '@/analysis/profiles/createVoiceProfiles'
 import type { SoundAnalysis } from '@/domain/sound'
-import type { VoiceProfile } from '@/domain/speaker'
 import type { SpeakerRange } from '@/domain/time'
 import type { AudioAnalysis, Diarization } from '@/services/engines'
 
@@ -16,38 +16,16 @@ export function countSpeakers(segments: SpeakerRange[]): number {
   )
 }
 
-// Replaced by src/analysis/profiles/createVoiceProfiles.ts when that exists.
-function createVoiceProfiles({
-  segments,
-}: Pick<SoundAnalysis, 'frames' | 'onsetsMs' | 'segments'>): VoiceProfile[] {
-  return Array.from({ length: countSpeakers(segments) }, () => ({
-    range: 0.5,
-    texture: 0.5,
-    rhythm: 0.5,
-    contour: 0.5,
-    roughness: 0.5,
-    archetype: 'mist',
-    adjectives: ['', '', ''],
-    metaphor: '',
-    weight: 'light',
-    medianPitchHz: null,
-  }))
-}
-
 /** Derives the parts of an analysis that depend on who speaks when. */
 export function analyzeSpeakers(
-  {
-    frames,
-    onsetsMs,
-    phrases,
-  }: Pick<AudioAnalysis, 'frames' | 'onsetsMs' | 'phrases'>,
+  { frames, phrases }: Pick<AudioAnalysis, 'frames' | 'phrases'>,
   { hasSpeech, segments }: Diarization
 ): SpeakerAnalysis {
   return {
     hasSpeech,
     segments,
     phrases: splitPhrasesBySpeaker(phrases, segments),
-    speakers: createVoiceProfiles({ frames, onsetsMs, segments }).map(
+    speakers: createVoiceProfiles({ frames, segments }).map(
       (profile, index) => ({
         ...profile,
         index,
