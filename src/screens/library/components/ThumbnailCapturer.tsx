@@ -12,7 +12,7 @@ import {
 } from '@/features/library/libraryHooks'
 import type { ThumbnailRequest } from '@/features/library/libraryStore'
 import { skipThumbnail, storeThumbnail } from '@/features/library/thumbnails'
-import { useIsScreenVisible } from '@/'
+import { useIsScreenVisible } from '@/features/playback/usePlayback'
 import { SceneStill } from '@/features/scene/SceneStill'
 import { useScene } from '@/features/scene/useScene'
 import { HOME_CAMERA } from '@/rendering'
