@@ -1,0 +1,151 @@
+import { describe, expect, test } from 'vitest'
+
+import { TRAIT_NAMES } from '@/domain/speaker'
+import type { SoundAnalysis } from '@/domain/sound'
+
+import { createRandom } from '../../dev/fakes/random'
+import { getValue } from '../../dev/fakes/resultValue'
+import { encodeWav } from '../../dev/fakes/wav'
+import { analyzeFile } from '../../dev/node/analyzeFile'
+import { createTemporaryFile, generateToneFile } from '../support/mediaFiles'
+import { createTemporaryDirectory } from '../support/temporaryDirectory'
+
+const SAMPLE_RATE = 22_050
+const VOICE_PITCH_HZ = 150
+
+async function analyzePath(path: string) {
+  return getValue(
+    await analyzeFile(path, await createTemporaryDirectory(), {
+      skipTranscript: true,
+    })
+  ).analysis
+}
+
+async function analyzeChannels(...channels: Float32Array[]) {
+  return analyzePath(
+    await createTemporaryFile('signal.wav', encodeWav(channels, SAMPLE_RATE))
+  )
+}
+
+function createSignal(
+  durationSeconds: number,
+  getSample: (seconds: number) => number
+) {
+  return new Float32Array(durationSeconds * SAMPLE_RATE).map((_, index) =>
+    getSample(index / SAMPLE_RATE)
+  )
+}
+
+/** Harmonic syllables of 300 ms, twice a second, with an RMS near `levelDb` and noise 30 dB below. */
+function createVoice(levelDb: number) {
+  const random = createRandom(1)
+  const amplitude = 10 ** (levelDb / 20)
+  return createSignal(4, (seconds) => {
+    const syllableSeconds = (seconds % 0.5) - 0.2
+    if (syllableSeconds < 0) return amplitude * random(-0.05, 0.05)
+    const harmonics = [1, 2, 3, 4, 5].map(
+      (order) =>
+        Math.sin(2 * Math.PI * VOICE_PITCH_HZ * order * seconds) / order
+    )
+    const envelope = Math.min(
+      1,
+      syllableSeconds / 0.01,
+      (0.3 - syllableSeconds) / 0.1
+    )
+    return amplitude * envelope * harmonics.reduce((sum, value) => sum + value)
+  })
+}
+
+function getMedianPitchHz({ frames }: SoundAnalysis) {
+  const voicedPitchesHz = frames.pitchHz.filter((pitchHz) => pitchHz > 0).sort()
+  return voicedPitchesHz[voicedPitchesHz.length >> 1]
+}
+
+test('the last onset of ten minutes of clicks at 22,050 Hz is within 10 ms', async () => {
+  const clicks = new Float32Array(600 * SAMPLE_RATE)
+  for (let second = 0; second < 600; second++) {
+    const index = (second + 0.5) * SAMPLE_RATE
+    clicks.fill(0.8, index, index + 10)
+  }
+  const { onsetsMs } = await analyzeChannels(clicks)
+  expect(onsetsMs).toHaveLength(600)
+  expect(Math.abs(onsetsMs[599] - 599_500)).toBeLessThanOrEqual(10)
+})
+
+test.each([
+  ['mono 48 kHz AAC', 'tone.m4a', '-ar 48000 -ac 1'],
+  ['5.1 AC-3', 'tone.ac3', '-ar 48000 -ac 6'],
+  ['8 kHz', 'tone.wav', '-ar 8000'],
+  ['24-bit 96 kHz', 'tone.wav', '-ar 96000 -c:a pcm_s24le'],
+  ['float', 'tone.wav', '-c:a pcm_f32le'],
+  ['Opus whose header names 8 kHz', 'tone.opus', '-ar 8000'],
+])(
+  '%s keeps its speed and pitch',
+  async (_description, name, outputArguments) => {
+    const analysis = await analyzePath(
+      await generateToneFile(name, 2, outputArguments)
+    )
+    expect(Math.abs(analysis.durationMs - 2000)).toBeLessThan(50)
+    expect(getMedianPitchHz(analysis)).toBeCloseTo(220, 0)
+  }
+)
+
+test.each([
+  ['inverted', -1],
+  ['silent', 0],
+])('the voice is found when one channel is %s', async (_description, gain) => {
+  const voice = createVoice(-20)
+  const analysis = await analyzeChannels(
+    voice.map((sample) => gain * sample),
+    voice
+  )
+  expect(getMedianPitchHz(analysis)).toBeCloseTo(VOICE_PITCH_HZ, 0)
+})
+
+describe.each([
+  ['digital silence', 3, 0],
+  ['room tone', 3, 0.001],
+  ['a clip of 1 s', 1, 0.001],
+])('%s', (_description, durationSeconds, amplitude) => {
+  async function analyzeNoise() {
+    const random = createRandom(1)
+    const wav = encodeWav(
+      [createSignal(durationSeconds, () => random(-amplitude, amplitude))],
+      SAMPLE_RATE
+    )
+    return getValue(
+      await analyzeFile(
+        await createTemporaryFile('noise.wav', wav),
+        await createTemporaryDirectory()
+      )
+    ).analysis
+  }
+
+  test('has only finite values', async () => {
+    const { frames, speakers, climaxMs } = await analyzeNoise()
+    const series = Object.values(frames).filter(
+      (value) => value instanceof Float32Array
+    )
+    const values = [
+      climaxMs,
+      ...TRAIT_NAMES.map((name) => speakers[0][name]),
+      ...series.flatMap((array) => [...array]),
+    ]
+    expect(values.filter((value) => !Number.isFinite(value))).toEqual([])
+  })
+
+  test('has no onsets and no words', async () => {
+    expect(await analyzeNoise()).toMatchObject({
+      onsetsMs: [],
+      transcript: { status: 'no_speech', lines: [] },
+    })
+  })
+})
+
+test('a voice at -50 dBFS has the onsets and phrases of one at -20 dBFS', async () => {
+  const loud = await analyzeChannels(createVoice(-20))
+  const quiet = await analyzeChannels(createVoice(-50))
+  expect(loud.onsetsMs.length).toBeGreaterThanOrEqual(8)
+  expect(quiet.onsetsMs).toEqual(loud.onsetsMs)
+  expect(quiet.phrases).toEqual(loud.phrases)
+})
