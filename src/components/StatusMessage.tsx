@@ -10,6 +10,8 @@ interface StatusMessageProps {
   title: string
   message: string
   tone?: 'accent' | 'warning'
+  /** Smaller, for a sheet. */
+  isCompact?: boolean
   children?: ReactNode
 }
 
@@ -19,20 +21,29 @@ export function StatusMessage({
   title,
   message,
   tone = 'accent',
+  isCompact = false,
   children,
 }: StatusMessageProps): ReactElement {
   const colors = useColors()
   return (
     <View
       role={tone === 'warning' ? 'alert' : undefined}
-      style={styles.message}
+      style={[styles.message, isCompact && styles.compactMessage]}
     >
       <View
-        style={[styles.badge, { backgroundColor: colors[`${tone}Surface`] }]}
+        style={[
+          styles.badge,
+          isCompact && styles.compactBadge,
+          { backgroundColor: colors[`${tone}Surface`] },
+        ]}
       >
-        <Icon name={icon} size={32} color={tone} />
+        <Icon name={icon} size={isCompact ? 24 : 32} color={tone} />
       </View>
-      <ThemedText role="heading" variant="title" isCentered>
+      <ThemedText
+        role="heading"
+        variant={isCompact ? 'headline' : 'title'}
+        isCentered
+      >
         {title}
       </ThemedText>
       <ThemedText color="textMuted" isCentered>
@@ -67,6 +78,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 8,
   },
+  compactMessage: { paddingHorizontal: 24, paddingVertical: 12, gap: 6 },
+  compactBadge: { width: 52, height: 52, marginBottom: 4 },
   badge: {
     width: 72,
     height: 72,

@@ -13,6 +13,7 @@ import { ImportScreen } from '@/screens/import/ImportScreen'
 import { LibraryScreen } from '@/screens/library/LibraryScreen'
 import { ProcessingScreen } from '@/screens/processing/ProcessingScreen'
 import { SettingsScreen } from '@/screens/settings/SettingsScreen'
+import { ViewerScreen } from '@/screens/viewer/ViewerScreen'
 import { VoicesScreen } from '@/screens/voices/VoicesScreen'
 
 import type { RouteParameters } from './routes'
@@ -56,6 +57,12 @@ export function RootNavigator(): ReactElement {
             contentStyle: { backgroundColor: COLOR_SCHEMES.dark.background },
           }}
         >
+          <Stack.Screen
+            name="Viewer"
+            component={ViewerScreen}
+            // A swipe anywhere but at the edge orbits the sculpture.
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="Voices" component={VoicesScreen} />
         </Stack.Group>
       </Stack.Navigator>

@@ -5,6 +5,7 @@ import type {
 
 import type { Result } from '@/domain/result'
 import type { StopReason } from '@/features/capture/captureState'
+import type { Viewpoint } from '@/features/scene/userCamera'
 import type { ExternalFile } from '@/services/system'
 
 export type RouteParameters = {
@@ -15,7 +16,7 @@ export type RouteParameters = {
   Processing: { soundId: string; stopReason?: StopReason }
   Viewer: { soundId: string }
   Voices: { soundId: string }
-  Export: { soundId: string }
+  Export: { soundId: string; viewpoint?: Viewpoint }
   Settings: undefined
   Licenses: undefined
 }

@@ -1,0 +1,101 @@
+import { type ReactElement, useState } from 'react'
+import { ErrorBoundary } from 'react-error-boundary'
+import { useTranslation } from 'react-i18next'
+import { ActivityIndicator, StyleSheet } from 'react-native'
+
+import { BlockingState } from '@/components/BlockingState'
+import { Button } from '@/components/Button'
+import { Screen } from '@/components/Screen'
+import { ScreenHeader } from '@/components/ScreenHeader'
+import { useColors } from '@/components/useColors'
+import { DEFAULT_VIEW_STATE } from '@/domain/viewState'
+import { useAppInstance } from '@/features/launch/appInstance'
+import { useLibraryItem, useLoadedSound } from '@/features/library/libraryHooks'
+import { saveViewState } from '@/features/library/soundEditing'
+import type { ScreenProps } from '@/navigation/routes'
+
+import { SoundViewer } from './components/SoundViewer'
+
+export function ViewerScreen(props: ScreenProps<'Viewer'>): ReactElement {
+  // A new key mounts the loader again, which repeats a failed load.
+  const [attempt, setAttempt] = useState(0)
+  return (
+    <SoundLoader
+      key={`${props.route.params.soundId}:${attempt}`}
+      {...props}
+      onRetry={() => setAttempt(attempt + 1)}
+    />
+  )
+}
+
+function SoundLoader({
+  navigation,
+  route,
+  onRetry,
+}: ScreenProps<'Viewer'> & { onRetry: () => void }): ReactElement {
+  const { t } = useTranslation(['viewer', 'common'])
+  const { soundId } = route.params
+  const app = useAppInstance()
+  const colors = useColors()
+  const loaded = useLoadedSound(soundId)
+  const soundTitle = useLibraryItem(soundId)?.title
+  const header = (
+    <ScreenHeader
+      title={soundTitle}
+      backColor="text"
+      onBack={() => navigation.pop()}
+    />
+  )
+
+  if (loaded.status === 'loading') {
+    return (
+      <Screen>
+        {header}
+        <ActivityIndicator
+          aria-label={t('loading')}
+          color={colors.textMuted}
+          style={styles.spinner}
+        />
+      </Screen>
+    )
+  }
+
+  if (loaded.status === 'failed') {
+    return (
+      <BlockingState
+        header={header}
+        icon="triangle-alert"
+        title={t('loadFailure.title')}
+        message={t('loadFailure.message')}
+      >
+        <Button label={t('common:retry')} onPress={onRetry} />
+      </BlockingState>
+    )
+  }
+
+  // A stored view state that cannot be drawn must not lock the sound.
+  return (
+    <ErrorBoundary
+      onReset={() => saveViewState(app, soundId, DEFAULT_VIEW_STATE)}
+      fallbackRender={({ resetErrorBoundary }) => (
+        <BlockingState
+          header={header}
+          icon="triangle-alert"
+          title={t('sceneFailure.title')}
+          message={t('sceneFailure.message')}
+        >
+          <Button
+            label={t('sceneFailure.action')}
+            onPress={() => resetErrorBoundary()}
+          />
+        </BlockingState>
+      )}
+    >
+      <SoundViewer loaded={loaded} navigation={navigation} />
+    </ErrorBoundary>
+  )
+}
+
+const styles = StyleSheet.create({
+  spinner: { flex: 1 },
+})

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, type ViewProps } from 'react-native'
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
+
+const FADE_IN_MS = 160
+const FADE_OUT_MS = 320
+
+/** Keeps its layout while hidden. Only its children receive touches. */
+export function FadingView({
+  isVisible,
+  style,
+  ...viewProps
+}: ViewProps & { isVisible: boolean }): ReactElement {
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: isVisible
+      ? withTiming(1, { duration: FADE_IN_MS })
+      : withTiming(0, { duration: FADE_OUT_MS }),
+  }))
+  return (
+    <Animated.View
+      {...viewProps}
+      aria-hidden={!isVisible}
+      style={[isVisible ? styles.visible : styles.hidden, style, fadeStyle]}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  visible: { pointerEvents: 'box-none' },
+  hidden: { pointerEvents: 'none' },
+})

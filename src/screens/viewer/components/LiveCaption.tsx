@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { countSpokenWords } from '@/analysis/transcript/lookup'
+import { RADII } from '@/components/theme'
+import type { SoundAnalysis } from '@/domain/sound'
+import type { PlaybackStore } from '@/features/playback/playbackStore'
+import { findCaptionLine } from '@/features/transcript/lineProgress'
+
+import { SpokenText } from './SpokenText'
+
+/** An opacity of 80%, as the last two digits of a hex colour. */
+const PLATE_ALPHA = 'CC'
+
+interface LiveCaptionProps {
+  analysis: SoundAnalysis
+  playback: PlaybackStore
+  speakerColors: readonly string[]
+  /** The scene's background, which backs the text where it covers the sculpture. */
+  backgroundColor: string
+}
+
+export function LiveCaption({
+  analysis: { transcript, speakers },
+  playback,
+  speakerColors,
+  backgroundColor,
+}: LiveCaptionProps): ReactElement | null {
+  const line = useStore(playback, ({ positionMs, status }) =>
+    status === 'ended' ? null : findCaptionLine(transcript.lines, positionMs)
+  )
+  const spokenWordCount = useStore(playback, ({ positionMs }) =>
+    line ? countSpokenWords(line, positionMs) : 0
+  )
+  if (line === null) return null
+
+  return (
+    <View
+      style={[styles.plate, { backgroundColor: backgroundColor + PLATE_ALPHA }]}
+    >
+      <SpokenText
+        line={line}
+        spokenWordCount={spokenWordCount}
+        spokenColor={speakerColors[speakers[line.speakerIndex].colorIndex]}
+        variant="headline"
+        color="textMuted"
+        isCentered
+        numberOfLines={3}
+        style={styles.caption}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  plate: {
+    marginHorizontal: 16,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderRadius: RADII.thumbnail,
+    alignSelf: 'center',
+    pointerEvents: 'none',
+  },
+  caption: { fontSize: 18, lineHeight: 24 },
+})
