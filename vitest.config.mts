@@ -1,18 +1,59 @@
 import { fileURLToPath } from 'node:url'
 import { defineConfig } from 'vitest/config'
+import { presets, reactNative } from 'vitest-native'
+
+/** Printed on every start of vitest-native, which reads each React Native export. */
+const STARTUP_WARNING_PATTERN =
+  /resolves to two different files|^ProgressBarAndroid has been extracted/
 
 export default defineConfig({
   resolve: {
     alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) },
   },
   test: {
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    onConsoleLog: (log) => !STARTUP_WARNING_PATTERN.test(log),
     projects: [
       {
         extends: true,
         test: {
           name: 'unit',
           include: ['{src,dev,scripts,test}/**/*.test.ts'],
-          testTimeout: 60_000,
+          exclude: ['test/browser/**'],
+        },
+      },
+      {
+        extends: true,
+        plugins: [
+          // Listed explicitly, because auto-detection also mocks navigation.
+          reactNative({
+            presets: [
+              presets.reanimated(),
+              presets.worklets(),
+              presets.gestureHandler(),
+              presets.safeAreaContext(),
+              presets.svg(),
+              presets.vectorIcons(),
+            ],
+          }),
+        ],
+        test: {
+          name: 'screens',
+          include: ['{src,test}/**/*.test.tsx'],
+          setupFiles: ['test/support/screenSetup.ts'],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'browser',
+          include: ['test/browser/**/*.test.ts'],
+          globalSetup: ['test/browser/support/globalSetup.ts'],
+          testTimeout: 240_000,
+          // One Chromium at a time, after the other projects: WebGL uses every core.
+          fileParallelism: false,
+          sequence: { groupOrder: 1 },
         },
       },
     ],

@@ -1,0 +1,16 @@
+import { act, render, waitFor } from '@testing-library/react-native'
+import { expect } from 'vitest'
+
+import { App } from '@/App'
+
+import type { FakeServices } from '../../dev/fakes/fakeServices'
+
+/** Renders the whole app and resolves after its splash screen is hidden. */
+export async function renderApp(services: FakeServices): Promise<void> {
+  services.controls.calls.isSplashScreenHidden = false
+  render(<App services={services} />)
+  await waitFor(() =>
+    expect(services.controls.calls.isSplashScreenHidden).toBe(true)
+  )
+  await act(async () => {})
+}
