@@ -1,5 +1,4 @@
 import { writeFeaturesFile } from '@/analysis/featuresFile'
-import type { Result } from '@/domain/result'
 import { DEFAULT_VIEW_STATE } from '@/domain/viewState'
 import { importFile } from '@/features/import/importFile'
 import {
@@ -26,6 +25,7 @@ import {
   createFakeServices,
   type FakeServices,
 } from '../../dev/fakes/fakeServices'
+import { getValue } from '../../dev/fakes/resultValue'
 import { createSoundAnalysis } from '../../dev/fakes/soundAnalysis'
 import { createSilentWav, SILENT_WAV_SAMPLE_RATE } from '../../dev/fakes/wav'
 
@@ -35,13 +35,7 @@ export interface TestApp extends AppInstance {
 
 const EXAMPLE_DURATION_MS = 1_000
 
-export function getValue<Value>(result: Result<Value>): Value {
-  if (!result.ok)
-    throw new Error(
-      `Expected a success, got ${result.errorCode}: ${result.detail}`
-    )
-  return result.value
-}
+export { getValue }
 
 /** Bundled assets that hold only the named one-second examples. */
 export function createExampleAssets(
