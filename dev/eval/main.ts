@@ -5,12 +5,14 @@ import { evaluatePitch } from './pitch'
 import { evaluateProfiles } from './profiles'
 import type { ReportRow } from './report'
 import { evaluateSpeakers } from './speakers/evaluateSpeakers'
+import { evaluateTranscription } from './transcription'
 
 const TOPICS: Record<string, () => Promise<ReportRow[]>> = {
   pitch: evaluatePitch,
   onsets: evaluateOnsets,
   profiles: evaluateProfiles,
   speakers: evaluateSpeakers,
+  transcription: evaluateTranscription,
 }
 
 async function printTopics(topicNames: string[]): Promise<void> {

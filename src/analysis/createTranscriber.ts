@@ -14,6 +14,11 @@ import {
   WORD_VECTORS_ASSET_PATH,
 } from './transcript/wordVectors'
 
+/** Keeps soft word edges, and gives the decoder silence between utterances. */
+const SEGMENT_MARGIN_MS = 250
+/** Vosk explains steady noise as one word that lasts as long as the noise. */
+const MAX_WORD_DURATION_MS = 2_000
+
 export function createTranscriber(
   core: Pick<AnalysisCore, 'recognizeWords'>,
   bundledAssets: Pick<BundledAssets, 'readAsset'>
@@ -34,16 +39,21 @@ export function createTranscriber(
     if (segments.length === 0) {
       return createSuccess({ status: 'no_speech', lines: [] })
     }
-    const ranges = segments.map(({ startMs, endMs }) => ({ startMs, endMs }))
+    const ranges = segments.map(({ startMs, endMs }) => ({
+      startMs: Math.max(0, startMs - SEGMENT_MARGIN_MS),
+      endMs: endMs + SEGMENT_MARGIN_MS,
+    }))
     const recognition = await core.recognizeWords({ wavPath, ranges }, options)
     if (!recognition.ok) {
       return recognition
     }
-    const words = recognition.value
+    const words = recognition.value.filter(
+      (word) => word.endMs - word.startMs <= MAX_WORD_DURATION_MS
+    )
     if (words.length === 0) {
       return createSuccess({ status: 'no_words', lines: [] })
     }
-    if (!isLikelyEnglish(words)) {
+    if (!isLikelyEnglish(words, segments)) {
       return createSuccess({ status: 'not_english', lines: [] })
     }
     try {

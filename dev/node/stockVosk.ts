@@ -1,0 +1,12 @@
+import { SPEECH_MODEL_DIRECTORY } from '../../scripts/speechModel/paths'
+import { getValue } from '../fakes/resultValue'
+import { runHostCommand } from './hostCommand'
+
+/** Transcribes a mono WAV file with unmodified Vosk, as a baseline. */
+export async function runStockVosk(wavPath: string): Promise<string> {
+  const result = await runHostCommand<string[]>(
+    ['stock-vosk', wavPath, SPEECH_MODEL_DIRECTORY],
+    'transcription_failed'
+  )
+  return getValue(result).join(' ')
+}
