@@ -1,0 +1,37 @@
+import { screen, userEvent } from '@testing-library/react-native'
+import { describe, expect, it, vi } from 'vitest'
+
+import { createFakeServices } from '../dev/fakes/fakeServices'
+import { renderApp } from '../test/support/renderApp'
+
+describe('App', () => {
+  it('opens the library on Retry after a failed launch', async () => {
+    const services = await createFakeServices()
+    vi.spyOn(services.database, 'run').mockImplementationOnce(() => {
+      throw new Error('SQLITE_FULL')
+    })
+    await renderApp(services)
+
+    await userEvent.press(screen.getByRole('button', { name: 'Retry' }))
+
+    expect(await screen.findByText('No sounds yet')).toBeOnTheScreen()
+  })
+
+  it('offers a way back to the library after a render error', async () => {
+    vi.spyOn(console, 'error').mockImplementation(() => {})
+    const services = await createFakeServices()
+    vi.spyOn(
+      services.externalFiles,
+      'subscribeToSharedFiles'
+    ).mockImplementationOnce(() => {
+      throw new Error('Subscription failed')
+    })
+    await renderApp(services)
+
+    await userEvent.press(
+      screen.getByRole('button', { name: 'Back to the library' })
+    )
+
+    expect(await screen.findByText('No sounds yet')).toBeOnTheScreen()
+  })
+})
