@@ -12,8 +12,8 @@ function createLegend(
       .reduce((sum, segment) => sum + segment.endMs - segment.startMs, 0)
     const duration = formatTime(totalMs, texts)
     const defaultLabel = sound.hasSpeech
-      ? texts('legend.speaker', { number: index + 1 })
-      : texts('legend.source')
+      ? texts('speakerLabel', { ns: 'common', number: index + 1 })
+      : texts('sourceLabel', { ns: 'common' })
     return {
       title: label ?? defaultLabel,
       detail:

@@ -178,7 +178,7 @@ export function retainPlayhead({
       halo,
       0,
       halo,
-      packColor(tint, (0.04 + 0.14 * strike) * glow)
+      packColor(tint, (0.02 + 0.07 * strike) * glow)
     )
     addEllipse(x, y, flare, -0.2 * flare, 1.6 * scale, flareColor)
     addEllipse(x, y, 0.1 * flare, 0.5 * flare, 1.6 * scale, flareColor)

@@ -59,7 +59,7 @@ export function packColor(color: LinearColor, intensity: number): PackedColor {
   if (!(peak * intensity > 0)) return 0
   const level = 1 - Math.exp(-peak * intensity)
   const root = 255 * Math.sqrt(level)
-  const white = 0.4 * root * level * level * level * level * level
+  const white = 0.3 * root * level * level * level * level * level
   const scale = (root - white) / peak
   return (
     ((root << 24) |

@@ -89,7 +89,7 @@ function createPlate(
   ]
   const shapes = [
     createRectangle([0, 0, width, height], plate),
-    createStroke(lines),
+    createStroke(lines, { margin: 0.05 * width }),
   ]
   return {
     planes: [{ ...layout, shapes }],
@@ -200,7 +200,15 @@ export function createPitchPlate(
     {
       sprites: [dots.buildSprites()],
       planes: [
-        { ...layout, shapes: [createStroke(phraseBars, { halfWidth: 2 })] },
+        {
+          ...layout,
+          shapes: [
+            createStroke(phraseBars, {
+              halfWidth: 2,
+              margin: 0.05 * layout.width,
+            }),
+          ],
+        },
       ],
     }
   )
@@ -248,7 +256,7 @@ export function createFloorDial(
     yAxis: [0, 0, 1],
     shapes: [
       createFill(createCircle(radius, plate), createCircle(0, plate)),
-      createStroke(lines, { margin: 0.025 }),
+      createStroke(lines, { margin: 0.05 * radius }),
     ],
   }
   const labels = getTicks(0, 359, budgetShare < 1 ? 90 : 30).map((value) => {
@@ -279,7 +287,7 @@ export function createInstrumentStage(
   { bottom, top, radius }: StageLayout
 ): Required<Geometry> {
   const height = top - bottom
-  const width = Math.max(0.2 * height, 0.45 * radius)
+  const width = 0.3 * radius + 0.1 * height
   const innerX = 1.08 * radius
   const [cos, sin] = [Math.cos(0.3), Math.sin(0.3)]
   const yAxis: Vector3 = [0, 1, 0]

@@ -4,7 +4,7 @@ import { packColor, packOpaqueColor, parseLinearColor } from './colors'
 
 /** sRGB hex colors. */
 export const INSTRUMENT_COLORS = {
-  plate: '#1B1D21',
+  plate: '#16181B',
   grid: '#2A2D32',
   edge: '#4A4F56',
   tick: '#858B94',

@@ -19,12 +19,13 @@ import {
 } from '../toolkit/tracks'
 import type { BuildContext, Visualization } from '../visualization'
 
-const RING_COUNTS = { glow: 160, instrument: 96 }
+const RING_COUNTS = { glow: 160, instrument: 110 }
 const SEGMENT_COUNT = 150
 /** Colors are computed for every this many points of a ring. */
 const COLOR_STRIDE = 3
 const LOBE_ORDERS = [2, 3, 4, 5, 6, 7]
 const MAX_SPARK_COUNT = 60
+const STACK_HEIGHT = 5
 const PLAYHEAD_PERIOD_MS = 5_000
 const PLAYHEAD_STEP_MS = 120
 
@@ -37,7 +38,7 @@ const VIEWS: Record<'glow' | 'instrument', HomeView> = {
     distance: 3.5,
     startZoom: 3.2,
   },
-  instrument: { yaw: 0, pitch: 0.4, roll: 0, distance: 14 },
+  instrument: { yaw: 0, pitch: 0.36, roll: 0, distance: 20 },
 }
 
 const ANGLES = Array.from(
@@ -61,26 +62,26 @@ function createRingLayout(context: BuildContext): (progress: number) => Ring {
   const turn = integrateTrack(twist.map((value) => 0.3 + value))
   // Higher voices wind the spiral tighter; the climax is where it leans most.
   const octave = getMean(features.getLogPitchTrack()) - Math.log2(100)
-  const turnRate = lerp(3.2, 7.5, smoothstep(0, 2, octave))
+  const turnRate = lerp(4, 8.5, smoothstep(0, 2, octave))
   const climax = sound.climaxMs / sound.durationMs
   const totalGrowth = sampleTrack(growth, 1)
 
   return (progress) => {
     const extent = sampleTrack(growth, progress) / totalGrowth
     const lean =
-      1.05 * (1 - progress) ** 0.8 +
-      0.3 * (sampleTrack(twist, progress) - 0.5) +
+      1.1 * (1 - progress) ** 0.8 +
+      0.16 * (sampleTrack(twist, progress) - 0.5) +
       0.3 * Math.exp(-(((progress - climax) / 0.2) ** 2)) * (1 - progress)
     const axisAngle = turnRate * sampleTrack(turn, progress)
     const cos = Math.cos(axisAngle)
     const sin = Math.sin(axisAngle)
-    const lift = (sampleTrack(height, progress) - 0.5) * (0.04 + 0.14 * extent)
+    const lift = (sampleTrack(height, progress) - 0.5) * (0.03 + 0.07 * extent)
     // In the Instrument style, time also rises along the plates.
     const isStacked = style === 'instrument'
-    const tilt = isStacked ? 0.45 * lean : lean
+    const tilt = isStacked ? -0.45 * lean : -lean
     return {
       radius: 0.06 + 0.94 * extent ** 1.1,
-      origin: [0, lift + (isStacked ? 3.4 * progress : 0), 0],
+      origin: [0, lift + (isStacked ? STACK_HEIGHT * progress : 0), 0],
       xAxis: [cos, 0, sin],
       yAxis: [-sin * Math.cos(tilt), Math.sin(tilt), cos * Math.cos(tilt)],
     }
@@ -137,7 +138,7 @@ function createRingPlanes(
     const strike = smoothstep(0.6, 1, sampleTrack(onsets, progress))
     const lobes = lobeTracks.map(
       (track, j) =>
-        ((0.006 + 0.022 * ripple) * sampleTrack(track, progress)) /
+        ((0.005 + 0.014 * ripple) * sampleTrack(track, progress)) /
         (1 + 0.7 * j)
     )
     const points = createOutline(ring.radius, lobes, 0.005 * ripple ** 3)
@@ -145,8 +146,8 @@ function createRingPlanes(
     const speakerIndex = colors.getDominantSpeakerIndex(birthMs)
     const hueShift = 0.6 * level + 1.1 * sampleTrack(hue, progress) - 1.2
     const brightness = isGlow
-      ? 2.1 *
-        (0.07 + 0.6 * level ** 4 + 1.4 * strike) *
+      ? 1.4 *
+        (0.06 + 0.55 * level ** 4 + 1.5 * strike) *
         (0.4 + 0.6 * ring.radius)
       : 0.16 + 0.7 * level ** 2
     const pointColors = new Uint32Array(SEGMENT_COUNT + 1)
@@ -187,7 +188,11 @@ function buildSculpture(context: BuildContext): Sculpture {
   const planes = createRingPlanes(context, getRing)
   const stage =
     style === 'instrument'
-      ? createInstrumentStage(context, { bottom: 0, top: 3.4, radius: 1.02 })
+      ? createInstrumentStage(context, {
+          bottom: 0,
+          top: STACK_HEIGHT,
+          radius: 1.02,
+        })
       : {}
 
   const pathLength = Math.max(
