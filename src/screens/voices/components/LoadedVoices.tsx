@@ -38,17 +38,18 @@ export function LoadedVoices({
   const [sharedVoice, setSharedVoice] = useState<Voice>()
 
   const voices = listVoices(analysis, viewState.paletteIndex)
-  const hasFewerVoices =
-    analysis.hasSpeech && voices.length < (analysis.requestedSpeakerCount ?? 0)
+  const hasFewerVoices = voices.length < (analysis.requestedSpeakerCount ?? 0)
 
   return (
     <Screen>
       <ScreenHeader title={t('title')} onBack={onBack}>
-        <SpeakerCountPicker
-          analysis={analysis}
-          isDisabled={change.isBusy}
-          onSelect={(speakerCount) => void change.startChange(speakerCount)}
-        />
+        {analysis.hasSpeech && (
+          <SpeakerCountPicker
+            analysis={analysis}
+            isDisabled={change.isBusy}
+            onSelect={(speakerCount) => void change.startChange(speakerCount)}
+          />
+        )}
       </ScreenHeader>
       <SpeakerCountStatus change={change} />
       <ScrollView

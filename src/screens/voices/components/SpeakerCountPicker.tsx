@@ -24,16 +24,14 @@ interface SpeakerCountPickerProps {
 }
 
 export function SpeakerCountPicker({
-  analysis: { hasSpeech, speakers, requestedSpeakerCount },
+  analysis: { speakers, requestedSpeakerCount },
   isDisabled,
   onSelect,
 }: SpeakerCountPickerProps): ReactElement {
   const { t } = useTranslation(['voices', 'common'])
   const colors = useColors()
   const [isOpen, setIsOpen] = useState(false)
-  const summary = hasSpeech
-    ? t('common:voiceCount', { count: speakers.length })
-    : t('count.none')
+  const summary = t('common:voiceCount', { count: speakers.length })
 
   function selectCount(speakerCount: number | null): void {
     setIsOpen(false)
