@@ -71,6 +71,7 @@ export type ColorSchemeName = keyof typeof COLOR_SCHEMES
 export const FIXED_COLORS = {
   white: '#FFFFFF',
   picture: '#08080E',
+  pictureOutline: 'rgba(255, 255, 255, 0.1)',
   pictureBadge: 'rgba(8, 8, 14, 0.72)',
 }
 

@@ -21,7 +21,7 @@ import { TILE_ASPECT_RATIO } from './TilePicture'
 
 const CANVAS_WIDTH = 240
 /** A tile is too small for the margins that the Viewer leaves. */
-const THUMBNAIL_CAMERA = { ...HOME_CAMERA, zoom: 1.3 }
+const THUMBNAIL_CAMERA = { ...HOME_CAMERA, zoom: 1.15 }
 /** Covers the first draw of a canvas, which compiles its shaders. */
 const PRESENTATION_DELAY_MS = 500
 

@@ -3,7 +3,6 @@ import { Image, StyleSheet, View } from 'react-native'
 
 import { FIXED_COLORS, RADII } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
-import { useColors } from '@/components/useColors'
 
 export const TILE_ASPECT_RATIO = 0.91
 
@@ -13,7 +12,6 @@ interface TilePictureProps {
 }
 
 export function TilePicture({ uri, children }: TilePictureProps): ReactElement {
-  const colors = useColors()
   return (
     <View style={styles.picture}>
       {uri !== null && (
@@ -24,7 +22,7 @@ export function TilePicture({ uri, children }: TilePictureProps): ReactElement {
         />
       )}
       {children}
-      <View style={[styles.outline, { borderColor: colors.border }]} />
+      <View style={styles.outline} />
     </View>
   )
 }
@@ -62,7 +60,7 @@ const styles = StyleSheet.create({
     inset: 0,
     borderRadius: RADII.thumbnail,
     borderWidth: StyleSheet.hairlineWidth,
-    opacity: 0.7,
+    borderColor: FIXED_COLORS.pictureOutline,
   },
   badge: {
     position: 'absolute',

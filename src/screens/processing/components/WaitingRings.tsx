@@ -12,10 +12,10 @@ const RING_DELAY_MS = 110
 const [OUTER_COLOR, INNER_COLOR] = PALETTES[0].speakerColors
 
 const pulse = css.keyframes({
-  '0%': { opacity: 0.16 },
-  '20%': { opacity: 0.95 },
-  '70%': { opacity: 0.16 },
-  '100%': { opacity: 0.16 },
+  '0%': { opacity: 0.35 },
+  '20%': { opacity: 1 },
+  '70%': { opacity: 0.35 },
+  '100%': { opacity: 0.35 },
 })
 
 /** A wave through tilted rings, shown until there is a sculpture to draw. */
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  ring: { position: 'absolute', borderWidth: 1.5, opacity: 0.35 },
+  ring: { position: 'absolute', borderWidth: 2, opacity: 0.35 },
 })
