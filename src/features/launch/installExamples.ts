@@ -89,7 +89,7 @@ export async function installExamples(services: Services): Promise<void> {
   }
   for (const [index, example] of examples.entries()) {
     if (currentIds.has(getExampleId(example))) continue
-    // Descending dates at the epoch sort the examples last, in manifest order.
+    // Only a sort key: it puts the examples last, in manifest order.
     await installExample(services, example, new Date(examples.length - index))
   }
 }

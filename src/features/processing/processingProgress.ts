@@ -27,12 +27,12 @@ export interface ProcessingJob {
   diarization: Diarization | null
 }
 
-/** Approximate shares of the processing time. */
+/** Shares of the overall bar; `decode` also covers the decoding of an import. */
 const STAGE_WEIGHTS: Record<ProcessingStage, number> = {
-  decode: 2,
-  features: 13,
-  speakers: 25,
-  transcript: 56,
+  decode: 12,
+  features: 11,
+  speakers: 23,
+  transcript: 50,
   profiles: 4,
 }
 
