@@ -7,11 +7,11 @@ import { readWavDurationMs } from '../../dev/fakes/wavDuration'
 import { generateToneFile } from '../support/mediaFiles'
 import { getValue } from '../../dev/fakes/resultValue'
 import { expectValidProgress } from '../support/progress'
-import { SERVICE_IMPLEMENTATIONS } from '../support/serviceImplementations'
+import { LOCAL_IMPLEMENTATIONS } from '../support/serviceImplementations'
 
 const DURATION_MS = 3000
 
-describe.each(SERVICE_IMPLEMENTATIONS)(
+describe.each(LOCAL_IMPLEMENTATIONS)(
   'AudioDecoder: %s',
   (_name, createServices) => {
     async function decodeTone(maxDurationMs: number, options?: TaskOptions) {

@@ -3,9 +3,9 @@ import { expect, test } from 'vitest'
 
 import { generateMediaFile } from '../support/mediaFiles'
 import { getValue } from '../../dev/fakes/resultValue'
-import { SERVICE_IMPLEMENTATIONS } from '../support/serviceImplementations'
+import { LOCAL_IMPLEMENTATIONS } from '../support/serviceImplementations'
 
-test.each(SERVICE_IMPLEMENTATIONS)(
+test.each(LOCAL_IMPLEMENTATIONS)(
   'VideoThumbnailer: %s writes to an outputPath of any extension',
   async (_name, createServices) => {
     const { fileSystem, videoThumbnailer } = await createServices()

@@ -39,8 +39,8 @@ function createQueue(context: AudioContext, format: WavFormat): AudioQueue {
   }
 }
 
-export function createWebAudioOutput(): AudioOutput {
-  const context = new AudioContext()
+export function createWebAudioOutput(sampleRate: number): AudioOutput {
+  const context = new AudioContext({ sampleRate })
   return {
     getClockSeconds: () => context.currentTime,
     createQueue: (format) => createQueue(context, format),

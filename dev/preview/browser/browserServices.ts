@@ -49,7 +49,7 @@ export async function createBrowserServices(
   libraryName: string
 ): Promise<Services> {
   const remoteServices = createRemoteServices(
-    await connectToServer(libraryName)
+    await connectToServer(`ws://${location.host}`, libraryName)
   )
   const { fileSystem } = remoteServices
   const sqlJs = await initSqlJs({ locateFile: () => '/packages/sql-wasm.wasm' })

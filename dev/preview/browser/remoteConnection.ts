@@ -24,12 +24,11 @@ interface PendingCall extends TaskOptions {
 const CLOSED_MESSAGE = 'The connection to the preview server is closed'
 
 export async function connectToServer(
+  serverUrl: string,
   libraryName: string
 ): Promise<CallRemote> {
   const query = new URLSearchParams({ library: libraryName })
-  const socket = new WebSocket(
-    `ws://${location.host}${SERVICE_SOCKET_PATH}?${query}`
-  )
+  const socket = new WebSocket(`${serverUrl}${SERVICE_SOCKET_PATH}?${query}`)
   socket.binaryType = 'arraybuffer'
   await new Promise((resolve, reject) => {
     socket.onopen = resolve

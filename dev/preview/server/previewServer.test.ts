@@ -1,23 +1,13 @@
 import { once } from 'node:events'
 import { existsSync } from 'node:fs'
 import { join } from 'node:path'
-import { expect, onTestFinished, test } from 'vitest'
+import { expect, test } from 'vitest'
 import { WebSocket } from 'ws'
 
+import { startTestServer } from '../../../test/support/previewServices'
 import { createTemporaryDirectory } from '../../../test/support/temporaryDirectory'
 import { SERVICE_SOCKET_PATH } from '../protocol'
-import { startPreviewServer } from './previewServer'
 import { createRemoteApi } from './remoteApi'
-
-async function startServer() {
-  const server = await startPreviewServer({
-    port: 0,
-    dataDirectory: await createTemporaryDirectory(),
-    serveBundle: (_request, _response, next) => next(),
-  })
-  onTestFinished(server.close)
-  return server.url
-}
 
 function openSocket(url: string, library: string, origin = url) {
   return once(
@@ -29,14 +19,14 @@ function openSocket(url: string, library: string, origin = url) {
 }
 
 test('serves the page to its own origin', async () => {
-  const url = await startServer()
+  const url = await startTestServer()
   expect(
     (await fetch(`${url}/app.html`, { headers: { origin: url } })).status
   ).toBe(200)
 })
 
 test('refuses a request from another origin', async () => {
-  const response = await fetch(`${await startServer()}/app.html`, {
+  const response = await fetch(`${await startTestServer()}/app.html`, {
     headers: { origin: 'http://other.invalid' },
   })
   expect(response.status).toBe(403)
@@ -44,14 +34,14 @@ test('refuses a request from another origin', async () => {
 
 test('refuses a socket from another origin', async () => {
   await expect(
-    openSocket(await startServer(), 'default', 'http://other.invalid')
+    openSocket(await startTestServer(), 'default', 'http://other.invalid')
   ).rejects.toThrow('401')
 })
 
 test('refuses a library name that is a path', async () => {
-  await expect(openSocket(await startServer(), '../outside')).rejects.toThrow(
-    '401'
-  )
+  await expect(
+    openSocket(await startTestServer(), '../outside')
+  ).rejects.toThrow('401')
 })
 
 test('keeps a path with ".." inside the library', async () => {
