@@ -9,7 +9,10 @@ import {
   reportFailure,
   resolveUserPath,
 } from './commandEnvironment'
-import { exitIfPrerequisiteIsMissing } from './prerequisites'
+import {
+  exitIfPrerequisiteIsMissing,
+  installSpeechModelIfMissing,
+} from './prerequisites'
 
 const SPEAKER_COUNTS = Array.from({ length: MAX_SPEAKER_COUNT }, (_, index) =>
   String(index + 1)
@@ -40,6 +43,7 @@ function printProgress(fraction: number): void {
 }
 
 exitIfPrerequisiteIsMissing()
+if (transcript) await installSpeechModelIfMissing()
 const result = await analyzeFile(
   resolveUserPath(program.args[0]),
   createProcessDirectory(),

@@ -1,4 +1,7 @@
+import { execa } from 'execa'
 import which from 'which'
+
+import { isSpeechModelInstalled } from '../../scripts/speechModel/paths'
 
 /** Each prerequisite is met by any one of its executables. */
 const PREREQUISITES = {
@@ -20,4 +23,14 @@ export function exitIfPrerequisiteIsMissing(): void {
     console.error(`${name} is required and is not on the PATH.`)
   }
   if (missingNames.length > 0) process.exit(1)
+}
+
+/** Writes only to stderr. If it fails, transcription reports `speech_model_unavailable`. */
+export async function installSpeechModelIfMissing(): Promise<void> {
+  if (isSpeechModelInstalled()) return
+  await execa({
+    stdout: process.stderr,
+    stderr: 'inherit',
+    reject: false,
+  })`npm run -s prepare-models`
 }
