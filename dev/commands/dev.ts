@@ -49,8 +49,8 @@ void execa({
   stdio: 'inherit',
   reject: false,
   env: EXPO_ENVIRONMENT,
-})`expo start --dev-client --port ${metroPort}`.then(({ exitCode }) =>
-  process.exit(exitCode ?? 1)
+})`expo start --dev-client --scheme phonolith --port ${metroPort}`.then(
+  ({ exitCode }) => process.exit(exitCode ?? 1)
 )
 
 await waitForMetro(metroUrl)
