@@ -46,7 +46,8 @@ async function createPage(
   visualizations: Visualization[]
 ): Promise<RenderPage> {
   await LoadSkiaWeb({ locateFile: (name: string) => `/${name}` })
-  const skia: SkiaApi = JsiSkApi(CanvasKit)
+  // This build's type declarations lack the typed-array form of MakeVertices.
+  const skia = JsiSkApi(CanvasKit) as unknown as SkiaApi
   const fonts = await loadSceneFonts(skia, {
     readAsset: (assetPath) => fetchBytes(`/assets/${assetPath}`),
   })

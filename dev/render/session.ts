@@ -24,10 +24,10 @@ export interface RenderSession {
   drawFrames(frames: FrameRequest[], maxRowWidth?: number): Promise<Buffer>
 }
 
-/** Runs `use` with a page that can draw the visualizations `ids`, then closes it. */
+/** Runs `action` with a page that can draw the visualizations `ids`, then closes it. */
 export async function withRenderSession<Value>(
   ids: VisualizationId[],
-  use: (session: RenderSession) => Promise<Value>
+  action: (session: RenderSession) => Promise<Value>
 ): Promise<Value> {
   const script = await bundleWithVisualizations(
     'dev/render/page',
@@ -69,7 +69,7 @@ export async function withRenderSession<Value>(
     await page.goto(PAGE_ORIGIN)
     await page.evaluate(script)
 
-    return await use({
+    return await action({
       page,
       addSound: (analysis) => String(sounds.push(encodeAnalysis(analysis)) - 1),
       async drawFrames(frames, maxRowWidth = Number.MAX_SAFE_INTEGER) {

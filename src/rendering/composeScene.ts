@@ -20,9 +20,9 @@ import type { BuildContext, Visualization } from './visualization'
 
 const PAPER_COLOR = '#F5EFE3'
 const INSTRUMENT_BACKGROUND_COLOR = '#0A0B0D'
-const DEFAULT_PREVIEW_GAIN = 0.02
-const FOCUS_SMOOTHING_MS = 1_200
-const FOCUS_POINT_COUNT = 512
+const DEFAULT_PREVIEW_GAIN = 0.025
+const FOCUS_SMOOTHING_MS = 800
+const FOCUS_POINT_COUNT = 1_024
 /** Limits how far smoothing may amplify a nearly constant feature. */
 const MIN_PROPERTY_RANGE = 0.2
 
@@ -62,7 +62,7 @@ function smoothPath(path: Float32Array, sigma: number): Float32Array {
         channelCount: 3,
         length: FOCUS_POINT_COUNT,
       }),
-      Math.max(sigma, 2 / FOCUS_POINT_COUNT)
+      Math.max(sigma, 1 / FOCUS_POINT_COUNT)
     )
   )
   return createPath(FOCUS_POINT_COUNT, (progress) => [

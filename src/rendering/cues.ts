@@ -1,11 +1,11 @@
 /** The events of a sound that the director reacts to. */
+import { estimatePercentiles } from '@/analysis/statistics'
 import { FRAME_HOP_MS } from '@/domain/frames'
 import type { SoundAnalysis } from '@/domain/sound'
 import type { TimeRange } from '@/domain/time'
 
 import { clamp, countUntil } from './math'
 import type { Strike } from './scene'
-import { getPercentiles } from './toolkit/tracks'
 
 /** Keeps flashes at three or fewer in any second (WCAG 2.3.1). */
 export const MIN_STRIKE_INTERVAL_MS = 340
@@ -20,7 +20,7 @@ export const MIN_PAUSE_MS = 700
 
 function getStrongOnsets({ frames, onsetsMs }: SoundAnalysis): Strike[] {
   const { onsetStrength, frameCount } = frames
-  const [threshold] = getPercentiles(onsetStrength, [0.9])
+  const [threshold] = estimatePercentiles(onsetStrength, [0.9])
   const peaks = onsetsMs.map((timeMs) => {
     const center = Math.round(timeMs / FRAME_HOP_MS)
     const end = Math.min(frameCount - 1, center + ONSET_RADIUS_FRAMES)
@@ -30,7 +30,7 @@ function getStrongOnsets({ frames, onsetsMs }: SoundAnalysis): Strike[] {
     }
     return peak
   })
-  const [ceiling] = getPercentiles(new Float32Array(peaks), [0.95])
+  const [ceiling] = estimatePercentiles(new Float32Array(peaks), [0.95])
   const range = Math.max(ceiling - threshold, Number.EPSILON)
   return onsetsMs
     .map((timeMs, i) => ({ timeMs, strength: (peaks[i] - threshold) / range }))

@@ -4,7 +4,7 @@ import { countUntil, lerp, smoothstep, TAU } from './math'
 import type { Scene } from './scene'
 
 const DEFAULT_START_ZOOM = 1.5
-const END_ZOOM = 1.12
+const END_ZOOM = 1.06
 const CLIMAX_ZOOM = 0.92
 const CLIMAX_RADIUS_MS = 3_500
 const STRIKE_ZOOM = 0.035

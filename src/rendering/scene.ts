@@ -36,7 +36,7 @@ export interface Sculpture extends Geometry {
   playheadPath: Float32Array
   /** Light falls off as exp(-fog * depth); default 0. */
   fog?: number
-  /** Gain of geometry before its birth time; default 0.02. */
+  /** Gain of geometry before its birth time; default 0.025. */
   previewGain?: number
   /** Shown in the header of the Instrument style, such as "160 rings". */
   summary?: string

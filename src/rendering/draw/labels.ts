@@ -6,6 +6,7 @@ import { FONT_FAMILIES, type SceneFonts } from './fonts'
 import { getDot, projectPoint, type Rectangle } from './projection'
 
 const MAX_TEXT_WIDTH = 600
+const MIN_GAP = 5
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 }
 /** The cosine below which a label's `normal` counts as turned away. */
 const MIN_FACING = 0.25
@@ -93,7 +94,7 @@ export function retainLabels(
           ALIGNMENT_FRACTIONS[align] * width
         const y = anchor[1] / scale + (offset?.[1] ?? 0) - height / 2
         // The line box is taller than its glyphs.
-        const box = { x, y, width, height: 0.7 * height }
+        const box = { x, y, width: width + MIN_GAP, height: 0.7 * height }
         if (boxes.some((other) => isOverlapping(box, other))) return
         boxes.push(box)
         paragraph.paint(canvas, x, y)

@@ -1,5 +1,7 @@
 import { mat4 } from 'gl-matrix'
 
+import type { SceneStyle } from '@/domain/viewState'
+
 import { HOME_CAMERA, type Camera } from '../camera'
 import { lerp, smoothstep, type Vector3 } from '../math'
 import type { Bounds, SceneObject } from '../scene'
@@ -18,9 +20,11 @@ const REFERENCE_FRAME = { width: REFERENCE_WIDTH, height: 1280 }
 const FILL_WIDTH = 0.86
 const FILL_HEIGHT = 0.82
 /** How far an orbited sculpture may exceed its fitted size. */
-const ORBIT_TOLERANCE = 1.1
+const ORBIT_TOLERANCE = 1.04
 /** In bounding radii; keeps all geometry in front of the camera. */
 const MIN_DISTANCE = 2
+/** Each sculpture's share of the long side; plates must not overlap. */
+const LAYER_SHARES = { glow: 0.62, instrument: 0.51 }
 
 /** A row of a matrix: the weights of x, y and z, then a constant. */
 export type MatrixRow = [number, number, number, number]
@@ -128,10 +132,14 @@ function getLandscapeWeight({ width, height }: Rectangle): number {
 }
 
 /** Staggers a sound and its layer along the long side of `subject`. */
-export function splitSubject(subject: Rectangle): [Rectangle, Rectangle] {
+export function splitSubject(
+  subject: Rectangle,
+  style: SceneStyle
+): [Rectangle, Rectangle] {
   const weight = smoothstep(-0.6, 0.6, Math.log(subject.width / subject.height))
-  const width = subject.width * lerp(0.78, 0.56, weight)
-  const height = subject.height * lerp(0.6, 0.96, weight)
+  const share = LAYER_SHARES[style]
+  const width = subject.width * lerp(0.8, share, weight)
+  const height = subject.height * lerp(share, 0.96, weight)
   const x = subject.x + subject.width - width
   const y = subject.y + subject.height - height
   return [

@@ -160,7 +160,8 @@ export function createRenderer(skia: SkiaApi, fonts: SceneFonts): Renderer {
     const textScale = Math.max(subjectScale, MIN_TEXT_SCALE * frameScale)
     const area =
       retained.overlay?.getContentArea(subjectArea, textScale) ?? subjectArea
-    const areas = scene.objects.length > 1 ? splitSubject(area) : [area]
+    const areas =
+      scene.objects.length > 1 ? splitSubject(area, scene.style) : [area]
     const stride = clamp(Math.round(1 / detail), 1, MAX_STRIDE)
     const playheadOptions = {
       scale: subjectScale * (scene.style === 'glow' ? 1 : 0.6),

@@ -11,8 +11,8 @@ export const SPRITE_CELL_SIZE = 8
 export const MESH_SPACING_OCTAVES = 12
 
 /** During playback, geometry fades from DIM_GAIN + FRESH_GAIN to DIM_GAIN. */
-export const DIM_GAIN = 0.45
-export const FRESH_GAIN = 0.9
+export const DIM_GAIN = 0.55
+export const FRESH_GAIN = 0.8
 export const FADE_MS = 1_200
 
 const PREAMBLE = `
@@ -158,7 +158,9 @@ half4 main(float2 point) {
   float tangentLength = length(jacobian * float2(cos(point.x), sin(point.x)));
   float marginPixels = margin * area / max(tangentLength, 1e-3);
   float offset = point.y * max(1.0, marginPixels / (halfWidth * getLineScale()));
-  return half4(gain * getLineGain() * getLineProfile(offset));
+  // A strip narrower than a pixel would break into dashes.
+  float fade = mix(0.15, 1.0, smoothstep(0.3, 1.1, marginPixels));
+  return half4(gain * fade * getLineGain() * getLineProfile(offset));
 }`
 
 export const DOT_SHADER = `

@@ -1,3 +1,4 @@
+import { estimatePercentiles } from '@/analysis/statistics'
 import {
   MFCC_COUNT,
   UNVOICED_PITCH_HZ,
@@ -8,7 +9,6 @@ import type { AcousticFeature } from '@/domain/viewState'
 import { clamp, lerp } from '../math'
 import { getPrincipalComponents } from './pca'
 import {
-  getPercentiles,
   sampleTrack,
   scaleTrack,
   smoothTrack,
@@ -97,7 +97,7 @@ function projectTimbre(coefficients: Track[]): Track {
 }
 
 function createFeatures(frames: FrameFeatures): Features {
-  const [peakDb] = getPercentiles(frames.rmsDb, [0.98])
+  const [peakDb] = estimatePercentiles(frames.rmsDb, [0.98])
   const ceilingDb = Math.max(peakDb, MIN_LEVEL_CEILING_DB)
   const floorDb = ceilingDb - LOUDNESS_RANGE_DB
   const loudness = resampleFrames(frames.rmsDb).map((levelDb) =>
@@ -143,7 +143,7 @@ function createFeatures(frames: FrameFeatures): Features {
         return scaleTrack(resampleFrames(frames[feature]), 0.01)
       case 'onsetStrength': {
         const track = resampleFrames(frames[feature])
-        const [ceiling] = getPercentiles(track, [0.98])
+        const [ceiling] = estimatePercentiles(track, [0.98])
         return track.map((value) => clamp(value / (ceiling + 1e-6)))
       }
       case 'mfcc':

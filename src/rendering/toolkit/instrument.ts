@@ -1,4 +1,5 @@
 /** Plates and a floor dial for the Instrument style, with true scales. */
+import { estimatePercentiles } from '@/analysis/statistics'
 import { FRAME_HOP_MS, UNVOICED_PITCH_HZ } from '@/domain/frames'
 
 import { clamp, TAU, type Vector3 } from '../math'
@@ -19,7 +20,6 @@ import {
   createStroke,
   type Polyline,
 } from './shapes'
-import { getPercentiles } from './tracks'
 
 /** The points of one plate; `createInstrumentStage` uses twice as many. */
 export const PLATE_POINT_COUNT = 400
@@ -164,7 +164,10 @@ export function createPitchPlate(
 ): Geometry {
   const { sound, colors, texts, features, budgetShare } = context
   const { durationMs, frames } = sound
-  const [low, high] = getPercentiles(features.getLogPitchTrack(), [0.02, 0.98])
+  const [low, high] = estimatePercentiles(
+    features.getLogPitchTrack(),
+    [0.02, 0.98]
+  )
   const octaveCount = clamp(high - low + 0.6, 2, 4)
   const minLogPitch = (low + high - octaveCount) / 2
 

@@ -1,3 +1,5 @@
+import { estimatePercentiles } from '@/analysis/statistics'
+
 import { clamp } from '../math'
 
 /** Values at equal time steps, from the start to the end of a sound. */
@@ -5,7 +7,6 @@ export type Track = Float32Array
 
 /** Fixed, so that the cost of a scene is independent of the duration. */
 export const TRACK_LENGTH = 2048
-const MAX_PERCENTILE_SAMPLE_COUNT = 1024
 
 /** Interpolates linearly; `progress` is clamped to [0, 1]. */
 export function sampleTrack(track: Track, progress: number): number {
@@ -24,28 +25,12 @@ export function getMean(values: Float32Array): number {
   return sum / Math.max(1, values.length)
 }
 
-/** Estimates from a subsample; `fractions` are in [0, 1]. Empty input gives 0. */
-export function getPercentiles(
-  values: Float32Array,
-  fractions: number[]
-): number[] {
-  const count = Math.min(values.length, MAX_PERCENTILE_SAMPLE_COUNT)
-  const sorted = new Float32Array(Math.max(1, count))
-  const stride = values.length / count
-  for (let i = 0; i < count; i++) {
-    // The irregular offset prevents aliasing with a periodic signal.
-    sorted[i] = values[Math.floor((i + ((i * 0.618034) % 1)) * stride)]
-  }
-  sorted.sort()
-  return fractions.map((fraction) => sampleTrack(sorted, fraction))
-}
-
 /**
  * Maps percentiles 2 and 98 to 0 and 1, clamped. A range below `minimumRange`
  * is widened around its middle, so a constant track becomes 0.5.
  */
 export function scaleTrack(track: Track, minimumRange = 0.05): Track {
-  const [low, high] = getPercentiles(track, [0.02, 0.98])
+  const [low, high] = estimatePercentiles(track, [0.02, 0.98])
   const range = Math.max(high - low, minimumRange)
   const middle = (low + high) / 2
   return track.map((value) => clamp(0.5 + (value - middle) / range))

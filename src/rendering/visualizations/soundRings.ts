@@ -3,7 +3,9 @@
  * leans about an axis that turns from ring to ring, which folds the disc into a
  * spiral.
  */
-import { lerp, smoothstep, TAU, type Vector3 } from '../math'
+import { estimatePercentiles } from '@/analysis/statistics'
+
+import { clamp, lerp, smoothstep, TAU, type Vector3 } from '../math'
 import type { Plane, PlanePose } from '../primitives'
 import type { HomeView, Sculpture } from '../scene'
 import { mergeGeometry } from '../toolkit/geometry'
@@ -15,19 +17,22 @@ import {
   getMean,
   integrateTrack,
   sampleTrack,
+  scaleTrack,
   standardizeTrack,
 } from '../toolkit/tracks'
 import type { BuildContext, Visualization } from '../visualization'
 
 const RING_COUNTS = { glow: 160, instrument: 110 }
+const STROKE_MARGINS = { glow: 0.024, instrument: 0.05 }
 const SEGMENT_COUNT = 150
 /** Colors are computed for every this many points of a ring. */
 const COLOR_STRIDE = 3
-const LOBE_ORDERS = [2, 3, 4, 5, 6, 7]
+const LOBE_ORDERS = [2, 3, 4, 5]
+const RIPPLE_ORDER = 17
 const MAX_SPARK_COUNT = 60
 const STACK_HEIGHT = 5
-const PLAYHEAD_PERIOD_MS = 5_000
-const PLAYHEAD_STEP_MS = 120
+const PLAYHEAD_PERIOD_MS = 8_000
+const PLAYHEAD_STEP_MS = 160
 
 const VIEWS: Record<'glow' | 'instrument', HomeView> = {
   glow: {
@@ -47,82 +52,108 @@ const ANGLES = Array.from(
 )
 const COSINES = ANGLES.map(Math.cos)
 const SINES = ANGLES.map(Math.sin)
+/** Indexed by order; the phases differ so that lobes do not align. */
+const WAVES = Array.from({ length: RIPPLE_ORDER + 1 }, (_, order) =>
+  ANGLES.map((angle) => Math.cos(order * (angle + order)))
+)
 
 interface Ring extends PlanePose {
   radius: number
 }
 
+/** Properties of the whole sound, which make its sculpture recognizable. */
+interface Form {
+  /** Radians that the leaning axis turns; higher voices wind tighter. */
+  winding: number
+  /** The lean of the innermost ring; melodic sounds lean more. */
+  lean: number
+  /** Lobes around a ring; one more for each onset per second. */
+  petalCount: number
+  /** Relative to the radius; sustained sounds have deeper petals. */
+  petalDepth: number
+}
+
+function getForm({ sound, features }: BuildContext): Form {
+  const [low, median, high] = estimatePercentiles(
+    features.getLogPitchTrack(),
+    [0.1, 0.5, 0.9]
+  )
+  const onsetsPerSecond = (1000 * sound.onsetsMs.length) / sound.durationMs
+  const sustain = getMean(features.getTrack('rmsDb'))
+  return {
+    winding: lerp(2.2, 7.5, smoothstep(6.5, 8.6, median)),
+    lean: lerp(0.7, 1.3, smoothstep(0.2, 1.2, high - low)),
+    petalCount: clamp(Math.round(2 + onsetsPerSecond), 3, 9),
+    petalDepth: lerp(0.01, 0.12, smoothstep(0.45, 0.8, sustain)),
+  }
+}
+
 /** Returns the pose and radius of the ring at a progress in [0, 1]. */
-function createRingLayout(context: BuildContext): (progress: number) => Ring {
-  const { features, getPropertyTrack, style, sound } = context
-  const height = getPropertyTrack('height', 1 / 30)
+function createRingLayout(
+  { getPropertyTrack, style }: BuildContext,
+  form: Form
+): (progress: number) => Ring {
+  const height = getPropertyTrack('height', 1 / 18)
   const size = getPropertyTrack('size', 1 / 120)
-  const twist = getPropertyTrack('twist', 1 / 40)
-  const growth = integrateTrack(size.map((value) => 0.35 + value))
-  const turn = integrateTrack(twist.map((value) => 0.3 + value))
-  // Higher voices wind the spiral tighter; the climax is where it leans most.
-  const octave = getMean(features.getLogPitchTrack()) - Math.log2(100)
-  const turnRate = lerp(4, 8.5, smoothstep(0, 2, octave))
-  const climax = sound.climaxMs / sound.durationMs
+  const twist = getPropertyTrack('twist', 1 / 24)
+  const growth = integrateTrack(size.map((value) => 0.25 + value))
+  const turn = integrateTrack(twist.map((value) => 0.4 + value))
   const totalGrowth = sampleTrack(growth, 1)
+  // In the Instrument style, time also rises along the plates.
+  const isStacked = style === 'instrument'
 
   return (progress) => {
     const extent = sampleTrack(growth, progress) / totalGrowth
     const lean =
-      1.1 * (1 - progress) ** 0.8 +
-      0.16 * (sampleTrack(twist, progress) - 0.5) +
-      0.3 * Math.exp(-(((progress - climax) / 0.2) ** 2)) * (1 - progress)
-    const axisAngle = turnRate * sampleTrack(turn, progress)
+      form.lean * (1 - progress) ** 0.8 +
+      0.3 * (sampleTrack(twist, progress) - 0.5)
+    const tilt = isStacked ? 0.3 * lean : lean
+    const axisAngle = form.winding * sampleTrack(turn, progress)
     const cos = Math.cos(axisAngle)
     const sin = Math.sin(axisAngle)
-    const lift = (sampleTrack(height, progress) - 0.5) * (0.03 + 0.07 * extent)
-    // In the Instrument style, time also rises along the plates.
-    const isStacked = style === 'instrument'
-    const tilt = isStacked ? -0.45 * lean : -lean
+    const lift = (sampleTrack(height, progress) - 0.5) * (0.05 + 0.13 * extent)
     return {
-      radius: 0.06 + 0.94 * extent ** 1.1,
+      radius: 0.06 + 0.94 * extent ** (isStacked ? 0.6 : 1.1),
       origin: [0, lift + (isStacked ? STACK_HEIGHT * progress : 0), 0],
       xAxis: [cos, 0, sin],
-      yAxis: [-sin * Math.cos(tilt), Math.sin(tilt), cos * Math.cos(tilt)],
+      yAxis: [-sin * Math.cos(tilt), -Math.sin(tilt), cos * Math.cos(tilt)],
     }
   }
 }
 
-/** `lobes` holds one relative amplitude for each of `LOBE_ORDERS`. */
-function createOutline(
-  radius: number,
-  lobes: number[],
-  ripple: number
-): number[] {
-  const radii = new Array<number>(SEGMENT_COUNT + 1).fill(radius)
-  const amplitudes = [...lobes, ripple]
-  for (let j = 0; j < amplitudes.length; j++) {
-    const order = LOBE_ORDERS[j] ?? 19
-    const amplitude = radius * amplitudes[j]
-    const wave = j % 2 === 0 ? COSINES : SINES
-    for (let i = 0; i <= SEGMENT_COUNT; i++) {
-      radii[i] += amplitude * wave[(i * order) % SEGMENT_COUNT]
-    }
+/** A cosine around a ring; `amplitude` is relative to the radius. */
+type Lobe = [order: number, amplitude: number]
+
+function createOutline(radius: number, lobes: Lobe[]): number[] {
+  const pointCount = SEGMENT_COUNT + 1
+  const radii = new Array<number>(pointCount).fill(1)
+  for (const [order, amplitude] of lobes) {
+    const wave = WAVES[order]
+    for (let i = 0; i < pointCount; i++) radii[i] += amplitude * wave[i]
   }
-  const points: number[] = []
-  for (let i = 0; i <= SEGMENT_COUNT; i++) {
-    points.push(radii[i] * COSINES[i], radii[i] * SINES[i])
+  const points = new Array<number>(2 * pointCount).fill(0)
+  for (let i = 0; i < pointCount; i++) {
+    points[2 * i] = radius * radii[i] * COSINES[i]
+    points[2 * i + 1] = radius * radii[i] * SINES[i]
   }
   return points
 }
 
 function createRingPlanes(
   context: BuildContext,
+  form: Form,
   getRing: (progress: number) => Ring
 ): Plane[] {
   const { sound, colors, features, style, getPropertyTrack } = context
   const isGlow = style === 'glow'
-  const ringCount = Math.round(
-    RING_COUNTS[style] * Math.sqrt(context.budgetShare)
-  )
+  const ringCount = Math.round(RING_COUNTS[style] * context.budgetShare ** 0.8)
   const intensity = getPropertyTrack('intensity', 0.25 / ringCount)
   const hue = getPropertyTrack('hue', 1 / ringCount)
   const turbulence = getPropertyTrack('turbulence', 1 / 40)
+  const swell = scaleTrack(features.getTrack('rmsDb', 1 / 20))
+  // Equalizes sounds that are loud throughout and sounds with rare peaks.
+  const exposure =
+    0.62 / (0.14 + 0.6 * getMean(intensity.map((value) => value ** 4)))
   const onsets = features.getTrack('onsetStrength')
   const lobeTracks = LOBE_ORDERS.map((_, j) =>
     standardizeTrack(features.getMfccTrack(j + 1, 1 / 25))
@@ -136,18 +167,21 @@ function createRingPlanes(
     const level = sampleTrack(intensity, progress)
     const ripple = sampleTrack(turbulence, progress)
     const strike = smoothstep(0.6, 1, sampleTrack(onsets, progress))
-    const lobes = lobeTracks.map(
-      (track, j) =>
-        ((0.005 + 0.014 * ripple) * sampleTrack(track, progress)) /
-        (1 + 0.7 * j)
-    )
-    const points = createOutline(ring.radius, lobes, 0.005 * ripple ** 3)
+    const points = createOutline(ring.radius, [
+      ...lobeTracks.map((track, j): Lobe => [
+        LOBE_ORDERS[j],
+        ((0.005 + 0.016 * ripple) * sampleTrack(track, progress)) /
+          (1 + 0.7 * j),
+      ]),
+      [form.petalCount, form.petalDepth * sampleTrack(swell, progress)],
+      [RIPPLE_ORDER, 0.006 * ripple ** 3],
+    ])
 
     const speakerIndex = colors.getDominantSpeakerIndex(birthMs)
-    const hueShift = 0.6 * level + 1.1 * sampleTrack(hue, progress) - 1.2
+    const hueShift = 0.7 * level + 1.5 * sampleTrack(hue, progress) - 1.3
     const brightness = isGlow
-      ? 1.4 *
-        (0.06 + 0.55 * level ** 4 + 1.5 * strike) *
+      ? exposure *
+        (0.07 + 0.6 * level ** 4 + 1.5 * strike) *
         (0.4 + 0.6 * ring.radius)
       : 0.16 + 0.7 * level ** 2
     const pointColors = new Uint32Array(SEGMENT_COUNT + 1)
@@ -164,7 +198,10 @@ function createRingPlanes(
     }
 
     const shapes = [
-      createStroke([{ points, colors: pointColors }], { birthMs }),
+      createStroke([{ points, colors: pointColors }], {
+        birthMs,
+        margin: STROKE_MARGINS[style],
+      }),
     ]
     const sparkCount = isGlow ? MAX_SPARK_COUNT * strike * ring.radius : 0
     const sparks = Array.from({ length: sparkCount }, (): Dot => {
@@ -184,8 +221,9 @@ function createRingPlanes(
 
 function buildSculpture(context: BuildContext): Sculpture {
   const { sound, style, texts } = context
-  const getRing = createRingLayout(context)
-  const planes = createRingPlanes(context, getRing)
+  const form = getForm(context)
+  const getRing = createRingLayout(context, form)
+  const planes = createRingPlanes(context, form, getRing)
   const stage =
     style === 'instrument'
       ? createInstrumentStage(context, {
