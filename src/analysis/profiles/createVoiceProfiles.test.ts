@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest'
 
-import { FRAME_HOP_MS, MFCC_COUNT } from '@/domain/frames'
+import { FRAME_HOP_MS } from '@/domain/frames'
 import { TRAIT_NAMES, type TraitName } from '@/domain/speaker'
 
 import { createEmptyFrames } from '../featuresFile'
@@ -14,8 +14,7 @@ const AVERAGE_VOICE = {
   swingSemitones: 5,
   swingsPerSecond: 1.5,
   centroidHz: 1_000,
-  onsetStrength: 0.26,
-  timbreStep: 3,
+  pulsesPerSecond: 5,
   roughness: 0.19,
 }
 type VoiceOverrides = Partial<typeof AVERAGE_VOICE>
@@ -30,12 +29,11 @@ function profileVoices(...speakers: VoiceOverrides[]) {
     }
     const seconds = (index * FRAME_HOP_MS) / 1000
     const swing = Math.sin(2 * Math.PI * voice.swingsPerSecond * seconds)
-    frames.rmsDb[index] = -20
+    frames.rmsDb[index] =
+      -20 + 5 * Math.sin(2 * Math.PI * voice.pulsesPerSecond * seconds)
     frames.pitchHz[index] =
       voice.pitchHz * 2 ** ((voice.swingSemitones * swing) / 12)
     frames.spectralCentroid[index] = voice.centroidHz
-    frames.onsetStrength[index] = voice.onsetStrength
-    frames.mfcc[index * MFCC_COUNT + 1] = index * voice.timbreStep
     frames.roughness[index] = voice.roughness
   }
   const turnMs = TURN_FRAME_COUNT * FRAME_HOP_MS
@@ -50,8 +48,7 @@ function profileVoices(...speakers: VoiceOverrides[]) {
 test.each<[TraitName, VoiceOverrides, VoiceOverrides]>([
   ['range', { swingSemitones: 3 }, { swingSemitones: 8 }],
   ['texture', { centroidHz: 1_500 }, { centroidHz: 650 }],
-  ['rhythm', { onsetStrength: 0.18 }, { onsetStrength: 0.35 }],
-  ['rhythm', { timbreStep: 2.5 }, { timbreStep: 3.5 }],
+  ['rhythm', { pulsesPerSecond: 3 }, { pulsesPerSecond: 7 }],
   ['contour', { swingsPerSecond: 1 }, { swingsPerSecond: 2 }],
   ['roughness', { roughness: 0.1 }, { roughness: 0.4 }],
 ])('%s is low for %o and high for %o', (trait, low, high) => {

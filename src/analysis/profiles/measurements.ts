@@ -1,18 +1,17 @@
 import {
   FRAME_HOP_MS,
-  MFCC_COUNT,
   UNVOICED_PITCH_HZ,
   type FrameFeatures,
 } from '@/domain/frames'
 import type { TimeRange } from '@/domain/time'
 
 import { estimatePercentiles } from '../statistics'
+import { measurePulseRate } from './pulseRate'
 
 const MIN_ACTIVE_LEVEL_DB = -45
 const SEMITONES_PER_OCTAVE = 12
 /** A larger step between frames is a tracking error or a new note. */
 const MAX_GLIDE_SEMITONES = 2
-const TIMBRE_LAG_FRAME_COUNT = 3
 /** Below this voiced share, as in drums, timbre is measured on all frames. */
 const MIN_VOICED_FRACTION = 0.25
 const MIN_CENTROID_HZ = 50
@@ -24,9 +23,7 @@ export interface VoiceMeasurements {
   pitchSpeedSemitonesPerSecond: number
   /** Negated mean natural logarithm of the spectral centroid in Hz. */
   darkness: number
-  onsetStrength: number
-  /** Mean distance between MFCC vectors 30 ms apart. */
-  timbreChange: number
+  pulsesPerSecond: number
   logRoughness: number
 }
 
@@ -39,7 +36,7 @@ export function measureVoice(
   frames: FrameFeatures,
   ranges: TimeRange[]
 ): MeasuredVoice {
-  const { pitchHz, spectralCentroid, onsetStrength, roughness } = frames
+  const { pitchHz, spectralCentroid, rmsDb, roughness } = frames
   const active = listActiveFrames(frames, ranges)
   const voiced = active.filter((index) => pitchHz[index] !== UNVOICED_PITCH_HZ)
   const timbral =
@@ -55,10 +52,7 @@ export function measureVoice(
       darkness: -computeMean(timbral, (index) =>
         Math.log(Math.max(MIN_CENTROID_HZ, spectralCentroid[index]))
       ),
-      onsetStrength: computeMean(active, (index) => onsetStrength[index]),
-      timbreChange: computeMean(active, (index) =>
-        measureTimbreChange(frames, index)
-      ),
+      pulsesPerSecond: measurePulseRate(rmsDb, active),
       logRoughness: Math.log(
         MIN_ROUGHNESS + computeMean(timbral, (index) => roughness[index])
       ),
@@ -109,16 +103,4 @@ function measurePitchSpeed(pitchHz: Float32Array, voiced: number[]): number {
     .map((index) => getSemitoneDistance(pitchHz[index], pitchHz[index - 1]))
     .filter((semitones) => semitones < MAX_GLIDE_SEMITONES)
   return (computeMean(glides, (semitones) => semitones) * 1000) / FRAME_HOP_MS
-}
-
-function measureTimbreChange({ mfcc }: FrameFeatures, index: number): number {
-  const current = index * MFCC_COUNT
-  const earlier = Math.max(0, index - TIMBRE_LAG_FRAME_COUNT) * MFCC_COUNT
-  let squareSum = 0
-  // Coefficient 0 is level, not timbre.
-  for (let order = 1; order < MFCC_COUNT; order++) {
-    const difference = mfcc[current + order] - mfcc[earlier + order]
-    squareSum += difference * difference
-  }
-  return Math.sqrt(squareSum)
 }

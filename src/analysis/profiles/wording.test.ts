@@ -33,6 +33,12 @@ test('the metaphor follows the most distinctive trait', () => {
   )
 })
 
+test('the metaphor is not about a trait that contradicts the archetype', () => {
+  const traits = { ...AVERAGE_TRAITS, rhythm: 1, texture: 0.6 }
+
+  expect(selectMetaphor(traits, 'tide', [])).toBe('tide.texture')
+})
+
 test('getCardText translates the keys', () => {
   expect(
     getCardText({

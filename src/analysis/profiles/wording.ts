@@ -18,8 +18,8 @@ export type MetaphorKey = `${Archetype}.${TraitName}`
 const ADJECTIVE_SCALES: Record<TraitName, AdjectiveKey[]> = {
   range: ['focused', 'centered', 'poised', 'balanced', 'open', 'expressive', 'sweeping', 'soaring'],
   texture: ['silvery', 'bright', 'airy', 'clear', 'rounded', 'warm', 'mellow', 'deep'],
-  rhythm: ['serene', 'unhurried', 'gentle', 'easygoing', 'lively', 'nimble', 'quick', 'crisp'],
-  contour: ['still', 'steady', 'calm', 'even', 'flowing', 'lilting', 'melodic', 'playful'],
+  rhythm: ['measured', 'unhurried', 'gentle', 'easygoing', 'lively', 'nimble', 'quick', 'crisp'],
+  contour: ['level', 'steady', 'calm', 'even', 'flowing', 'lilting', 'melodic', 'playful'],
   roughness: ['pure', 'silken', 'smooth', 'polished', 'earthy', 'grainy', 'husky', 'rugged'],
 }
 
@@ -34,7 +34,11 @@ export function selectAdjectives(
   traits: Traits,
   archetype: Archetype
 ): VoiceProfile['adjectives'] {
-  const [first, second, third] = rankTraits(traits, archetype).map((name) => {
+  const ranking = rankTraits((name) => {
+    const agreement = measureAgreement(traits, archetype, name)
+    return Math.abs(agreement) + (agreement > 0 ? AGREEMENT_BONUS : 0)
+  })
+  const [first, second, third] = ranking.map((name) => {
     const scale = ADJECTIVE_SCALES[name]
     const index = Math.floor(traits[name] * scale.length)
     return scale[Math.min(index, scale.length - 1)]
@@ -43,7 +47,7 @@ export function selectAdjectives(
 }
 
 /**
- * Returns the archetype's metaphor for the most distinctive trait, skipping
+ * Returns the archetype's metaphor for the trait that fits it best, skipping
  * `usedKeys`. Each archetype has more metaphors than a sound has speakers.
  */
 export function selectMetaphor(
@@ -51,18 +55,23 @@ export function selectMetaphor(
   archetype: Archetype,
   usedKeys: string[]
 ): MetaphorKey {
-  return rankTraits(traits, archetype)
+  return rankTraits((name) => measureAgreement(traits, archetype, name))
     .map((name): MetaphorKey => `${archetype}.${name}`)
     .filter((key) => !usedKeys.includes(key))[0]
 }
 
-function rankTraits(traits: Traits, archetype: Archetype): TraitName[] {
-  function getSalience(name: TraitName): number {
-    const offset = traits[name] - TRAIT_MIDPOINT
-    const agrees = offset * (PROTOTYPES[archetype][name] - TRAIT_MIDPOINT) > 0
-    return Math.abs(offset) + (agrees ? AGREEMENT_BONUS : 0)
-  }
+/** Returns the score's distance from average, negative away from the prototype. */
+function measureAgreement(
+  traits: Traits,
+  archetype: Archetype,
+  name: TraitName
+): number {
+  const direction = Math.sign(PROTOTYPES[archetype][name] - TRAIT_MIDPOINT)
+  return direction * (traits[name] - TRAIT_MIDPOINT)
+}
+
+function rankTraits(getPriority: (name: TraitName) => number): TraitName[] {
   return [...TRAIT_NAMES].sort(
-    (first, second) => getSalience(second) - getSalience(first)
+    (first, second) => getPriority(second) - getPriority(first)
   )
 }

@@ -4,7 +4,7 @@ import type { Traits } from '@/domain/speaker'
 export const FIGURE_RADIUS = 100
 
 const POINTS_PER_LOBE = 32
-const RIPPLES_PER_LOBE = 5
+const RIPPLES_PER_LOBE = 4
 
 export interface FigureRing {
   /** SVG path data. */
@@ -33,9 +33,9 @@ function interpolate(from: number, to: number, fraction: number): number {
 }
 
 function createRingPath(traits: Traits, scale: number): string {
-  const lobeCount = Math.round(interpolate(3, 9, traits.rhythm))
+  const lobeCount = Math.round(interpolate(5, 10, traits.rhythm))
   const pointCount = lobeCount * POINTS_PER_LOBE
-  const twist = (interpolate(0.3, 6, traits.contour) * (1 - scale)) / lobeCount
+  const twist = (interpolate(1.2, 7, traits.contour) * (1 - scale)) / lobeCount
 
   const points = Array.from({ length: pointCount }, (_, index) => {
     const phase = (2 * Math.PI * index) / POINTS_PER_LOBE
@@ -53,9 +53,9 @@ function getOutlineRadius(traits: Traits, phase: number): number {
   const roundInset = (1 - Math.cos(phase)) / 2
   const pointedInset = Math.abs(Math.sin(phase / 2))
   const lobeInset =
-    interpolate(0.12, 0.46, traits.range) *
+    interpolate(0.15, 0.44, traits.range) *
     interpolate(pointedInset, roundInset, traits.texture)
   const rippleInset =
-    0.03 * traits.roughness ** 2 * (1 - Math.cos(RIPPLES_PER_LOBE * phase))
+    0.022 * traits.roughness ** 2 * (1 - Math.cos(RIPPLES_PER_LOBE * phase))
   return 1 - lobeInset - rippleInset
 }
