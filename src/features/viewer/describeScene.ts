@@ -21,8 +21,8 @@ export function describeScene({
   const sentences = [
     i18n.t(`viewer:description.${isFinished ? 'finished' : 'growing'}`, {
       visualization: i18n.t(`scene:visualizations.${visualization}`),
+      summary: i18n.t(`viewer:picker.descriptions.${visualization}`),
     }),
-    i18n.t(`viewer:picker.descriptions.${visualization}`),
     i18n.t('viewer:description.look', {
       palette: i18n.t(`scene:palettes.${PALETTES[paletteIndex].id}`),
       style: i18n.t(`viewer:look.styles.${style}`),

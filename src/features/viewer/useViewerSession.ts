@@ -4,20 +4,20 @@ import { useStore } from 'zustand'
 import type { Scene } from '@/rendering'
 
 import { useAppInstance } from '../launch/appInstance'
-import { useLoadedSound } from '../library/libraryHooks'
 import type { LoadedSound } from '../library/loadedSounds'
 import { saveViewState } from '../library/soundEditing'
 import type { PlaybackStore } from '../playback/playbackStore'
 import { useIsScreenVisible, usePlayback } from '../playback/usePlayback'
 import { type CameraStore, createCameraStore } from '../scene/cameraStore'
 import { useScene } from '../scene/useScene'
+import { useLayer } from './useLayer'
 import { createViewStateStore, type ViewStateEditor } from './viewStateStore'
 
 export interface ViewerSession extends ViewStateEditor {
   scene: Scene
   playback: PlaybackStore
   camera: CameraStore
-  /** Null without a layer, while it loads, and if it failed to load. */
+  /** Null without a layer, and if it failed to load. */
   layer: LoadedSound | null
   hasLayerFailed: boolean
 }
@@ -43,7 +43,7 @@ export function useViewerSession({
   const isVisible = useIsScreenVisible()
   useEffect(() => flushViewState, [flushViewState, isVisible])
 
-  const layerState = useLoadedSound(viewState.layerSoundId)
+  const layerState = useLayer(viewState.layerSoundId)
   const layer = layerState?.status === 'ready' ? layerState : null
   const layerWavPath = layer?.wavPath
   const durationMs = Math.max(

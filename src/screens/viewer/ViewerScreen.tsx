@@ -38,6 +38,13 @@ function SoundLoader({
   const app = useAppInstance()
   const colors = useColors()
   const loaded = useLoadedSound(soundId)
+  // Waiting for a stored layer avoids building the scene and starting twice.
+  const layer = useLoadedSound(
+    loaded.status === 'ready' ? loaded.viewState.layerSoundId : null
+  )
+  const [hasOpened, setHasOpened] = useState(false)
+  if (!hasOpened && loaded.status === 'ready' && layer?.status !== 'loading')
+    setHasOpened(true)
   const soundTitle = useLibraryItem(soundId)?.title
   const header = (
     <ScreenHeader
@@ -47,7 +54,10 @@ function SoundLoader({
     />
   )
 
-  if (loaded.status === 'loading') {
+  if (
+    loaded.status === 'loading' ||
+    (loaded.status === 'ready' && !hasOpened)
+  ) {
     return (
       <Screen>
         {header}

@@ -10,6 +10,7 @@ import { PALETTES } from '@/rendering'
 import { EdgeFade } from './EdgeFade'
 import { FadingView } from './FadingView'
 import { LiveCaption } from './LiveCaption'
+import { OrbitHint } from './OrbitHint'
 import { Toolbar, type ToolName } from './Toolbar'
 import { Transport } from './Transport'
 
@@ -25,7 +26,7 @@ interface BottomControlsProps {
 }
 
 export function BottomControls({
-  session: { scene, viewState, playback },
+  session: { scene, viewState, playback, camera },
   analysis,
   isVisible,
   isCaptionVisible,
@@ -48,6 +49,7 @@ export function BottomControls({
       <FadingView isVisible={isVisible} style={StyleSheet.absoluteFill}>
         <EdgeFade edge="bottom" color={backgroundColor} style={styles.fade} />
       </FadingView>
+      {isCaptionVisible && <OrbitHint playback={playback} camera={camera} />}
       {isCaptionVisible && (
         <LiveCaption {...soundProps} backgroundColor={backgroundColor} />
       )}
@@ -77,5 +79,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   fade: { top: 0 },
-  controls: { paddingTop: 12, gap: 10 },
+  controls: { paddingTop: 12, gap: 14 },
 })

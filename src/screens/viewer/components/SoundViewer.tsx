@@ -26,7 +26,7 @@ import { ViewerNotice } from './ViewerNotice'
 
 /** The heights at the default text size, used until they are measured. */
 const INITIAL_TOP_HEIGHT = 96
-const INITIAL_BOTTOM_HEIGHT = 150
+const INITIAL_BOTTOM_HEIGHT = 160
 const CAPTION_HEIGHT = 32
 
 interface SoundViewerProps {
@@ -58,14 +58,12 @@ export function SoundViewer({
   const [topHeight, setTopHeight] = useState(INITIAL_TOP_HEIGHT)
   const [bottomHeight, setBottomHeight] = useState(INITIAL_BOTTOM_HEIGHT)
   const [sheetHeight, setSheetHeight] = useState(INITIAL_BOTTOM_HEIGHT)
-  const captionHeight =
-    analysis.transcript.lines.length > 0 ? CAPTION_HEIGHT : 0
   const insets = hasSheet
     ? {
         top: safeTop + (isHeaderVisible ? HEADER_HEIGHT : 0),
         bottom: sheetHeight,
       }
-    : { top: safeTop + topHeight, bottom: bottomHeight + captionHeight }
+    : { top: safeTop + topHeight, bottom: bottomHeight + CAPTION_HEIGHT }
 
   function openExport(): void {
     session.flushViewState()

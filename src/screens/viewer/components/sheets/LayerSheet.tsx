@@ -6,6 +6,7 @@ import { Button } from '@/components/Button'
 import { SCREEN_MARGIN } from '@/components/theme'
 import { StatusMessage } from '@/components/StatusMessage'
 import { useLibraryItems } from '@/features/library/libraryHooks'
+import type { PlaybackStore } from '@/features/playback/playbackStore'
 import type { ViewStateEditor } from '@/features/viewer/viewStateStore'
 import { PALETTES } from '@/rendering'
 
@@ -15,11 +16,13 @@ import { SceneSheet, type SheetProps } from './SceneSheet'
 interface LayerSheetProps extends SheetProps {
   editor: ViewStateEditor
   soundId: string
+  playback: PlaybackStore
 }
 
 export function LayerSheet({
   editor: { viewState, updateViewState },
   soundId,
+  playback,
   ...sheetProps
 }: LayerSheetProps): ReactElement {
   const { t } = useTranslation('viewer')
@@ -27,6 +30,13 @@ export function LayerSheet({
     ({ id, status }) => id !== soundId && status === 'ready'
   )
   const { layerSoundId, paletteIndex } = viewState
+
+  function selectLayer(selectedId: string): void {
+    updateViewState({ layerSoundId: selectedId })
+    // This sheet has no transport, and a layer is chosen by listening.
+    const { status, play } = playback.getState()
+    if (status !== 'playing') play()
+  }
 
   return (
     <SceneSheet
@@ -68,7 +78,7 @@ export function LayerSheet({
             item={item}
             layerColors={PALETTES[paletteIndex].layerColors}
             isSelected={item.id === layerSoundId}
-            onSelect={() => updateViewState({ layerSoundId: item.id })}
+            onSelect={() => selectLayer(item.id)}
           />
         )}
       />

@@ -16,10 +16,10 @@ import { createSparklineLevels } from '@/features/viewer/sparkline'
 
 import { PickerField } from './PickerField'
 
-const SPARKLINE_BAR_PITCH = 4
-const SPARKLINE_HEIGHT = 20
+const SPARKLINE_BAR_PITCH = 4.5
+const SPARKLINE_HEIGHT = 17
 /** The screen width that the margins, pickers and icons of a row occupy. */
-const FIXED_ROW_WIDTH = 308
+const FIXED_ROW_WIDTH = 314
 /** Larger text takes the sparkline's space. */
 const MAX_SPARKLINE_FONT_SCALE = 1.1
 

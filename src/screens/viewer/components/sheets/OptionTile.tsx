@@ -67,7 +67,7 @@ export function OptionTile({
       </View>
       <ThemedText
         variant="badge"
-        weight={isSelected ? 'semibold' : 'regular'}
+        weight="regular"
         color={isSelected ? 'accent' : 'text'}
         isCentered
         numberOfLines={2}
@@ -85,5 +85,10 @@ const styles = StyleSheet.create({
   pressed: { opacity: PRESSED_OPACITY },
   picture: { borderRadius: RADII.thumbnail, overflow: 'hidden' },
   outline: { borderRadius: RADII.thumbnail },
-  label: { marginHorizontal: -4, fontSize: 12, lineHeight: 15 },
+  label: {
+    marginHorizontal: -4,
+    fontSize: 12,
+    lineHeight: 15,
+    letterSpacing: -0.2,
+  },
 })

@@ -136,5 +136,10 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1 },
   pressed: { opacity: PRESSED_OPACITY },
   // Android hides a view with opacity 0 from screen readers.
-  spinner: { width: '100%', height: '100%', opacity: 0.011 },
+  spinner: {
+    width: '100%',
+    height: '100%',
+    backgroundColor: 'transparent',
+    opacity: 0.011,
+  },
 })

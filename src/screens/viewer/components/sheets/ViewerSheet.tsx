@@ -56,6 +56,13 @@ export function ViewerSheet({
         />
       )
     case 'layer':
-      return <LayerSheet {...sheetProps} editor={session} soundId={sound.id} />
+      return (
+        <LayerSheet
+          {...sheetProps}
+          editor={session}
+          soundId={sound.id}
+          playback={playback}
+        />
+      )
   }
 }

@@ -1,0 +1,77 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { expect } from 'vitest'
+
+import {
+  EXAMPLE_MANIFEST_PATH,
+  serializeExampleManifest,
+} from '@/features/launch/exampleFormat'
+import { ViewerScreen } from '@/screens/viewer/ViewerScreen'
+
+import {
+  createFakeServices,
+  type FakeServices,
+} from '../../dev/fakes/fakeServices'
+import { type SeededSound, seedLibrary } from '../../dev/fakes/seedLibrary'
+import { renderScreen } from './renderScreen'
+import { readSound } from './testApp'
+
+/** Opens the first of `sounds`, in a library without examples. */
+export async function openViewer(
+  sounds: SeededSound[] = [{ title: 'Kitchen talk' }],
+  prepare?: (services: FakeServices, soundIds: string[]) => unknown
+) {
+  const services = await createFakeServices()
+  const { bundledAssets } = services
+  services.bundledAssets = {
+    ...bundledAssets,
+    readAsset: async (path) =>
+      path === EXAMPLE_MANIFEST_PATH
+        ? new TextEncoder().encode(serializeExampleManifest([]))
+        : bundledAssets.readAsset(path),
+  }
+  const soundIds = await seedLibrary(services, sounds)
+  await prepare?.(services, soundIds)
+  const [soundId] = soundIds
+  const { app, navigation } = await renderScreen(
+    services,
+    'Viewer',
+    ViewerScreen,
+    { soundId }
+  )
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Opening the sound')).toBeNull()
+  )
+  await act(async () => {})
+  const { controls } = services
+  return {
+    app,
+    controls,
+    navigation,
+    services,
+    soundIds,
+    /** The stored sound, as the next launch would load it. */
+    readStoredSound: () => readSound(app, soundId),
+    getOutput: () => controls.calls.playbacks.at(-1)!,
+    advanceAudio: (elapsedMs: number) =>
+      act(async () => controls.audioClock.emit(elapsedMs)),
+  }
+}
+
+export async function pressControl(
+  name: string | RegExp,
+  role = 'button'
+): Promise<void> {
+  await act(async () => fireEvent.press(screen.getByRole(role, { name })))
+}
+
+export async function layOut(
+  element: ReturnType<typeof screen.getByRole>,
+  width: number,
+  height: number
+): Promise<void> {
+  await act(async () =>
+    fireEvent(element, 'layout', {
+      nativeEvent: { layout: { x: 0, y: 0, width, height } },
+    })
+  )
+}
