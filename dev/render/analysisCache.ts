@@ -7,6 +7,7 @@ import { createSuccess, type Result } from '@/domain/result'
 import type { SoundAnalysis } from '@/domain/sound'
 
 import { createProcessDirectory } from '../commands/commandEnvironment'
+import { installSpeechModelIfMissing } from '../commands/prerequisites'
 import { PROJECT_ROOT } from '../node/hostBuild'
 import { decodeAnalysis, encodeAnalysis } from './analysisCodec'
 
@@ -56,6 +57,7 @@ export async function analyzeFileCached(
     return createSuccess(decodeAnalysis(await readFile(cachePath)))
   }
 
+  if (!skipTranscript) await installSpeechModelIfMissing()
   // Imported here, because loading the pipeline takes longer than a cache hit.
   const { analyzeFile } = await import('../node/analyzeFile')
   const result = await analyzeFile(filePath, createProcessDirectory(), {

@@ -17,7 +17,7 @@ const MAX_HUE_SHIFT = 2
 const RAMP_STEPS_PER_UNIT = 24
 /** OKLab hue angles in radians. */
 const COOL_HUES = [2.2, 5.0]
-const YELLOW_HUE = 1.45
+const YELLOW_HUE = 1.3
 /** Turns shorter than the duration divided by this take a neighbor's color. */
 const MAX_COLOR_BAND_COUNT = 40
 
@@ -91,9 +91,10 @@ export function shiftHue([r, g, b]: LinearColor, shift: number): LinearColor {
   if (hue < COOL_HUES[0]) {
     shiftedHue = Math.min(shiftedHue, Math.max(hue, YELLOW_HUE))
   }
-  const chroma = Math.hypot(lab.a, lab.b) * (1 - 0.2 * shift)
+  const chroma =
+    Math.hypot(lab.a, lab.b) * (shift > 0 ? 1 - 0.14 * shift : 1 - 0.25 * shift)
   const rgb = convertOklabToLrgb({
-    l: lab.l + 0.07 * shift,
+    l: lab.l + 0.05 * shift,
     a: chroma * Math.cos(shiftedHue),
     b: chroma * Math.sin(shiftedHue),
   })

@@ -2,10 +2,11 @@
 import { estimatePercentiles } from '@/analysis/statistics'
 import { FRAME_HOP_MS, UNVOICED_PITCH_HZ } from '@/domain/frames'
 
-import { clamp, TAU, type Vector3 } from '../math'
-import type { Geometry, Plane, PlanePose } from '../primitives'
+import { clamp, type Vector3 } from '../math'
+import type { Geometry, PlanePose } from '../primitives'
 import type { BuildContext } from '../visualization'
 import { resampleFrames } from './features'
+import { createFloorDial } from './floorDial'
 import { mergeGeometry } from './geometry'
 import {
   createScaleLabel,
@@ -14,19 +15,13 @@ import {
 } from './instrumentStyle'
 import { createRibbonBuilder, createSpriteBuilder } from './points'
 import { formatTime, getTicks, getTimeStepMs } from './scales'
-import {
-  createFill,
-  createRectangle,
-  createStroke,
-  type Polyline,
-} from './shapes'
+import { createRectangle, createStroke, type Polyline } from './shapes'
 
 /** The points of one plate; `createInstrumentStage` uses twice as many. */
 export const PLATE_POINT_COUNT = 400
 const LEVEL_RANGE_DB = 60
 const LEVEL_STEP_DB = 20
 const PITCH_OCTAVES_HZ = [25, 50, 100, 200, 400, 800, 1600, 3200]
-const DIAL_SEGMENT_COUNT = 120
 
 /** A plate spans x in [0, width] (the value) and y in [0, height] (time). */
 export interface PlateLayout extends PlanePose {
@@ -215,63 +210,6 @@ export function createPitchPlate(
       ],
     }
   )
-}
-
-function createCircle(radius: number, colors: number): Polyline {
-  const points = Array.from({ length: DIAL_SEGMENT_COUNT + 1 }, (_, i) => {
-    const angle = (TAU * i) / DIAL_SEGMENT_COUNT
-    return [radius * Math.sin(angle), radius * Math.cos(angle)]
-  })
-  return { points: points.flat(), colors }
-}
-
-/** A horizontal disc around the y axis, with a tick every 3 degrees. */
-export function createFloorDial(
-  { texts, budgetShare }: BuildContext,
-  { y, radius }: { y: number; radius: number }
-): Geometry {
-  const { plate, grid, edge, tick } = INSTRUMENT_PAINTS
-
-  function createRadial(
-    degrees: number,
-    start: number,
-    colors: number
-  ): Polyline {
-    const x = radius * Math.sin((TAU * degrees) / 360)
-    const z = radius * Math.cos((TAU * degrees) / 360)
-    return { points: [start * x, start * z, x, z], colors }
-  }
-
-  const lines = [
-    createCircle(radius, edge),
-    ...[0.25, 0.5, 0.75].map((fraction) =>
-      createCircle(fraction * radius, grid)
-    ),
-    ...getTicks(0, 359, 3).map((degrees) => createRadial(degrees, 0.96, edge)),
-    ...getTicks(0, 359, 30).flatMap((degrees) => [
-      createRadial(degrees, 0.25, grid),
-      createRadial(degrees, 0.9, tick),
-    ]),
-  ]
-  const plane: Plane = {
-    origin: [0, y, 0],
-    xAxis: [1, 0, 0],
-    yAxis: [0, 0, 1],
-    shapes: [
-      createFill(createCircle(radius, plate), createCircle(0, plate)),
-      createStroke(lines, { margin: 0.05 * radius }),
-    ],
-  }
-  const labels = getTicks(0, 359, budgetShare < 1 ? 90 : 30).map((value) => {
-    const x = Math.sin((TAU * value) / 360)
-    const z = Math.cos((TAU * value) / 360)
-    return createScaleLabel(
-      texts('units.degrees', { value }),
-      [1.12 * radius * x, y, 1.12 * radius * z],
-      { normal: [x, 0, z], offset: [0, 10], size: 13 }
-    )
-  })
-  return { planes: [plane], labels }
 }
 
 export interface StageLayout {

@@ -29,7 +29,7 @@ const SEGMENT_COUNT = 150
 const COLOR_STRIDE = 3
 const LOBE_ORDERS = [2, 3, 4, 5]
 const RIPPLE_ORDER = 17
-const MAX_SPARK_COUNT = 60
+const MAX_SPARK_COUNT = 130
 const STACK_HEIGHT = 5
 const PLAYHEAD_PERIOD_MS = 8_000
 const PLAYHEAD_STEP_MS = 160
@@ -153,7 +153,7 @@ function createRingPlanes(
   const swell = scaleTrack(features.getTrack('rmsDb', 1 / 20))
   // Equalizes sounds that are loud throughout and sounds with rare peaks.
   const exposure =
-    0.62 / (0.14 + 0.6 * getMean(intensity.map((value) => value ** 4)))
+    0.56 / (0.14 + 0.6 * getMean(intensity.map((value) => value ** 4)))
   const onsets = features.getTrack('onsetStrength')
   const lobeTracks = LOBE_ORDERS.map((_, j) =>
     standardizeTrack(features.getMfccTrack(j + 1, 1 / 25))
@@ -178,7 +178,7 @@ function createRingPlanes(
     ])
 
     const speakerIndex = colors.getDominantSpeakerIndex(birthMs)
-    const hueShift = 0.7 * level + 1.5 * sampleTrack(hue, progress) - 1.3
+    const hueShift = 0.7 * level + 1.5 * sampleTrack(hue, progress) - 1.65
     const brightness = isGlow
       ? exposure *
         (0.07 + 0.6 * level ** 4 + 1.5 * strike) *
@@ -210,8 +210,8 @@ function createRingPlanes(
       return {
         x: points[i] * spread + 0.02 * (random() - 0.5),
         y: points[i + 1] * spread + 0.02 * (random() - 0.5),
-        radius: 0.005 + 0.004 * random(),
-        color: colors.getColor(speakerIndex, 0.4, 0.2 + 2 * random() ** 3),
+        radius: (0.002 + 0.005 * ring.radius) * (0.8 + random()),
+        color: colors.getColor(speakerIndex, 0.4, 0.3 + 3 * random() ** 3),
       }
     })
     if (sparks.length > 0) shapes.push(createDots(sparks, birthMs))
@@ -253,6 +253,7 @@ function buildSculpture(context: BuildContext): Sculpture {
     ...mergeGeometry({ planes }, stage),
     view: VIEWS[style],
     playheadPath,
+    previewGain: 0.018,
     summary: texts('soundRings.summary', { ringCount: planes.length }),
   }
 }
