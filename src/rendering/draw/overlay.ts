@@ -20,6 +20,16 @@ export interface RetainedOverlay {
   draw(canvas: SkCanvas, subject: Rectangle, scale: number): void
 }
 
+function getColumnCount(width: number): number {
+  return Math.max(1, Math.floor((width - 2 * MARGIN) / COLUMN_WIDTH))
+}
+
+/** `width` and the result are in pixels of the reference frame. */
+export function getLegendHeight(entryCount: number, width: number): number {
+  const rowCount = Math.ceil(entryCount / getColumnCount(width))
+  return LEGEND_PADDING + rowCount * ROW_HEIGHT
+}
+
 export function retainOverlay(
   retainContext: RetainContext,
   fonts: SceneFonts,
@@ -49,22 +59,14 @@ export function retainOverlay(
     color: skia.Color(entry.color),
   }))
 
-  function getColumnCount(width: number): number {
-    return Math.max(1, Math.floor((width - 2 * MARGIN) / COLUMN_WIDTH))
-  }
-
-  function getLegendHeight(width: number): number {
-    const rowCount = Math.ceil(legend.length / getColumnCount(width))
-    return LEGEND_PADDING + rowCount * ROW_HEIGHT
-  }
-
   function draw(canvas: SkCanvas, subject: Rectangle, scale: number): void {
     const width = subject.width / scale
     const left = subject.x / scale + MARGIN
     const ruleWidth = width - 2 * MARGIN
     const headerBottom = subject.y / scale + HEADER_HEIGHT
     const legendTop =
-      (subject.y + subject.height) / scale - getLegendHeight(width)
+      (subject.y + subject.height) / scale -
+      getLegendHeight(legend.length, width)
     const columnCount = getColumnCount(width)
 
     drawScaled(canvas, scale, () => {
@@ -88,7 +90,7 @@ export function retainOverlay(
   return {
     draw,
     getContentArea(subject, scale) {
-      const legendHeight = getLegendHeight(subject.width / scale)
+      const legendHeight = getLegendHeight(legend.length, subject.width / scale)
       const height = subject.height - (HEADER_HEIGHT + legendHeight) * scale
       return {
         ...subject,

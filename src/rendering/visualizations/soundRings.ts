@@ -153,7 +153,7 @@ function createRingPlanes(
   const swell = scaleTrack(features.getTrack('rmsDb', 1 / 20))
   // Equalizes sounds that are loud throughout and sounds with rare peaks.
   const exposure =
-    0.56 / (0.14 + 0.6 * getMean(intensity.map((value) => value ** 4)))
+    0.62 / (0.14 + 0.6 * getMean(intensity.map((value) => value ** 4)))
   const onsets = features.getTrack('onsetStrength')
   const lobeTracks = LOBE_ORDERS.map((_, j) =>
     standardizeTrack(features.getMfccTrack(j + 1, 1 / 25))
@@ -178,7 +178,7 @@ function createRingPlanes(
     ])
 
     const speakerIndex = colors.getDominantSpeakerIndex(birthMs)
-    const hueShift = 0.7 * level + 1.5 * sampleTrack(hue, progress) - 1.65
+    const hueShift = 0.7 * level + 2.1 * sampleTrack(hue, progress) - 1.85
     const brightness = isGlow
       ? exposure *
         (0.07 + 0.6 * level ** 4 + 1.5 * strike) *
