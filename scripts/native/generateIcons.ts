@@ -2,7 +2,7 @@
 
 import { writeFile } from 'node:fs/promises'
 
-import sharp from 'sharp'
+import sharp, { type Sharp } from 'sharp'
 
 import {
   LOGO_BACKGROUND_COLOR,
@@ -23,7 +23,7 @@ function createRingPath({ cy, rx, ry }: (typeof LOGO_RINGS)[number]): string {
   return `M${MARK_SIZE / 2 - rx},${cy} ${arc} ${2 * rx},0 ${arc} ${-2 * rx},0z`
 }
 
-function renderMark(pixelSize: number): sharp.Sharp {
+function renderMark(pixelSize: number): Sharp {
   const paths = LOGO_RINGS.map(
     (ring) => `<path d="${createRingPath(ring)}" stroke="${ring.stroke}"/>`
   )

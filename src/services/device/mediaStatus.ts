@@ -7,7 +7,7 @@ import {
   type Result,
 } from '@/domain/result'
 
-/** `test/native/errorCodes.test.ts` checks every code that the module returns. */
+/** `test/native/sources.test.ts` checks every code that the module returns. */
 export function convertStatus<Value>(
   { errorCode, detail }: MediaStatus,
   value: Value

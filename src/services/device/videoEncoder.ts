@@ -11,7 +11,7 @@ function getExactBuffer(bytes: Uint8Array): ArrayBuffer {
 }
 
 export const videoEncoder: VideoEncoder = {
-  async startEncoding({ pixelFormat, audioRange, ...request }) {
+  async startEncoding({ pixelFormat, audioRange, wavPaths, ...request }) {
     const encoder = createMediaEncoder()
     const session: EncodingSession = {
       appendFrame: async (pixels) =>
@@ -23,12 +23,15 @@ export const videoEncoder: VideoEncoder = {
         convertStatus(await encoder.finishEncoding(), undefined),
       cancel: () => encoder.cancelEncoding(),
     }
-    const status = await encoder.startEncoding({
-      ...request,
-      isBgra: pixelFormat === 'bgra',
-      audioStartMs: audioRange.startMs,
-      audioEndMs: audioRange.endMs,
-    })
+    const status = await encoder.startEncoding(
+      {
+        ...request,
+        isBgra: pixelFormat === 'bgra',
+        audioStartMs: audioRange.startMs,
+        audioEndMs: audioRange.endMs,
+      },
+      wavPaths
+    )
     return convertStatus(status, session)
   },
 }
