@@ -9,8 +9,12 @@ const FONT_URLS = {
   Lucide: '/packages/Lucide.ttf',
 }
 
+/** Uses a style sheet, because view capture clones the document without `document.fonts`. */
 async function loadFont([family, url]: [string, string]): Promise<void> {
-  document.fonts.add(await new FontFace(family, `url(${url})`).load())
+  const style = document.createElement('style')
+  style.textContent = `@font-face { font-family: '${family}'; src: url(${url}) }`
+  document.head.append(style)
+  await document.fonts.load(`1em '${family}'`)
 }
 
 async function startPreview(): Promise<void> {

@@ -36,13 +36,13 @@ function createSignal(
   )
 }
 
-/** Harmonic syllables of 300 ms, twice a second, with an RMS near `levelDb` and noise 30 dB below. */
-function createVoice(levelDb: number) {
+/** Harmonic syllables of 300 ms, twice a second, with an RMS near `levelDb` and by default noise 30 dB below. */
+function createVoice(levelDb: number, noiseRatio = 0.05) {
   const random = createRandom(1)
   const amplitude = 10 ** (levelDb / 20)
   return createSignal(4, (seconds) => {
     const syllableSeconds = (seconds % 0.5) - 0.2
-    if (syllableSeconds < 0) return amplitude * random(-0.05, 0.05)
+    if (syllableSeconds < 0) return amplitude * noiseRatio * random(-1, 1)
     const harmonics = [1, 2, 3, 4, 5].map(
       (order) =>
         Math.sin(2 * Math.PI * VOICE_PITCH_HZ * order * seconds) / order
@@ -142,10 +142,16 @@ describe.each([
   })
 })
 
-test('a voice at -50 dBFS has the onsets and phrases of one at -20 dBFS', async () => {
-  const loud = await analyzeChannels(createVoice(-20))
-  const quiet = await analyzeChannels(createVoice(-50))
-  expect(loud.onsetsMs.length).toBeGreaterThanOrEqual(8)
-  expect(quiet.onsetsMs).toEqual(loud.onsetsMs)
-  expect(quiet.phrases).toEqual(loud.phrases)
-})
+test.each([
+  ['noise', 0.05],
+  ['digital silence', 0],
+])(
+  'a voice at -50 dBFS with %s between syllables has the onsets and phrases of one at -20 dBFS',
+  async (_, noiseRatio) => {
+    const loud = await analyzeChannels(createVoice(-20, noiseRatio))
+    const quiet = await analyzeChannels(createVoice(-50, noiseRatio))
+    expect(loud.onsetsMs.length).toBeGreaterThanOrEqual(8)
+    expect(quiet.onsetsMs).toEqual(loud.onsetsMs)
+    expect(quiet.phrases).toEqual(loud.phrases)
+  }
+)

@@ -20,7 +20,7 @@ import { TraitBars } from './TraitBars'
 import { VoiceDescription } from './VoiceDescription'
 import { VoiceFigure } from './VoiceFigure'
 
-const FIGURE_SIZE = 108
+const FIGURE_SIZE = 96
 /** Above this text scale, the archetype needs the card's whole width. */
 const MAX_ROW_FONT_SCALE = 1.2
 
@@ -85,7 +85,7 @@ export function VoiceCard({
             {t(`archetypes.${speaker.archetype}`)}
           </ThemedText>
         </View>
-        <View style={[styles.figure, !isStacked && styles.overhang]}>
+        <View style={styles.figure}>
           <VoiceFigure traits={speaker} color={color} size={FIGURE_SIZE} />
         </View>
       </View>
@@ -121,12 +121,12 @@ const styles = StyleSheet.create({
   disabled: { opacity: DISABLED_OPACITY },
   pressed: { opacity: PRESSED_OPACITY },
   fill: { flex: 1 },
-  header: { flexDirection: 'row', gap: 8, marginBottom: 4 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   stackedHeader: { flexDirection: 'column-reverse', marginBottom: 8 },
   figure: { marginTop: 8 },
-  overhang: { marginBottom: -20 },
   name: {
     minHeight: MIN_TARGET_SIZE,
+    paddingVertical: 4,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

@@ -32,11 +32,18 @@ export function VoicePoster({ voice, ref }: VoicePosterProps): ReactElement {
     >
       <Glow color={color} centerX="50%" centerY="22%" />
       <View style={styles.header}>
-        <VoiceFigure traits={speaker} color={color} size={FIGURE_SIZE} />
+        <View style={styles.figure}>
+          <VoiceFigure traits={speaker} color={color} size={FIGURE_SIZE} />
+        </View>
         <ThemedText variant="label" isCentered style={styles.name}>
           {name}
         </ThemedText>
-        <ThemedText variant="display" numberOfLines={1} adjustsFontSizeToFit>
+        <ThemedText
+          variant="display"
+          isCentered
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {t(`archetypes.${speaker.archetype}`)}
         </ThemedText>
       </View>
@@ -54,7 +61,8 @@ export function VoicePoster({ voice, ref }: VoicePosterProps): ReactElement {
 
 const styles = StyleSheet.create({
   poster: { paddingHorizontal: 24, paddingVertical: 20, gap: 12 },
-  header: { alignItems: 'center', marginBottom: -4 },
+  header: { marginBottom: -4 },
+  figure: { alignItems: 'center' },
   name: { marginTop: 12 },
   brand: {
     flexDirection: 'row',
