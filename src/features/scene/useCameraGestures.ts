@@ -13,6 +13,8 @@ import { useAnimatedNumber } from './useAnimatedNumber'
 const RELEASE_DURATION_MS = 700
 const DECELERATION = 0.997
 const MIN_DRAG_DISTANCE = 6
+/** The screen edge that is left to the system's back swipe. */
+const BACK_SWIPE_WIDTH = 20
 const MAX_TAP_DISTANCE = 12
 const DOUBLE_TAP_INTERVAL_MS = 250
 
@@ -72,6 +74,7 @@ export function useCameraGestures(
       .withTestId('orbit')
       .minDistance(MIN_DRAG_DISTANCE)
       .averageTouches(true)
+      .hitSlop({ left: -BACK_SWIPE_WIDTH })
       .onBegin(stopInertia)
       .onChange(({ changeX, changeY }) => orbitBy(changeX, changeY))
       .onEnd(({ velocityX, velocityY }) => {

@@ -1,4 +1,5 @@
 import { StackActions } from '@react-navigation/native'
+import { Picture } from '@shopify/react-native-skia'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 import { afterEach, describe, expect, it, vi } from 'vitest'
@@ -188,6 +189,15 @@ describe('scene', () => {
     const frameCount = countFrames()
     orbitScene()
     await waitFor(() => expect(countFrames()).toBeGreaterThan(frameCount))
+  })
+
+  it('disposes a picture when the next frame replaces it', async () => {
+    const countFrames = await startDrawing(await openViewer())
+    const picture = screen.UNSAFE_getByType(Picture).props.picture.get()
+    const dispose = vi.spyOn(picture, 'dispose')
+    const frameCount = countFrames()
+    await waitFor(() => expect(countFrames()).toBeGreaterThan(frameCount))
+    expect(dispose).toHaveBeenCalledOnce()
   })
 
   it('gives the camera back on a double tap', async () => {

@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { useBottomMargin } from '@/components/useBottomMargin'
 import type { SoundAnalysis } from '@/domain/sound'
@@ -13,6 +14,9 @@ import { LiveCaption } from './LiveCaption'
 import { OrbitHint } from './OrbitHint'
 import { Toolbar, type ToolName } from './Toolbar'
 import { Transport } from './Transport'
+
+/** How far the caption moves into the space of the hidden controls. */
+export const CAPTION_DROP = 96
 
 interface BottomControlsProps {
   session: ViewerSession
@@ -43,15 +47,20 @@ export function BottomControls({
     [viewState.paletteIndex, hasPaperBackground, backgroundColor]
   )
   const soundProps = { analysis, playback, speakerColors }
+  const captionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: withTiming(isVisible ? 0 : CAPTION_DROP) }],
+  }))
 
   return (
     <View style={styles.container}>
       <FadingView isVisible={isVisible} style={StyleSheet.absoluteFill}>
         <EdgeFade edge="bottom" color={backgroundColor} style={styles.fade} />
       </FadingView>
-      {isCaptionVisible && <OrbitHint playback={playback} camera={camera} />}
       {isCaptionVisible && (
-        <LiveCaption {...soundProps} backgroundColor={backgroundColor} />
+        <Animated.View style={[styles.caption, captionStyle]}>
+          <OrbitHint playback={playback} camera={camera} />
+          <LiveCaption {...soundProps} backgroundColor={backgroundColor} />
+        </Animated.View>
       )}
       <FadingView
         isVisible={isVisible}
@@ -74,10 +83,15 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
-    height: 280,
-    justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  fade: { top: 0 },
+  fade: { top: -44 },
+  caption: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: '100%',
+    pointerEvents: 'none',
+  },
   controls: { paddingTop: 12, gap: 14 },
 })

@@ -5,9 +5,9 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 /** Offsets from the covered edge and opacities of an ease-out curve. */
 const STOPS = [
   [0, 1],
-  [0.45, 0.88],
-  [0.65, 0.6],
-  [0.85, 0.18],
+  [0.45, 0.9],
+  [0.68, 0.68],
+  [0.87, 0.22],
   [1, 0],
 ]
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, type ViewProps } from 'react-native'
+import type { ViewProps } from 'react-native'
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 const FADE_IN_MS = 160
@@ -20,12 +20,8 @@ export function FadingView({
     <Animated.View
       {...viewProps}
       aria-hidden={!isVisible}
-      style={[isVisible ? styles.visible : styles.hidden, style, fadeStyle]}
+      pointerEvents={isVisible ? 'box-none' : 'none'}
+      style={[style, fadeStyle]}
     />
   )
 }
-
-const styles = StyleSheet.create({
-  visible: { pointerEvents: 'box-none' },
-  hidden: { pointerEvents: 'none' },
-})

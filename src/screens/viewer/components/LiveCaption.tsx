@@ -10,8 +10,8 @@ import { findCaptionLine } from '@/features/transcript/lineProgress'
 
 import { SpokenText } from './SpokenText'
 
-/** An opacity of 80%, as the last two digits of a hex colour. */
-const PLATE_ALPHA = 'CC'
+/** An opacity of 70%, as the last two digits of a hex colour. */
+const PLATE_ALPHA = 'B3'
 
 interface LiveCaptionProps {
   analysis: SoundAnalysis
@@ -35,9 +35,16 @@ export function LiveCaption({
   )
   if (line === null) return null
 
+  const plateColor = backgroundColor + PLATE_ALPHA
   return (
     <View
-      style={[styles.plate, { backgroundColor: backgroundColor + PLATE_ALPHA }]}
+      style={[
+        styles.plate,
+        {
+          backgroundColor: plateColor,
+          boxShadow: `0 0 18px 12px ${plateColor}`,
+        },
+      ]}
     >
       <SpokenText
         line={line}
@@ -60,7 +67,6 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: RADII.thumbnail,
     alignSelf: 'center',
-    pointerEvents: 'none',
   },
   caption: { fontSize: 18, lineHeight: 24 },
 })

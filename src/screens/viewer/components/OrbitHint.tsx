@@ -36,7 +36,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    pointerEvents: 'none',
   },
   text: { flexShrink: 1 },
 })

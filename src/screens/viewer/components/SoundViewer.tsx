@@ -16,7 +16,7 @@ import { useViewerSession } from '@/features/viewer/useViewerSession'
 import type { ScreenProps } from '@/navigation/routes'
 
 import { useSheet } from '../useSheet'
-import { BottomControls } from './BottomControls'
+import { BottomControls, CAPTION_DROP } from './BottomControls'
 import { EdgeFade } from './EdgeFade'
 import { FadingView } from './FadingView'
 import { SceneBar } from './SceneBar'
@@ -27,7 +27,8 @@ import { ViewerNotice } from './ViewerNotice'
 /** The heights at the default text size, used until they are measured. */
 const INITIAL_TOP_HEIGHT = 96
 const INITIAL_BOTTOM_HEIGHT = 160
-const CAPTION_HEIGHT = 32
+const CAPTION_HEIGHT = 36
+const TOP_FADE_OVERHANG = 48
 
 interface SoundViewerProps {
   loaded: LoadedSound
@@ -58,12 +59,13 @@ export function SoundViewer({
   const [topHeight, setTopHeight] = useState(INITIAL_TOP_HEIGHT)
   const [bottomHeight, setBottomHeight] = useState(INITIAL_BOTTOM_HEIGHT)
   const [sheetHeight, setSheetHeight] = useState(INITIAL_BOTTOM_HEIGHT)
-  const insets = hasSheet
-    ? {
-        top: safeTop + (isHeaderVisible ? HEADER_HEIGHT : 0),
-        bottom: sheetHeight,
-      }
-    : { top: safeTop + topHeight, bottom: bottomHeight + CAPTION_HEIGHT }
+  const headerHeight = isHeaderVisible ? HEADER_HEIGHT : 0
+  const captionTop =
+    bottomHeight + CAPTION_HEIGHT - (areControlsVisible ? 0 : CAPTION_DROP)
+  const insets = {
+    top: safeTop + (isSceneBarVisible ? topHeight : headerHeight),
+    bottom: hasSheet ? sheetHeight : captionTop,
+  }
 
   function openExport(): void {
     session.flushViewState()
@@ -88,11 +90,14 @@ export function SoundViewer({
               insets={insets}
               gesture={gesture}
             />
-            <FadingView isVisible={isHeaderVisible} style={styles.topFade}>
+            <FadingView
+              isVisible={isHeaderVisible}
+              style={StyleSheet.absoluteFill}
+            >
               <EdgeFade
                 edge="top"
                 color={scene.backgroundColor}
-                style={{ height: insets.top + 40 }}
+                style={{ height: safeTop + HEADER_HEIGHT + TOP_FADE_OVERHANG }}
               />
             </FadingView>
           </>
@@ -159,7 +164,6 @@ export function SoundViewer({
 }
 
 const styles = StyleSheet.create({
-  topFade: { position: 'absolute', top: 0, left: 0, right: 0 },
   top: { pointerEvents: 'box-none' },
   export: { marginRight: 12 },
 })

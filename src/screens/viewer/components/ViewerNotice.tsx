@@ -13,39 +13,39 @@ interface ViewerNoticeProps {
   speakerCount: number
 }
 
-/** Shows the most urgent message that has not been dismissed, if any. */
+/** Shows a failure while it lasts, or else the visualization's speaker limit. */
 export function ViewerNotice({
   session: { playback, viewState, hasSaveFailed, hasLayerFailed },
   speakerCount,
 }: ViewerNoticeProps): ReactElement | null {
   const { t } = useTranslation(['viewer', 'scene'])
   const hasPlaybackFailed = useStore(playback, (state) => state.hasFailed)
-  const [dismissedMessages, setDismissedMessages] = useState<string[]>([])
+  const [isLimitDismissed, setIsLimitDismissed] = useState(false)
   const { speakerLimit = Infinity } = getVisualization(viewState.visualization)
 
-  const limitMessage =
-    speakerCount > speakerLimit &&
-    t('notices.speakerLimit', {
-      visualization: t(`scene:visualizations.${viewState.visualization}`),
-      speakerLimit,
-      speakerCount,
-    })
-  const message = [
-    hasPlaybackFailed && t('notices.playbackFailed'),
-    hasSaveFailed && t('notices.saveFailed'),
-    hasLayerFailed && t('notices.layerFailed'),
-    limitMessage,
-  ].find((text) => text && !dismissedMessages.includes(text))
-  if (!message) return null
+  const failureMessage =
+    (hasPlaybackFailed && t('notices.playbackFailed')) ||
+    (hasSaveFailed && t('notices.saveFailed')) ||
+    (hasLayerFailed && t('notices.layerFailed'))
+  if (failureMessage) {
+    return (
+      <View style={styles.notice}>
+        <Notice icon="triangle-alert" tone="warning" message={failureMessage} />
+      </View>
+    )
+  }
 
-  const isWarning = message !== limitMessage
+  if (speakerCount <= speakerLimit || isLimitDismissed) return null
   return (
     <View style={styles.notice}>
       <Notice
-        icon={isWarning ? 'triangle-alert' : 'users-round'}
-        tone={isWarning ? 'warning' : 'accent'}
-        message={message}
-        onDismiss={() => setDismissedMessages([...dismissedMessages, message])}
+        icon="users-round"
+        message={t('notices.speakerLimit', {
+          visualization: t(`scene:visualizations.${viewState.visualization}`),
+          speakerLimit,
+          speakerCount,
+        })}
+        onDismiss={() => setIsLimitDismissed(true)}
       />
     </View>
   )

@@ -65,17 +65,19 @@ export function OptionTile({
           ]}
         />
       </View>
-      <ThemedText
-        variant="badge"
-        weight="regular"
-        color={isSelected ? 'accent' : 'text'}
-        isCentered
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
-        style={styles.label}
-      >
-        {label}
-      </ThemedText>
+      <View style={styles.labelFrame}>
+        <ThemedText
+          variant="badge"
+          weight="regular"
+          color={isSelected ? 'accent' : 'text'}
+          isCentered
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          style={styles.label}
+        >
+          {label}
+        </ThemedText>
+      </View>
     </Pressable>
   )
 }
@@ -85,8 +87,8 @@ const styles = StyleSheet.create({
   pressed: { opacity: PRESSED_OPACITY },
   picture: { borderRadius: RADII.thumbnail, overflow: 'hidden' },
   outline: { borderRadius: RADII.thumbnail },
+  labelFrame: { marginHorizontal: -4 },
   label: {
-    marginHorizontal: -4,
     fontSize: 12,
     lineHeight: 15,
     letterSpacing: -0.2,

@@ -118,7 +118,12 @@ function renderItems<Value extends string>({
 function ValueText({ text }: { text: string }): ReactElement {
   return (
     <View style={styles.value}>
-      <ThemedText weight="medium" numberOfLines={1} style={styles.text}>
+      <ThemedText
+        weight="medium"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.text}
+      >
         {text}
       </ThemedText>
       <Icon name="chevron-down" size={15} color="textMuted" />

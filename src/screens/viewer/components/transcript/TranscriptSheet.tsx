@@ -90,7 +90,7 @@ export function TranscriptSheet({
       actions={actions}
       onClose={onClose}
       onHeightChange={onHeightChange}
-      style={styles.sheet}
+      style={[styles.sheet, hasLines && styles.listSheet]}
     >
       {hasLines ? (
         <TranscriptList
@@ -126,5 +126,6 @@ export function TranscriptSheet({
 }
 
 const styles = StyleSheet.create({
-  sheet: { height: '52%', minHeight: 350 },
+  sheet: { minHeight: 350, maxHeight: '67%' },
+  listSheet: { height: '52%' },
 })
