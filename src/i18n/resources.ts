@@ -3,6 +3,7 @@ import common from './locales/en/common.json'
 import exportTexts from './locales/en/export.json'
 import importTexts from './locales/en/import.json'
 import library from './locales/en/library.json'
+import licenses from './locales/en/licenses.json'
 import processing from './locales/en/processing.json'
 import scene from './locales/en/scene.json'
 import settings from './locales/en/settings.json'
@@ -17,6 +18,7 @@ export const englishCatalogue = {
   export: exportTexts,
   import: importTexts,
   library,
+  licenses,
   processing,
   scene,
   settings,

@@ -11,6 +11,8 @@ import { ColorSchemeContext, useColorSchemeName } from '@/components/useColors'
 import { CaptureScreen } from '@/screens/capture/CaptureScreen'
 import { ImportScreen } from '@/screens/import/ImportScreen'
 import { LibraryScreen } from '@/screens/library/LibraryScreen'
+import { LicensesScreen } from '@/screens/licenses/LicensesScreen'
+import { LicenseTextScreen } from '@/screens/licenses/LicenseTextScreen'
 import { ProcessingScreen } from '@/screens/processing/ProcessingScreen'
 import { SettingsScreen } from '@/screens/settings/SettingsScreen'
 import { ViewerScreen } from '@/screens/viewer/ViewerScreen'
@@ -51,6 +53,8 @@ export function RootNavigator(): ReactElement {
           options={{ animation: 'fade' }}
         />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+        <Stack.Screen name="LicenseText" component={LicenseTextScreen} />
         <Stack.Group
           screenLayout={renderInDarkScheme}
           screenOptions={{

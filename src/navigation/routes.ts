@@ -6,6 +6,7 @@ import type {
 import type { Result } from '@/domain/result'
 import type { StopReason } from '@/features/capture/captureState'
 import type { Viewpoint } from '@/features/scene/userCamera'
+import type { Notice } from '@/screens/licenses/noticesFormat'
 import type { ExternalFile } from '@/services/system'
 
 export type RouteParameters = {
@@ -19,6 +20,7 @@ export type RouteParameters = {
   Export: { soundId: string; viewpoint?: Viewpoint }
   Settings: undefined
   Licenses: undefined
+  LicenseText: { notice: Notice; paragraphs: string[] }
 }
 
 export type ScreenProps<Name extends keyof RouteParameters> =

@@ -30,6 +30,7 @@ const ROUTE_NAMES: (keyof RouteParameters)[] = [
   'Export',
   'Settings',
   'Licenses',
+  'LicenseText',
 ]
 
 const Stack = createNativeStackNavigator<RouteParameters>()
