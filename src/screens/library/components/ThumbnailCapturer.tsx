@@ -11,17 +11,18 @@ import {
   useThumbnailRequest,
 } from '@/features/library/libraryHooks'
 import type { ThumbnailRequest } from '@/features/library/libraryStore'
+import {
+  THUMBNAIL_ASPECT_RATIO,
+  THUMBNAIL_WIDTH,
+  THUMBNAIL_ZOOM,
+} from '@/features/library/thumbnailFrame'
 import { skipThumbnail, storeThumbnail } from '@/features/library/thumbnails'
 import { useIsScreenVisible } from '@/features/playback/usePlayback'
 import { SceneStill } from '@/features/scene/SceneStill'
 import { useScene } from '@/features/scene/useScene'
 import { HOME_CAMERA } from '@/rendering'
 
-import { TILE_ASPECT_RATIO } from './TilePicture'
-
-const CANVAS_WIDTH = 240
-/** A tile is too small for the margins that the Viewer leaves. */
-const THUMBNAIL_CAMERA = { ...HOME_CAMERA, zoom: 1.15 }
+const THUMBNAIL_CAMERA = { ...HOME_CAMERA, zoom: THUMBNAIL_ZOOM }
 /** Covers the first draw of a canvas, which compiles its shaders. */
 const PRESENTATION_DELAY_MS = 500
 
@@ -117,5 +118,5 @@ export function ThumbnailCapturer(): ReactElement | null {
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  capture: { width: CANVAS_WIDTH, aspectRatio: TILE_ASPECT_RATIO },
+  capture: { width: THUMBNAIL_WIDTH, aspectRatio: THUMBNAIL_ASPECT_RATIO },
 })

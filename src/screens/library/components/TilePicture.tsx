@@ -3,8 +3,7 @@ import { Image, StyleSheet, View } from 'react-native'
 
 import { FIXED_COLORS, RADII } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
-
-export const TILE_ASPECT_RATIO = 0.91
+import { THUMBNAIL_ASPECT_RATIO } from '@/features/library/thumbnailFrame'
 
 interface TilePictureProps {
   uri: string | null
@@ -49,7 +48,7 @@ export function TileBadge({ text, corner }: TileBadgeProps): ReactElement {
 
 const styles = StyleSheet.create({
   picture: {
-    aspectRatio: TILE_ASPECT_RATIO,
+    aspectRatio: THUMBNAIL_ASPECT_RATIO,
     marginBottom: 5,
     borderRadius: RADII.thumbnail,
     overflow: 'hidden',
