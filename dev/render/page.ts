@@ -86,6 +86,7 @@ async function createPage(
     const camera = { ...getDirectorCamera(scene, timeMs) }
     camera.yaw += orbit?.yaw ?? 0
     camera.pitch += orbit?.pitch ?? 0
+    camera.zoom *= frame.zoom ?? 1
     renderer.drawFrame(canvas, scene, timeMs, camera, {
       viewport: { width, height },
       grain: viewState.grain,

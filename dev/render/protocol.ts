@@ -13,6 +13,8 @@ export interface FrameRequest {
   timeMs?: number
   /** Added to the director's yaw and pitch. */
   orbit?: Pick<Camera, 'yaw' | 'pitch'>
+  /** Multiplies the director's zoom. */
+  zoom?: number
   width: number
   height: number
 }

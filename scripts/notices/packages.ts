@@ -21,13 +21,15 @@ const UNSHIPPED_PATTERNS = [
   /^(ts-dedent|xml-formatter|find-up|plist)$/,
 ]
 
+export function isShippedPackage(name: string): boolean {
+  return !UNSHIPPED_PATTERNS.some((pattern) => pattern.test(name))
+}
+
 function listDependencyNames(packageDirectory: string): string[] {
   const { dependencies = {} } = JSON.parse(
     readFileSync(join(packageDirectory, 'package.json'), 'utf8')
   ) as { dependencies?: Record<string, string> }
-  return Object.keys(dependencies).filter(
-    (name) => !UNSHIPPED_PATTERNS.some((pattern) => pattern.test(name))
-  )
+  return Object.keys(dependencies).filter(isShippedPackage)
 }
 
 function createPackageNotice(module: ModuleInfo): NoticeWithText {
