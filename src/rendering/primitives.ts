@@ -47,6 +47,11 @@ export interface MeshMaterial {
   isolineShare: number
   /** Strength of the anisotropic highlight along the rows, in [0, 1]. */
   sheen: number
+  /**
+   * If positive, the mesh fades toward its first and last rows, and has a
+   * center line of this strength.
+   */
+  spine?: number
 }
 
 /** Row-major points; a row is a polyline. Normals are column x row direction. */

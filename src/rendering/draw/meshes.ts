@@ -144,6 +144,7 @@ export function retainMesh(
     Math.max(1, material.isolinesPerStrip),
     material.isolineShare,
     material.sheen,
+    material.spine ?? 0,
   ]
 
   return (context) => {

@@ -96,6 +96,7 @@ uniform float2 birthRangeMs;
 uniform float isolinesPerStrip;
 uniform float isolineShare;
 uniform float sheen;
+uniform float spine;
 
 float getLighting(float3 normal) {
   ${MESH_LIGHTING[lighting]}
@@ -125,10 +126,19 @@ half4 main(float2 point) {
   float strength = 0.45 + 1.1 * getHash(float2(lineIndex, 7.0));
   line = mix(1.0, line, smoothstep(1.9, 3.2, spacing)) * mix(1.0, strength, smoothstep(0.7, 1.6, spacing));
 
+  float coverage = mix(1.0, line, isolineShare);
+  if (spine > 0.0) {
+    float offset = 2.0 * point.y / (rowCount - 1.0) - 1.0;
+    float halfWidth = 0.5 * (rowCount - 1.0) * isolinesPerStrip * spacing;
+    float centerLine = exp(-offset * offset * halfWidth * halfWidth / 0.6);
+    // A band narrower than a pixel would break into dashes.
+    coverage = (coverage + spine * centerLine) * (1.0 - offset * offset) * smoothstep(-0.5, 2.0, halfWidth);
+  }
+
   float alignment = dot(tangent, float3(-0.55, 0.7, 0.455));
   float highlight = 1.0 + sheen * (4.0 * pow(max(0.0, 1.0 - alignment * alignment), 14.0) - 0.7);
   float light = gain * getRevealGain(birthMs) * getLighting(normal) * highlight
-    * mix(1.0, line, isolineShare) * exp(fog * depth);
+    * coverage * exp(fog * depth);
   // Compresses the product with the vertex color, whose peak is stored, to at most 1.
   float peak = scalars.a * scalars.a + 0.002;
   return half4((1.0 - exp(-peak * light)) / peak);

@@ -3,9 +3,15 @@ import type { Mapping, ViewState, VisualizationId } from '@/domain/viewState'
 import { composeScene, type SceneInput } from '../composeScene'
 import type { Scene } from '../scene'
 import type { Visualization } from '../visualization'
+import { phaseAttractor } from './phaseAttractor'
 import { soundRings } from './soundRings'
+import { strangeAttractor } from './strangeAttractor'
+import { timbreManifold } from './timbreManifold'
 
 export const VISUALIZATIONS: Partial<Record<VisualizationId, Visualization>> = {
+  'timbre-manifold': timbreManifold,
+  'phase-attractor': phaseAttractor,
+  'strange-attractor': strangeAttractor,
   'sound-rings': soundRings,
 }
 

@@ -1,0 +1,179 @@
+/**
+ * One chaotic attractor a voice. The voice's archetype chooses the system, its
+ * pitch moves the system's parameter, and the orbit grows while it speaks.
+ */
+import { estimatePercentiles } from '@/analysis/statistics'
+
+import { clamp, countUntil, lerp, type Vector3 } from '../../math'
+import type { HomeView, Sculpture } from '../../scene'
+import { mergeGeometry } from '../../toolkit/geometry'
+import { createPath, samplePath } from '../../toolkit/points'
+import { createRandom } from '../../toolkit/random'
+import {
+  createReadoutStage,
+  READOUT_VIEW,
+  type Readout,
+} from '../../toolkit/readoutStage'
+import {
+  createSpeakerClocks,
+  findActiveVoice,
+  type SpeakerClock,
+} from '../../toolkit/speakerClocks'
+import { sampleTrack, type Track } from '../../toolkit/tracks'
+import type { BuildContext, Visualization } from '../../visualization'
+import { createBand, type Band, type Placement } from './band'
+import { integrateOrbit, sampleOrbit, STEP_COUNT } from './orbit'
+import { SYSTEMS, type ChaoticSystem } from './systems'
+
+const SAMPLE_COUNT = 7_500
+/** A faster playhead could not be followed by eye. */
+const MAX_LOOPS_PER_SECOND = 0.55
+const PLAYHEAD_POINT_COUNT = 3_000
+const GLOW_VIEW: HomeView = {
+  yaw: 0,
+  pitch: 0,
+  roll: 0,
+  landscapeRoll: -1.35,
+  distance: 5,
+  startZoom: 1.15,
+}
+
+interface Attractor extends Band {
+  clock: SpeakerClock
+  system: ChaoticSystem
+  stepCount: number
+  /** The position in `system.parameterRange` over the clock's progress. */
+  pitch: Track
+}
+
+/** Several attractors form a zigzag chain in which neighbors overlap. */
+function getPlacement(
+  { style }: BuildContext,
+  index: number,
+  count: number
+): Placement {
+  const isGlow = style === 'glow'
+  if (count === 1) {
+    return { center: [0, 0, 0], scale: 1, stretch: isGlow ? 1.35 : 1 }
+  }
+  const side = index % 2 === 0 ? -1 : 1
+  const rise = (isGlow ? 0.95 : 0.7) * (2 / count) ** 0.6
+  return {
+    center: [0.1 * count * side, rise * ((count - 1) / 2 - index), 0],
+    scale: 1 - 0.09 * count,
+    stretch: isGlow ? 1.15 : 1,
+  }
+}
+
+function createAttractor(
+  context: BuildContext,
+  clock: SpeakerClock,
+  index: number,
+  clocks: SpeakerClock[]
+): Attractor {
+  const { sound, budgetShare, seed, getPropertyTrack } = context
+  const system = SYSTEMS[sound.speakers[clock.speakerIndex].archetype]
+  const share = budgetShare / clocks.length
+  // Smaller attractors need fewer points a loop.
+  const orbitShare = share ** 0.65
+  const stepCount = Math.round(STEP_COUNT * orbitShare)
+  const loopCount = system.loopCount * orbitShare
+  const seconds = (clock.share * sound.durationMs) / 1000
+  const strandCount = Math.ceil(
+    Math.min(loopCount / 2, loopCount / (MAX_LOOPS_PER_SECOND * seconds))
+  )
+  const pitch = clock.selectTrack(getPropertyTrack('height', 1 / 60))
+  const orbit = integrateOrbit(
+    system,
+    stepCount,
+    (progress) => sampleTrack(pitch, (progress * strandCount) % 1),
+    createRandom(seed + index)
+  )
+  const band = createBand(context, {
+    clock,
+    strandCount,
+    samples: sampleOrbit(system, orbit, Math.floor(SAMPLE_COUNT * share)),
+    placement: getPlacement(context, index, clocks.length),
+  })
+  return { ...band, clock, system, stepCount, pitch }
+}
+
+function getLeadPosition(
+  { clock, leadPositions, leadProgress }: Attractor,
+  timeMs: number
+): Vector3 {
+  const progress = clock.getProgress(timeMs)
+  const lastIndex = leadProgress.length - 1
+  const next = clamp(countUntil(leadProgress, progress, Number), 1, lastIndex)
+  const weight =
+    (progress - leadProgress[next - 1]) /
+    (leadProgress[next] - leadProgress[next - 1])
+  return samplePath(leadPositions, (next - 1 + weight) / lastIndex)
+}
+
+/** Each system with the parameter values that its voice reaches. */
+function createReadout(
+  { texts }: BuildContext,
+  attractors: Attractor[]
+): Readout {
+  const rows = attractors.map(({ system, pitch, clock }) => {
+    const [start, end] = estimatePercentiles(pitch, [0, 1])
+    const [low, high] = [start, end]
+      .map((weight) => lerp(...system.parameterRange, weight))
+      .sort((a, b) => a - b)
+      .map((value) => value.toPrecision(3))
+    return {
+      text: texts('strangeAttractor.parameter', {
+        system: system.name,
+        symbol: system.parameterSymbol,
+        low,
+        high,
+      }),
+      bars: [{ start, end, speakerIndex: clock.speakerIndex }],
+    }
+  })
+  return { title: texts('strangeAttractor.readout'), rows }
+}
+
+function buildSculpture(context: BuildContext): Sculpture {
+  const { sound, style, features, texts } = context
+  // The orbit surges with each syllable, and nearly rests in a pause.
+  const rates = features.getTrack('rmsDb').map((loudness) => 0.25 + loudness)
+  const attractors = createSpeakerClocks(context, rates).map(
+    (clock, index, clocks) => createAttractor(context, clock, index, clocks)
+  )
+  const meshes = attractors.flatMap((attractor) => attractor.meshes)
+  const stage =
+    style === 'instrument'
+      ? createReadoutStage(context, meshes, createReadout(context, attractors))
+      : {}
+
+  return {
+    ...mergeGeometry({ meshes }, stage),
+    view: style === 'glow' ? GLOW_VIEW : READOUT_VIEW,
+    playheadPath: createPath(PLAYHEAD_POINT_COUNT, (progress) => {
+      const timeMs = progress * sound.durationMs
+      return getLeadPosition(
+        findActiveVoice(attractors, context, timeMs),
+        timeMs
+      )
+    }),
+    fog: 1,
+    previewGain: 0.05,
+    summary: texts('strangeAttractor.summary', {
+      stepCount: attractors.reduce((sum, { stepCount }) => sum + stepCount, 0),
+    }),
+  }
+}
+
+export const strangeAttractor: Visualization = {
+  id: 'strange-attractor',
+  defaultMappings: [
+    { feature: 'pitchHz', property: 'height' },
+    { feature: 'rmsDb', property: 'size' },
+    { feature: 'rmsDb', property: 'intensity' },
+    { feature: 'spectralCentroid', property: 'hue' },
+    { feature: 'pitchHz', property: 'twist' },
+  ],
+  buildSculpture,
+}

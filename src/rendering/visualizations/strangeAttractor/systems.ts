@@ -1,0 +1,146 @@
+import type { Archetype } from '@/domain/speaker'
+
+import type { Vector3 } from '../../math'
+
+/** A chaotic flow in three dimensions, with one free parameter. */
+export interface ChaoticSystem {
+  name: string
+  parameterSymbol: string
+  /** The values at the lowest and highest pitch; the flow stays bounded. */
+  parameterRange: [low: number, high: number]
+  /** The model time of a full-size orbit. */
+  timeSpan: number
+  /** About how many loops `timeSpan` holds. */
+  loopCount: number
+  /** The best view, as directions in state space. */
+  up: Vector3
+  towardCamera: Vector3
+  /** Writes the derivative of the state (x, y, z) to `velocity`. */
+  getVelocity(
+    x: number,
+    y: number,
+    z: number,
+    parameter: number,
+    velocity: number[]
+  ): void
+}
+
+export const SYSTEMS: Record<Archetype, ChaoticSystem> = {
+  crystal: {
+    name: 'Halvorsen',
+    parameterSymbol: 'a',
+    parameterRange: [1.5, 1.32],
+    timeSpan: 90,
+    loopCount: 70,
+    up: [0.3, -0.3, 1],
+    towardCamera: [-1, -1, -0.8],
+    getVelocity(x, y, z, a, velocity) {
+      velocity[0] = -a * x - 4 * y - 4 * z - y * y
+      velocity[1] = -a * y - 4 * z - 4 * x - z * z
+      velocity[2] = -a * z - 4 * x - 4 * y - x * x
+    },
+  },
+  mist: {
+    name: 'Aizawa',
+    parameterSymbol: 'd',
+    parameterRange: [3, 4],
+    timeSpan: 170,
+    loopCount: 90,
+    up: [0.4, 0, 1],
+    towardCamera: [0, -1, 0.45],
+    getVelocity(x, y, z, d, velocity) {
+      velocity[0] = (z - 0.7) * x - d * y
+      velocity[1] = d * x + (z - 0.7) * y
+      velocity[2] =
+        0.6 +
+        0.95 * z -
+        (z * z * z) / 3 -
+        (x * x + y * y) * (1 + 0.25 * z) +
+        0.04 * z * x * x * x
+    },
+  },
+  spark: {
+    name: 'Four-wing',
+    parameterSymbol: 'a',
+    parameterRange: [0.18, 0.22],
+    timeSpan: 1300,
+    loopCount: 80,
+    up: [1, 0.35, 0],
+    towardCamera: [0.1, 0.25, 1],
+    getVelocity(x, y, z, a, velocity) {
+      velocity[0] = a * x + y * z
+      velocity[1] = 0.01 * x - 0.4 * y - x * z
+      velocity[2] = -z - x * y
+    },
+  },
+  tide: {
+    name: 'Lorenz',
+    parameterSymbol: 'ρ',
+    parameterRange: [26, 33],
+    timeSpan: 62,
+    loopCount: 80,
+    up: [0.7, 0.6, 0.42],
+    towardCamera: [0.3, -1, 0.1],
+    getVelocity(x, y, z, rho, velocity) {
+      velocity[0] = 10 * (y - x)
+      velocity[1] = x * (rho - z) - y
+      velocity[2] = x * y - (8 / 3) * z
+    },
+  },
+  ember: {
+    name: 'Burke–Shaw',
+    parameterSymbol: 'v',
+    parameterRange: [4, 5.2],
+    timeSpan: 52,
+    loopCount: 75,
+    up: [-0.5, 1, 0.35],
+    towardCamera: [1, 0.1, 0.45],
+    getVelocity(x, y, z, v, velocity) {
+      velocity[0] = -10 * (x + y)
+      velocity[1] = -y - 10 * x * z
+      velocity[2] = 10 * x * y + v
+    },
+  },
+  stone: {
+    name: 'Rössler',
+    parameterSymbol: 'a',
+    parameterRange: [0.2, 0.3],
+    timeSpan: 380,
+    loopCount: 62,
+    up: [0.1, 0.25, 1],
+    towardCamera: [-1, -0.35, 0.9],
+    getVelocity(x, y, z, a, velocity) {
+      velocity[0] = -y - z
+      velocity[1] = x + a * y
+      velocity[2] = 0.3 + z * (x - 5.2)
+    },
+  },
+  breeze: {
+    name: 'Thomas',
+    parameterSymbol: 'b',
+    parameterRange: [0.2, 0.172],
+    timeSpan: 1300,
+    loopCount: 85,
+    up: [0.7, 1, 0.6],
+    towardCamera: [0.25, 0.1, 1],
+    getVelocity(x, y, z, b, velocity) {
+      velocity[0] = Math.sin(y) - b * x
+      velocity[1] = Math.sin(z) - b * y
+      velocity[2] = Math.sin(x) - b * z
+    },
+  },
+  thunder: {
+    name: 'Dequan Li',
+    parameterSymbol: 'c',
+    parameterRange: [1.7, 2.4],
+    timeSpan: 7,
+    loopCount: 100,
+    up: [0, 0.35, 1],
+    towardCamera: [1, -0.45, 0.3],
+    getVelocity(x, y, z, c, velocity) {
+      velocity[0] = 40 * (y - x) + 0.16 * x * z
+      velocity[1] = 55 * x - x * z + 20 * y
+      velocity[2] = c * z + x * y - 0.65 * x * x
+    },
+  },
+}

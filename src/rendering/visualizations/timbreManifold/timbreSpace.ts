@@ -1,0 +1,79 @@
+import { MFCC_COUNT } from '@/domain/frames'
+
+import { TAU } from '../../math'
+import { resampleFrames, type Features } from '../../toolkit/features'
+import { getPrincipalComponents } from '../../toolkit/pca'
+import {
+  getMean,
+  smoothTrack,
+  smoothWeightedTrack,
+  TRACK_LENGTH,
+  type Track,
+} from '../../toolkit/tracks'
+
+/** Coefficient 0 is the level, which is no part of timbre. */
+export const COEFFICIENT_COUNT = MFCC_COUNT - 1
+const OBSERVATION_COUNT = 192
+const ANALYSIS_SIGMA = 1 / 64
+/** Cycles of the figure that a sound with constant timbre falls back to. */
+const IDLE_CYCLE_COUNTS = [5, 8, 13]
+const IDLE_AMPLITUDE = 0.004
+
+export interface TimbreAxis {
+  /** The centered coordinate over time. */
+  track: Track
+  /** The fraction of the smoothed coefficients' variance along this axis. */
+  varianceShare: number
+}
+
+export function getVariance(track: Track): number {
+  const mean = getMean(track)
+  return getMean(track.map((value) => (value - mean) * (value - mean)))
+}
+
+/** The three principal components of a sound's MFCCs. */
+export function getTimbreAxes(features: Features, sigma: number): TimbreAxis[] {
+  // The spectrum of a quiet frame describes noise.
+  const weights = features
+    .getTrack('rmsDb')
+    .map((level) => level * level + 0.02)
+  const coefficients = Array.from({ length: COEFFICIENT_COUNT }, (_, i) =>
+    features.getMfccTrack(i + 1)
+  )
+  const options = { length: OBSERVATION_COUNT }
+  const observedWeights = resampleFrames(weights, options)
+  const observations = coefficients.map((track) =>
+    resampleFrames(track, options)
+  )
+  // Keeps the low coefficients, which vary most, from deciding alone.
+  const scales = observations.map(
+    (track) => (getVariance(track) + 1e-6) ** -0.25
+  )
+  const variables = observations.map((track, i) =>
+    smoothWeightedTrack(track, observedWeights, ANALYSIS_SIGMA).map(
+      (value) => value * scales[i]
+    )
+  )
+  const totalVariance = variables.reduce(
+    (sum, track) => sum + getVariance(track),
+    1e-6
+  )
+
+  return getPrincipalComponents(variables, 3).map(({ axis, scores }, index) => {
+    const projection = new Float32Array(TRACK_LENGTH).map(
+      (_, i) =>
+        IDLE_AMPLITUDE *
+        Math.sin((TAU * IDLE_CYCLE_COUNTS[index] * i) / TRACK_LENGTH + index)
+    )
+    coefficients.forEach((values, j) => {
+      const weight = axis[j] * scales[j]
+      for (let i = 0; i < TRACK_LENGTH; i++) projection[i] += weight * values[i]
+    })
+    const track = smoothWeightedTrack(projection, weights, 0.7 * sigma)
+    const mean = getMean(track)
+    return {
+      track: smoothTrack(track, 0.7 * sigma).map((value) => value - mean),
+      varianceShare: getVariance(scores) / totalVariance,
+    }
+  })
+}
