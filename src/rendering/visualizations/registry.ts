@@ -3,6 +3,7 @@ import type { Mapping, ViewState, VisualizationId } from '@/domain/viewState'
 import { composeScene, type SceneInput } from '../composeScene'
 import type { Scene } from '../scene'
 import type { Visualization } from '../visualization'
+import { dialogueScore } from './dialogueScore'
 import { phaseAttractor } from './phaseAttractor'
 import { soundRings } from './soundRings'
 import { strangeAttractor } from './strangeAttractor'
@@ -13,6 +14,7 @@ export const VISUALIZATIONS: Partial<Record<VisualizationId, Visualization>> = {
   'phase-attractor': phaseAttractor,
   'strange-attractor': strangeAttractor,
   'sound-rings': soundRings,
+  'dialogue-score': dialogueScore,
 }
 
 export function getVisualization(id: VisualizationId): Visualization {
