@@ -4,6 +4,7 @@ import { composeScene, type SceneInput } from '../composeScene'
 import type { Scene } from '../scene'
 import type { Visualization } from '../visualization'
 import { dialogueScore } from './dialogueScore'
+import { ink } from './ink'
 import { phaseAttractor } from './phaseAttractor'
 import { soundRings } from './soundRings'
 import { strangeAttractor } from './strangeAttractor'
@@ -15,6 +16,7 @@ export const VISUALIZATIONS: Partial<Record<VisualizationId, Visualization>> = {
   'strange-attractor': strangeAttractor,
   'sound-rings': soundRings,
   'dialogue-score': dialogueScore,
+  ink,
 }
 
 export function getVisualization(id: VisualizationId): Visualization {

@@ -1,0 +1,38 @@
+/** Poses of planes that turn toward the camera, for `Plane.getPose`. */
+import type { Vector3 } from '../math'
+import type { PlanePose } from '../primitives'
+
+export const UP_AXIS: Vector3 = [0, 1, 0]
+
+function getCrossProduct(a: Vector3, b: Vector3, length: number): Vector3 {
+  const x = a[1] * b[2] - a[2] * b[1]
+  const y = a[2] * b[0] - a[0] * b[2]
+  const z = a[0] * b[1] - a[1] * b[0]
+  const scale = length / (Math.sqrt(x * x + y * y + z * z) + 1e-9)
+  return [x * scale, y * scale, z * scale]
+}
+
+/** Faces the camera fully, with y along the projection of `axis`. */
+export function getBillboardPose(
+  origin: Vector3,
+  axis: Vector3,
+  towardCamera: Vector3,
+  scale: number
+): PlanePose {
+  const xAxis = getCrossProduct(axis, towardCamera, scale)
+  return { origin, xAxis, yAxis: getCrossProduct(towardCamera, xAxis, scale) }
+}
+
+/** Turns only about the unit vector `axis`, so it foreshortens along y. */
+export function getAxialBillboardPose(
+  origin: Vector3,
+  axis: Vector3,
+  towardCamera: Vector3,
+  scale: number
+): PlanePose {
+  return {
+    origin,
+    xAxis: getCrossProduct(axis, towardCamera, scale),
+    yAxis: [axis[0] * scale, axis[1] * scale, axis[2] * scale],
+  }
+}

@@ -1,0 +1,102 @@
+/**
+ * Ink in water. Time circles a pond, and the accents of each voice release ink
+ * from it: a light voice opens into petals, a heavy voice rolls into vortex
+ * rings. The loudest accents travel farthest.
+ */
+import type { Geometry } from '../../primitives'
+import type { HomeView, Sculpture } from '../../scene'
+import { mergeGeometry } from '../../toolkit/geometry'
+import { createInstrumentStage } from '../../toolkit/instrument'
+import { createPath } from '../../toolkit/points'
+import { createRandom } from '../../toolkit/random'
+import type { BuildContext, Visualization } from '../../visualization'
+import { createShellPlane, createWispPlanes, PREVIEW_GAIN } from './motion'
+import {
+  createPondRibbons,
+  getPondPoint,
+  PLAYHEAD_RADIUS,
+  POND_PITCH,
+  POND_RADIUS,
+} from './pond'
+import { createShells, type Shell } from './shells'
+import { createSources, SPEAKER_LIMIT, type InkSource } from './sources'
+import { createDroplets, createThreads } from './trails'
+
+const PATH_POINT_COUNT = 200
+const STAGE_MARGIN = 0.35
+
+const VIEWS: Record<'glow' | 'instrument', HomeView> = {
+  glow: {
+    yaw: 0,
+    pitch: POND_PITCH,
+    roll: 0,
+    landscapeRoll: -1.25,
+    distance: 9,
+    startZoom: 1.3,
+  },
+  instrument: { yaw: 0, pitch: POND_PITCH, roll: 0, distance: 20 },
+}
+
+function createSourceGeometry(
+  context: BuildContext,
+  source: InkSource,
+  shells: Shell[],
+  random: () => number
+): Geometry {
+  const { durationMs } = context.sound
+  const planes = [
+    ...shells.map((shell) => createShellPlane(shell, durationMs)),
+    ...createWispPlanes(context, source, shells),
+  ]
+  return source.weight === 'heavy'
+    ? { planes, ribbons: [createThreads(shells, durationMs, random)] }
+    : { planes, sprites: [createDroplets(shells, durationMs, random)] }
+}
+
+function createStage(context: BuildContext, shells: Shell[]): Geometry {
+  const heights = shells.map(({ tip }) => tip[1])
+  return createInstrumentStage(context, {
+    bottom: Math.min(-1, ...heights) - STAGE_MARGIN,
+    top: Math.max(1, ...heights) + STAGE_MARGIN,
+    radius: POND_RADIUS,
+  })
+}
+
+function buildSculpture(context: BuildContext): Sculpture {
+  const { style, texts } = context
+  const random = createRandom(context.seed)
+  const sources = createSources(context)
+  const shellLists = sources.map((source) =>
+    createShells(context, source, random)
+  )
+  const shells = shellLists.flat()
+  return {
+    ...mergeGeometry(
+      { ribbons: [createPondRibbons(context, sources)] },
+      ...sources.map((source, i) =>
+        createSourceGeometry(context, source, shellLists[i], random)
+      ),
+      style === 'instrument' ? createStage(context, shells) : {}
+    ),
+    view: VIEWS[style],
+    playheadPath: createPath(PATH_POINT_COUNT, (progress) =>
+      getPondPoint(progress, PLAYHEAD_RADIUS)
+    ),
+    previewGain: 2 * PREVIEW_GAIN,
+    summary: texts('ink.summary', { count: shells.length }),
+  }
+}
+
+export const ink: Visualization = {
+  id: 'ink',
+  defaultMappings: [
+    { feature: 'rmsDb', property: 'height' },
+    { feature: 'rmsDb', property: 'size' },
+    { feature: 'rmsDb', property: 'intensity' },
+    { feature: 'roughness', property: 'turbulence' },
+    { feature: 'pitchHz', property: 'twist' },
+  ],
+  speakerLimit: SPEAKER_LIMIT,
+  hasPaperBackground: true,
+  buildSculpture,
+}
