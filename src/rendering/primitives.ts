@@ -114,15 +114,28 @@ export interface TextStyle {
   color: string
 }
 
-/** Upright text. A label that would overlap an earlier one is skipped. */
-export interface Label extends TextStyle {
+export interface TextLine extends TextStyle {
   text: string
+}
+
+/** Stacks lines around a label, and keeps the block outside a sphere. */
+export interface Callout {
+  /** The radius of the sphere at the label's position, in scene units. */
+  radius: number
+  linesAbove: TextLine[]
+  linesBelow: TextLine[]
+}
+
+/** Upright text. A label that would overlap an earlier one is skipped. */
+export interface Label extends TextLine {
   position: Vector3
   align: 'left' | 'center' | 'right'
   /** Pixels from the projected position, with y down. */
   offset?: [x: number, y: number]
   /** The label is hidden while this direction points away from the camera. */
   normal?: Vector3
+  /** The label moves around its sphere to avoid other callouts and labels. */
+  callout?: Callout
   birthMs?: number
 }
 

@@ -55,6 +55,15 @@ interface Extent {
 
 type Axes = [right: Vector3, up: Vector3, towardCamera: Vector3]
 
+export function scaleRectangle(rectangle: Rectangle, scale: number): Rectangle {
+  return {
+    x: rectangle.x * scale,
+    y: rectangle.y * scale,
+    width: Math.max(1, rectangle.width * scale),
+    height: Math.max(1, rectangle.height * scale),
+  }
+}
+
 export function getDot(row: number[], point: Vector3): number {
   return row[0] * point[0] + row[1] * point[1] + row[2] * point[2]
 }

@@ -5,6 +5,7 @@ import { getStrikeEnvelope } from '../cues'
 import { getCompletion } from '../director'
 import { clamp } from '../math'
 import type { Scene, SceneObject } from '../scene'
+import { retainCallouts, type DrawCallouts } from './callouts'
 import type { DrawContext, DrawFunction, RetainContext } from './context'
 import type { SceneFonts } from './fonts'
 import { retainLabels, type DrawLabels } from './labels'
@@ -16,6 +17,7 @@ import { retainPostProcessing, type DrawPostProcessed } from './postProcessing'
 import {
   createProjection,
   REFERENCE_WIDTH,
+  scaleRectangle,
   splitSubject,
   type Rectangle,
 } from './projection'
@@ -64,6 +66,7 @@ export interface Renderer {
 interface RetainedObject {
   drawGeometry(context: DrawContext, stride: number): void
   drawLabels: DrawLabels
+  drawCallouts: DrawCallouts
 }
 
 interface RetainedScene {
@@ -83,7 +86,12 @@ function retainObject(
   const drawPlanes = retainPlanes(context, object.planes)
   const drawFunctionsByStride: DrawFunction[][] = []
   return {
-    drawLabels: retainLabels(context, fonts, object.labels),
+    drawLabels: retainLabels(
+      context,
+      fonts,
+      object.labels.filter((label) => !label.callout)
+    ),
+    drawCallouts: retainCallouts(context, fonts, object.labels),
     drawGeometry(drawContext, stride) {
       drawFunctionsByStride[stride] ??= [
         drawPlanes,
@@ -95,15 +103,6 @@ function retainObject(
       ]
       for (const draw of drawFunctionsByStride[stride]) draw(drawContext)
     },
-  }
-}
-
-function scaleRectangle(rectangle: Rectangle, scale: number): Rectangle {
-  return {
-    x: rectangle.x * scale,
-    y: rectangle.y * scale,
-    width: Math.max(1, rectangle.width * scale),
-    height: Math.max(1, rectangle.height * scale),
   }
 }
 
@@ -194,6 +193,9 @@ export function createRenderer(skia: SkiaApi, fonts: SceneFonts): Renderer {
     const labelBoxes: Rectangle[] = []
     contexts.forEach((context, i) =>
       retained.objects[i].drawLabels(context, textScale, labelBoxes)
+    )
+    contexts.forEach((context, i) =>
+      retained.objects[i].drawCallouts(context, textScale, area, labelBoxes)
     )
     retained.overlay?.draw(canvas, subjectArea, textScale)
     canvas.restore()
