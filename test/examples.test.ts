@@ -46,6 +46,14 @@ describe('the shipped examples', () => {
     expect(findThumbnailRequest(app.library.getState())).toBeNull()
   })
 
+  it('each have their own visualization', () => {
+    const visualizations = EXAMPLE_NAMES.map(
+      (name) => sounds[name].viewState.visualization
+    )
+
+    expect(new Set(visualizations).size).toBe(3)
+  })
+
   it('each have their own palette', () => {
     const paletteIndexes = EXAMPLE_NAMES.map(
       (name) => sounds[name].viewState.paletteIndex

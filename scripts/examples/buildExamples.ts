@@ -39,9 +39,9 @@ const LOOKS: Record<
   ExampleName,
   { visualization: ViewState['visualization']; paletteId: Palette['id'] }
 > = {
-  dialogue: { visualization: 'sound-rings', paletteId: 'camellia' },
+  dialogue: { visualization: 'phase-attractor', paletteId: 'camellia' },
   solo: { visualization: 'sound-rings', paletteId: 'gilt' },
-  music: { visualization: 'sound-rings', paletteId: 'aurora' },
+  music: { visualization: 'strange-attractor', paletteId: 'aurora' },
 }
 const THUMBNAIL_PIXEL_RATIO = 2
 const JPEG_OPTIONS = { quality: 88, chromaSubsampling: '4:4:4' }
