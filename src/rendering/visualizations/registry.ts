@@ -6,6 +6,7 @@ import type { Visualization } from '../visualization'
 import { dialogueScore } from './dialogueScore'
 import { ink } from './ink'
 import { phaseAttractor } from './phaseAttractor'
+import { semanticMap } from './semanticMap'
 import { soundRings } from './soundRings'
 import { strangeAttractor } from './strangeAttractor'
 import { timbreManifold } from './timbreManifold'
@@ -17,6 +18,7 @@ export const VISUALIZATIONS: Partial<Record<VisualizationId, Visualization>> = {
   'sound-rings': soundRings,
   'dialogue-score': dialogueScore,
   ink,
+  'semantic-map': semanticMap,
 }
 
 export function getVisualization(id: VisualizationId): Visualization {

@@ -1,0 +1,92 @@
+/**
+ * A map of what is said. Each passage is a shell, named by its keywords and
+ * positioned by its meaning; routes join the shells in speaking order. Without
+ * a transcript, timbre takes the role of meaning.
+ */
+import type { Geometry } from '../../primitives'
+import type { HomeView, Sculpture } from '../../scene'
+import { mergeGeometry } from '../../toolkit/geometry'
+import { createInstrumentStage } from '../../toolkit/instrument'
+import { createSpriteBuilder } from '../../toolkit/points'
+import type { BuildContext, Visualization } from '../../visualization'
+import { createNodeLabels } from './labels'
+import { layOutNodes, MAX_NODE_COUNT, type MapNode } from './layout'
+import { findPassages } from './passages'
+import { createPlayheadPath } from './playhead'
+import { createRouteGeometry, createRoutes } from './routes'
+import { createRingLayouts, createShellRibbons } from './shells'
+
+const CORE_RADIUS = 7
+const CORONA_RADIUS = 34
+
+const VIEWS: Record<'glow' | 'instrument', HomeView> = {
+  glow: {
+    yaw: 0,
+    pitch: 0.1,
+    roll: 0,
+    landscapeRoll: -Math.PI / 2,
+    distance: 9,
+    startZoom: 1.45,
+  },
+  instrument: { yaw: 0, pitch: 0.25, roll: 0, distance: 20 },
+}
+
+function createCores({ colors }: BuildContext, nodes: MapNode[]): Geometry {
+  const sprites = createSpriteBuilder()
+  for (const { center, speakerIndex, hueShift, startMs } of nodes) {
+    const core = colors.getColor(speakerIndex, hueShift + 1.5, 8)
+    const corona = colors.getColor(speakerIndex, hueShift, 0.12)
+    sprites.addPoint(...center, CORE_RADIUS, core, startMs)
+    sprites.addPoint(...center, CORONA_RADIUS, corona, startMs)
+  }
+  return { sprites: [sprites.buildSprites()] }
+}
+
+function createStage(context: BuildContext, nodes: MapNode[]): Geometry {
+  return createInstrumentStage(context, {
+    bottom:
+      Math.min(...nodes.map(({ center, radius }) => center[1] - radius)) - 0.3,
+    top: Math.max(...nodes.map(({ center, radius }) => center[1] + radius)),
+    radius: 1.1,
+  })
+}
+
+function buildSculpture(context: BuildContext): Sculpture {
+  const { sound, style, texts, budgetShare } = context
+  const passages = findPassages(
+    context,
+    Math.floor(MAX_NODE_COUNT * budgetShare)
+  )
+  const nodes = layOutNodes(context, passages)
+  const ringLayouts = createRingLayouts(context, nodes)
+  const routes = createRoutes(nodes)
+  return {
+    ...mergeGeometry(
+      {
+        ribbons: [createShellRibbons(context, nodes, ringLayouts)],
+        labels: createNodeLabels(context, nodes),
+      },
+      createCores(context, nodes),
+      createRouteGeometry(context, routes),
+      style === 'instrument' ? createStage(context, nodes) : {}
+    ),
+    view: VIEWS[style],
+    playheadPath: createPlayheadPath(
+      sound.durationMs,
+      nodes,
+      ringLayouts,
+      routes
+    ),
+    previewGain: 0.05,
+    summary: texts('semanticMap.summary', { count: nodes.length }),
+  }
+}
+
+export const semanticMap: Visualization = {
+  id: 'semantic-map',
+  defaultMappings: [
+    { feature: 'rmsDb', property: 'intensity' },
+    { feature: 'mfcc', property: 'turbulence' },
+  ],
+  buildSculpture,
+}

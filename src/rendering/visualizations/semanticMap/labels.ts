@@ -1,0 +1,75 @@
+import { convertLrgbToRgb, formatHex } from 'culori/fn'
+
+import { lerp } from '../../math'
+import type { Label, TextLine } from '../../primitives'
+import { INSTRUMENT_COLORS } from '../../toolkit/instrumentStyle'
+import type { BuildContext } from '../../visualization'
+import { findKeywords } from './keywords'
+import type { MapNode } from './layout'
+import { findQualities } from './qualities'
+
+const TITLE_WHITENESS = 0.72
+const DETAIL_WHITENESS = 0.18
+/** The wobble of a shell reaches beyond its radius. */
+const CLEARANCE = 1.05
+const FONTS = {
+  glow: { font: 'regular', titleSize: 25, detailSize: 16 },
+  instrument: { font: 'monospace', titleSize: 18, detailSize: 13 },
+} as const
+const TIME_SIZE = 13
+
+/** Such as "2:05". */
+function formatClock(timeMs: number): string {
+  const seconds = Math.floor(timeMs / 1000)
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
+}
+
+/** Each node's start time, its title word, and up to two more words. */
+export function createNodeLabels(
+  context: BuildContext,
+  nodes: MapNode[]
+): Label[] {
+  const { sound, colors, style } = context
+  const { font, titleSize, detailSize } = FONTS[style]
+  const wordLists =
+    sound.transcript.lines.length > 0
+      ? findKeywords(nodes.map((node) => node.words))
+      : findQualities(context, nodes)
+
+  function getTint(node: MapNode, whiteness: number): string {
+    const [r, g, b] = colors
+      .getLinearColor(node.speakerIndex, node.hueShift)
+      .map((value) => lerp(0.75 * value, 1, whiteness))
+    return formatHex(convertLrgbToRgb({ r, g, b }))
+  }
+
+  return nodes.map((node, i): Label => {
+    const [title, ...details] = wordLists[i]
+    const time: TextLine = {
+      text: formatClock(node.startMs),
+      font: 'monospace',
+      size: TIME_SIZE,
+      color: INSTRUMENT_COLORS.text,
+    }
+    const detail: TextLine = {
+      text: details.join(' · '),
+      font,
+      size: detailSize,
+      color: getTint(node, DETAIL_WHITENESS),
+    }
+    return {
+      text: title ?? time.text,
+      font,
+      size: titleSize,
+      color: getTint(node, TITLE_WHITENESS),
+      position: node.center,
+      align: 'center',
+      birthMs: i === 0 ? 0 : node.startMs,
+      callout: {
+        radius: CLEARANCE * node.radius,
+        linesAbove: title ? [time] : [],
+        linesBelow: details.length > 0 ? [detail] : [],
+      },
+    }
+  })
+}
