@@ -6,6 +6,7 @@ import { analyzeFile } from '../node/analyzeFile'
 import { createAnalysisReport } from './analysisReport'
 import {
   createProcessDirectory,
+  createProgressPrinter,
   reportFailure,
   resolveUserPath,
 } from './commandEnvironment'
@@ -34,14 +35,6 @@ const { transcript, speakerCount } = program
   .parse()
   .opts<{ transcript: boolean; speakerCount?: string }>()
 
-let printedPercent = 0
-
-function printProgress(fraction: number): void {
-  const percent = Math.floor(fraction * 10) * 10
-  if (percent > printedPercent) console.error(`Processing: ${percent}%`)
-  printedPercent = percent
-}
-
 exitIfPrerequisiteIsMissing()
 if (transcript) await installSpeechModelIfMissing()
 const result = await analyzeFile(
@@ -50,7 +43,7 @@ const result = await analyzeFile(
   {
     skipTranscript: !transcript,
     speakerCount: speakerCount ? Number(speakerCount) : undefined,
-    onProgress: printProgress,
+    onProgress: createProgressPrinter('Processing'),
   }
 )
 if (result.ok) console.log(JSON.stringify(createAnalysisReport(result.value)))

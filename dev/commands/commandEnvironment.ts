@@ -27,3 +27,15 @@ export function reportFailure({ errorCode, detail }: Failure): void {
   console.log(JSON.stringify({ errorCode }))
   process.exitCode = 1
 }
+
+/** Returns a function that prints every tenth percent to stderr. */
+export function createProgressPrinter(
+  label: string
+): (fraction: number) => void {
+  let printedPercent = 0
+  return (fraction) => {
+    const percent = Math.floor(fraction * 10) * 10
+    if (percent > printedPercent) console.error(`${label}: ${percent}%`)
+    printedPercent = percent
+  }
+}

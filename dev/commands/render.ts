@@ -1,37 +1,62 @@
 import { mkdir, writeFile } from 'node:fs/promises'
 import { dirname } from 'node:path'
 
-import { Option, program } from 'commander'
+import { InvalidArgumentError, Option, program } from 'commander'
 
 import {
   EXPORT_ASPECTS,
+  EXPORT_FRAME_RATES,
   EXPORT_RESOLUTIONS,
   type ExportAspect,
+  type ExportFrameRate,
+  type ExportResolution,
 } from '@/domain/exportJob'
-import { createSuccess, type Result } from '@/domain/result'
+import { createFailure, createSuccess, type Result } from '@/domain/result'
+import type { TimeRange } from '@/domain/time'
 import {
   DEFAULT_VIEW_STATE,
   SCENE_STYLES,
   type SceneStyle,
+  type ViewState,
   type VisualizationId,
 } from '@/domain/viewState'
+import { MIN_TRIM_MS } from '@/features/export/trim'
+import { getFrameSize, getVideoFormat } from '@/features/export/videoFormat'
 
+import type { AnalyzedFile } from '../node/analyzeFile'
 import { analyzeFileCached } from '../render/analysisCache'
 import {
   createPaletteOption,
   createVisualizationOption,
-  getFrameSize,
   parseNonNegativeNumber,
 } from '../render/options'
 import { withRenderSession } from '../render/session'
-import { reportFailure, resolveUserPath } from './commandEnvironment'
-import { exitIfPrerequisiteIsMissing } from './prerequisites'
+import {
+  createProcessDirectory,
+  createProgressPrinter,
+  reportFailure,
+  resolveUserPath,
+} from './commandEnvironment'
+import {
+  exitIfPrerequisiteIsMissing,
+  installSpeechModelIfMissing,
+} from './prerequisites'
+
+function parseTrim(text: string): TimeRange {
+  const [, start, end] = /^(\d+):(\d+)$/.exec(text) ?? []
+  if (!(Number(start) < Number(end))) {
+    throw new InvalidArgumentError(
+      'Expected START:END in milliseconds, with START before END.'
+    )
+  }
+  return { startMs: Number(start), endMs: Number(end) }
+}
 
 const options = program
   .name('npm run -s render --')
   .description("Draws an audio or video file with the app's renderer.")
   .argument('<file>', 'audio or video file, from 1 s to 10 min')
-  .requiredOption('--output <file>', 'PNG file')
+  .requiredOption('--output <file>', 'PNG or MP4 file')
   .addOption(createVisualizationOption())
   .addOption(
     new Option('--style <style>')
@@ -42,7 +67,7 @@ const options = program
   .option('--layer <file>', 'second sound')
   .option(
     '--time-ms <ms>',
-    'playback time; the finished sculpture by default',
+    'PNG: playback time; the finished sculpture by default',
     parseNonNegativeNumber
   )
   .addOption(
@@ -53,6 +78,17 @@ const options = program
       .choices(EXPORT_RESOLUTIONS.map(String))
       .default('1080')
   )
+  .addOption(
+    new Option('--fps <rate>', 'MP4: frame rate')
+      .choices(EXPORT_FRAME_RATES.map(String))
+      .default('30')
+  )
+  .option(
+    '--trim-ms <start:end>',
+    'MP4: section; the whole sound by default',
+    parseTrim
+  )
+  .option('--subtitles', 'MP4: draw the transcript into the picture', false)
   .parse()
   .opts<{
     output: string
@@ -63,14 +99,25 @@ const options = program
     timeMs?: number
     aspect: ExportAspect
     resolution: string
+    fps: string
+    trimMs?: TimeRange
+    subtitles: boolean
   }>()
+
+const viewState: ViewState = {
+  ...DEFAULT_VIEW_STATE,
+  visualization: options.visualization,
+  style: options.style,
+  paletteIndex: Number(options.palette),
+}
+const needsTranscript =
+  options.subtitles || options.visualization === 'semantic-map'
 
 async function renderStill(
   filePath: string,
   outputPath: string
 ): Promise<Result> {
-  const { visualization, style } = options
-  const analysisOptions = { skipTranscript: visualization !== 'semantic-map' }
+  const analysisOptions = { skipTranscript: !needsTranscript }
   const sound = await analyzeFileCached(filePath, analysisOptions)
   if (!sound.ok) return sound
   const layer = options.layer
@@ -78,17 +125,12 @@ async function renderStill(
     : undefined
   if (layer && !layer.ok) return layer
 
-  const png = await withRenderSession([visualization], (session) =>
+  const png = await withRenderSession([options.visualization], (session) =>
     session.drawFrames([
       {
         soundId: session.addSound(sound.value),
         layerId: layer && session.addSound(layer.value),
-        viewState: {
-          ...DEFAULT_VIEW_STATE,
-          visualization,
-          style,
-          paletteIndex: Number(options.palette),
-        },
+        viewState,
         timeMs: options.timeMs,
         ...getFrameSize(options.aspect, Number(options.resolution)),
       },
@@ -99,10 +141,66 @@ async function renderStill(
   return createSuccess(undefined)
 }
 
-if (!/\.png$/i.test(options.output))
-  program.error('error: --output must end in .png')
+async function renderMp4(
+  filePath: string,
+  outputPath: string
+): Promise<Result> {
+  // Imported here, so that a PNG does not wait for the pipeline to load.
+  const { analyzeFile } = await import('../node/analyzeFile')
+  const { renderVideo } = await import('../render/videoSession')
+  const files: AnalyzedFile[] = []
+  for (const path of options.layer
+    ? [filePath, resolveUserPath(options.layer)]
+    : [filePath]) {
+    const file = await analyzeFile(path, createProcessDirectory(), {
+      skipTranscript: !needsTranscript,
+    })
+    if (!file.ok) return file
+    files.push(file.value)
+  }
+
+  const analyses = files.map((file) => file.analysis)
+  const durationMs = Math.max(
+    ...analyses.map((analysis) => analysis.durationMs)
+  )
+  const startMs = options.trimMs?.startMs ?? 0
+  const endMs = Math.min(options.trimMs?.endMs ?? Infinity, durationMs)
+  if (endMs - startMs < MIN_TRIM_MS) {
+    return createFailure(
+      'too_short',
+      `--trim-ms must cover ${MIN_TRIM_MS} ms of the ${durationMs} ms sound.`
+    )
+  }
+  const format = getVideoFormat({
+    aspect: options.aspect,
+    resolution: Number(options.resolution) as ExportResolution,
+    fps: Number(options.fps) as ExportFrameRate,
+    trimStartMs: startMs,
+    trimEndMs: endMs,
+    subtitles: options.subtitles,
+    angle: null,
+    hasEnding: false,
+  })
+  const request = {
+    ...format,
+    outputPath,
+    wavPaths: files.map((file) => file.wavPath),
+    audioRange: { startMs, endMs },
+  }
+  await mkdir(dirname(outputPath), { recursive: true })
+  return renderVideo(
+    analyses,
+    { request, viewState, hasSubtitles: options.subtitles },
+    createProgressPrinter('Rendering')
+  )
+}
+
+const isVideo = /\.mp4$/i.test(options.output)
+if (!isVideo && !/\.png$/i.test(options.output))
+  program.error('error: --output must end in .png or .mp4')
 exitIfPrerequisiteIsMissing()
-const result = await renderStill(
+if (needsTranscript) await installSpeechModelIfMissing()
+const result = await (isVideo ? renderMp4 : renderStill)(
   resolveUserPath(program.args[0]),
   resolveUserPath(options.output)
 )

@@ -10,6 +10,7 @@ import {
   type SceneStyle,
   type VisualizationId,
 } from '@/domain/viewState'
+import { getFrameSize } from '@/features/export/videoFormat'
 
 import { resolveUserPath } from '../commands/commandEnvironment'
 import { createSoundAnalysis } from '../fakes/soundAnalysis'
@@ -17,7 +18,6 @@ import { analyzeFileCached } from './analysisCache'
 import {
   createPaletteOption,
   createVisualizationOption,
-  getFrameSize,
   parseNonNegativeNumber,
 } from './options'
 import type { FrameRequest } from './protocol'

@@ -1,7 +1,6 @@
 /** Command-line options that `render` and `contact-sheet` share. */
 import { InvalidArgumentError, Option } from 'commander'
 
-import type { ExportAspect } from '@/domain/exportJob'
 import {
   DEFAULT_VIEW_STATE,
   PALETTE_COUNT,
@@ -26,16 +25,4 @@ export function createPaletteOption(): Option {
   return new Option('--palette <index>')
     .choices(Array.from({ length: PALETTE_COUNT }, (_, index) => String(index)))
     .default(String(DEFAULT_VIEW_STATE.paletteIndex))
-}
-
-export function getFrameSize(
-  aspect: ExportAspect,
-  shortSide: number
-): { width: number; height: number } {
-  const [width, height] = aspect.split(':').map(Number)
-  const scale = shortSide / Math.min(width, height)
-  return {
-    width: Math.round(width * scale),
-    height: Math.round(height * scale),
-  }
 }

@@ -13,6 +13,7 @@ import {
 } from '@/features/export/framePainter'
 import { i18n } from '@/i18n'
 import { buildScene, loadSceneFonts } from '@/rendering'
+import type { SkiaApi } from '@/rendering/draw/skia'
 import type { VideoEncoder } from '@/services/media'
 
 import { decodeAnalysis } from './analysisCodec'
@@ -47,7 +48,7 @@ async function renderVideo({
   hasSubtitles,
 }: VideoTask): Promise<Result> {
   await LoadSkiaWeb({ locateFile: (name: string) => `/${name}` })
-  const skia = JsiSkApi(CanvasKit)
+  const skia = JsiSkApi(CanvasKit) as SkiaApi
   const services: EncodingServices = {
     videoEncoder,
     graphics: { skia, surfacePixelFormat: 'rgba', getImageUri: String },

@@ -9,6 +9,7 @@ import type { ReactElement } from 'react'
 import { COLOR_SCHEMES } from '@/components/theme'
 import { ColorSchemeContext, useColorSchemeName } from '@/components/useColors'
 import { CaptureScreen } from '@/screens/capture/CaptureScreen'
+import { ExportScreen } from '@/screens/export/ExportScreen'
 import { ImportScreen } from '@/screens/import/ImportScreen'
 import { LibraryScreen } from '@/screens/library/LibraryScreen'
 import { LicensesScreen } from '@/screens/licenses/LicensesScreen'
@@ -68,6 +69,12 @@ export function RootNavigator(): ReactElement {
             options={{ fullScreenGestureEnabled: false }}
           />
           <Stack.Screen name="Voices" component={VoicesScreen} />
+          <Stack.Screen
+            name="Export"
+            component={ExportScreen}
+            // A swipe anywhere but at the edge moves a trim handle.
+            options={{ fullScreenGestureEnabled: false }}
+          />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -11,6 +11,7 @@ import {
   createProcessingStore,
   type ProcessingStore,
 } from '../processing/processingStore'
+import { createTaskQueue, type TaskQueue } from '../processing/taskQueue'
 import {
   createPreferencesStore,
   type PreferencesStore,
@@ -23,6 +24,8 @@ export interface AppInstance {
   library: LibraryStore
   loadedSounds: LoadedSoundStore
   processing: ProcessingStore
+  /** Phones have few hardware encoders, so exports run one at a time. */
+  exportQueue: TaskQueue
 }
 
 /** Performs no I/O; the stores are empty until `launchApp` resolves. */
@@ -33,6 +36,7 @@ export function createAppInstance(services: Services): AppInstance {
     library: createLibraryStore(),
     loadedSounds: createLoadedSoundStore(),
     processing: createProcessingStore(),
+    exportQueue: createTaskQueue(),
   }
 }
 

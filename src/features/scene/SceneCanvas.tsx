@@ -1,4 +1,4 @@
-import { Canvas, Picture } from '@shopify/react-native-skia'
+import { Canvas, Picture, type SkCanvas } from '@shopify/react-native-skia'
 import {
   type ReactElement,
   useEffect,
@@ -15,7 +15,7 @@ import {
   type ViewStyle,
 } from 'react-native'
 
-import type { Scene } from '@/rendering'
+import type { Scene, Viewport } from '@/rendering'
 
 import { createFrameLoop } from './frameLoop'
 import type { FrameSource, FrameState } from './frameSource'
@@ -36,6 +36,8 @@ export interface SceneCanvasProps {
   isActive?: boolean
   /** Called after each frame is recorded; the display shows it a frame later. */
   onFrame?: (frame: FrameState) => void
+  /** Draws over each frame; must keep its identity between renders. */
+  drawOverlay?: (canvas: SkCanvas, timeMs: number, viewport: Viewport) => void
   /** Gives the canvas its size. */
   style?: StyleProp<ViewStyle>
 }
@@ -48,6 +50,7 @@ export function SceneCanvas({
   bloom,
   isActive = true,
   onFrame,
+  drawOverlay,
   style,
 }: SceneCanvasProps): ReactElement {
   const [error, setError] = useState<unknown>(null)
@@ -72,7 +75,7 @@ export function SceneCanvas({
           Math.min(height, MIN_SUBJECT_HEIGHT)
         )
         const subject = { x: 0, y: top, width, height: subjectHeight }
-        replacePicture((canvas) =>
+        replacePicture((canvas) => {
           renderer.drawFrame(canvas, scene, frame.timeMs, frame.camera, {
             viewport,
             subject,
@@ -80,7 +83,8 @@ export function SceneCanvas({
             grain,
             bloom,
           })
-        )
+          drawOverlay?.(canvas, frame.timeMs, viewport)
+        })
         reportFrame(frame)
         return frame.isAnimating === true
       } catch (drawingError) {
@@ -91,6 +95,7 @@ export function SceneCanvas({
     return frameLoop.stop
   }, [
     bloom,
+    drawOverlay,
     frameLoop,
     frameSource,
     grain,

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react'
+import { ErrorBoundary } from 'react-error-boundary'
+import { useTranslation } from 'react-i18next'
+import { ActivityIndicator, StyleSheet } from 'react-native'
+
+import { BlockingState } from '@/components/BlockingState'
+import { Button } from '@/components/Button'
+import { Screen } from '@/components/Screen'
+import { ScreenHeader } from '@/components/ScreenHeader'
+import { useColors } from '@/components/useColors'
+import { useLoadedSound } from '@/features/library/libraryHooks'
+import type { ScreenProps } from '@/navigation/routes'
+
+import { ExportFlow } from './components/ExportFlow'
+
+export function ExportScreen({
+  navigation,
+  route,
+}: ScreenProps<'Export'>): ReactElement {
+  const { t } = useTranslation(['export', 'common'])
+  const colors = useColors()
+  const loaded = useLoadedSound(route.params.soundId)
+  const layer = useLoadedSound(
+    loaded.status === 'ready' ? loaded.viewState.layerSoundId : null
+  )
+  const header = <ScreenHeader title={t('title')} onBack={navigation.goBack} />
+  const failure = (
+    <BlockingState
+      header={header}
+      icon="triangle-alert"
+      title={t('loadFailure.title')}
+      message={t('loadFailure.message')}
+    >
+      <Button label={t('common:close')} onPress={navigation.goBack} />
+    </BlockingState>
+  )
+
+  if (loaded.status === 'failed') return failure
+  if (loaded.status === 'loading' || layer?.status === 'loading') {
+    return (
+      <Screen>
+        {header}
+        <ActivityIndicator
+          aria-label={t('loading')}
+          color={colors.textMuted}
+          style={styles.spinner}
+        />
+      </Screen>
+    )
+  }
+  return (
+    <ErrorBoundary fallback={failure}>
+      <ExportFlow
+        loaded={loaded}
+        layer={layer?.status === 'ready' ? layer : null}
+        viewpoint={route.params.viewpoint}
+        onBack={navigation.goBack}
+      />
+    </ErrorBoundary>
+  )
+}
+
+const styles = StyleSheet.create({
+  spinner: { flex: 1 },
+})
