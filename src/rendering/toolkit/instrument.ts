@@ -35,7 +35,7 @@ interface ScaleTick {
   text: string
 }
 
-function getPlatePoint(
+export function getPlatePoint(
   layout: PlateLayout,
   across: number,
   along: number
@@ -106,7 +106,8 @@ function createPlate(
 /** The level in dBFS as a line, with times labeled along the edge x = 0. */
 export function createLevelPlate(
   context: BuildContext,
-  layout: PlateLayout
+  layout: PlateLayout,
+  pointCount = PLATE_POINT_COUNT
 ): Geometry {
   const { sound, colors, texts, features, budgetShare } = context
   const { durationMs, frames } = sound
@@ -118,7 +119,7 @@ export function createLevelPlate(
   }
 
   const line = createRibbonBuilder()
-  const length = PLATE_POINT_COUNT * budgetShare
+  const length = pointCount * budgetShare
   resampleFrames(frames.rmsDb, { length }).forEach((levelDb, i) => {
     const progress = (i + 0.5) / length
     const timeMs = progress * durationMs

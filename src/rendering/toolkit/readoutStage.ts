@@ -26,13 +26,15 @@ export const READOUT_VIEW: HomeView = {
 }
 
 /** Lengths are relative to the radius of the floor dial. */
-const PLATE_WIDTH = 0.52
-const READOUT_WIDTH = 0.96
+const PLATE_WIDTH = 0.46
+const READOUT_WIDTH = 0.88
 const PLATE_HEIGHT = 0.8
 const PLATE_GAP = 0.1
-const PLATE_DROP = 0.55
+const PLATE_DROP = 0.62
 const BAR_INSET = 0.05
 const MIN_ROW_COUNT = 3
+/** More would be closer than a pixel on the short plate. */
+const LEVEL_POINT_COUNT = 110
 
 /** A range on a scale from 0 to 1, in the color of a speaker. */
 export interface ReadoutBar {
@@ -127,13 +129,16 @@ function measureFootprint(lists: PointList[]): { y: number; radius: number } {
       )
     }
   }
-  const radius = Math.max(0.9 * Math.sqrt(squaredRadius), 0.42 * (top - bottom))
+  const radius = Math.max(
+    0.97 * Math.sqrt(squaredRadius),
+    0.42 * (top - bottom)
+  )
   return { y: bottom, radius }
 }
 
 /**
  * A floor dial under `meshes`, and below it a row of plates: level, `readout`
- * and pitch. For `READOUT_VIEW`. Times `budgetShare`, it takes 800 points and
+ * and pitch. For `READOUT_VIEW`. Times `budgetShare`, it takes 510 points and
  * 40 labels.
  */
 export function createReadoutStage(
@@ -163,7 +168,11 @@ export function createReadoutStage(
   // With a layer, the plates are too small for these labels.
   const isLayered = context.budgetShare < 1
   return mergeGeometry(
-    createLevelPlate(context, createLayout(-innerX - PLATE_WIDTH, PLATE_WIDTH)),
+    createLevelPlate(
+      context,
+      createLayout(-innerX - PLATE_WIDTH, PLATE_WIDTH),
+      LEVEL_POINT_COUNT
+    ),
     createPitchPlate(context, createLayout(innerX, PLATE_WIDTH)),
     isLayered ? { planes: plate.planes } : plate,
     dial

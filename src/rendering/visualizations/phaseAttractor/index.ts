@@ -19,7 +19,7 @@ import {
   findActiveVoice,
 } from '../../toolkit/speakerClocks'
 import type { BuildContext, Visualization } from '../../visualization'
-import { getForm } from './knot'
+import { getForm, type Form } from './knot'
 import { createLiveTrace } from './liveTrace'
 import { createShell, type Shell } from './shell'
 import { measureHarmonics } from './waveform'
@@ -59,7 +59,9 @@ function getLoopPosition(
 
 /** Each harmonic's share of the amplitude: a bar a voice, and their mean. */
 function createReadout({ texts }: BuildContext, shells: Shell[]): Readout {
-  const voiced = shells.filter(({ harmonics }) => harmonics[0].voicedShare > 0)
+  const voiced = shells.filter(
+    ({ harmonics, isInner }) => !isInner && harmonics[0].voicedShare > 0
+  )
   const rows = Array.from({ length: HARMONIC_COUNT }, (_, index) => {
     const bars = voiced.map(({ harmonics, clock }) => ({
       start: 0,
@@ -79,17 +81,22 @@ function createReadout({ texts }: BuildContext, shells: Shell[]): Readout {
   }
 }
 
+function createShells(context: BuildContext, form: Form): Shell[] {
+  const voices = createSpeakerClocks(context).map((clock) => ({
+    clock,
+    harmonics: measureHarmonics(context.sound.frames, clock),
+    isInner: false,
+  }))
+  if (voices.length === 1) voices.push({ ...voices[0], isInner: true })
+  return voices.map((voice, index) =>
+    createShell(context, form, { ...voice, index, voiceCount: voices.length })
+  )
+}
+
 function buildSculpture(context: BuildContext): Sculpture {
   const { sound, style, texts } = context
   const form = getForm(context)
-  const shells = createSpeakerClocks(context).map((clock, index, clocks) =>
-    createShell(context, form, {
-      clock,
-      harmonics: measureHarmonics(sound.frames, clock),
-      index,
-      voiceCount: clocks.length,
-    })
-  )
+  const shells = createShells(context, form)
   const meshes = shells.map((shell) => shell.mesh)
   const stage =
     style === 'instrument'
@@ -115,7 +122,7 @@ function buildSculpture(context: BuildContext): Sculpture {
         phase
       )
     }),
-    fog: 1,
+    fog: 0.55,
     previewGain: 0.04,
     summary: texts('phaseAttractor.summary', { order: form.order }),
   }

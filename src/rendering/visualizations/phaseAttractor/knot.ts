@@ -9,7 +9,7 @@ import type { Harmonic } from './waveform'
 /** Voices interleave their petals, and more than this many would crowd. */
 const MAX_PETAL_COUNT = 12
 /** Evens out the harmonics, whose amplitudes fall with their number. */
-const HARMONIC_GAINS = [1, 1.15, 0.75, 0.5, 0.4]
+const HARMONIC_GAINS = [1, 1.45, 0.75, 0.6, 0.42]
 
 /** Properties of the whole sound, which make its sculpture recognizable. */
 export interface Form {
@@ -35,7 +35,9 @@ export function getForm({ sound, features }: BuildContext): Form {
   return {
     order,
     winding: order % 2 === 1 && order > 3 ? 2 : 1,
-    turn: (direction * lerp(3, 5, smoothstep(0.2, 1.2, high - low))) / order,
+    turn:
+      (direction * lerp(2.6, 3.6, smoothstep(0.2, 1.2, high - low))) /
+      Math.sqrt(order),
   }
 }
 
@@ -64,7 +66,7 @@ export function createKnot(
   const radii = harmonics.map(
     ({ amplitudes }, i) =>
       (HARMONIC_GAINS[i] * sampleTrack(amplitudes, progress) ** 0.6) /
-      Math.sqrt(Math.abs(frequencies[i]) / winding)
+      Math.sqrt(Math.abs(frequencies[i]))
   )
   const total = radii[0] + radii[1] + radii[3] + radii[4] + 1e-9
   const points = new Float32Array(3 * pointCount)
@@ -84,4 +86,18 @@ export function createKnot(
     }
   })
   return points
+}
+
+/** The knot's outermost point; `angle` is clockwise from the y axis. */
+export function findTip(knot: Float32Array): { angle: number; radius: number } {
+  let tip = 0
+  for (let i = 3; i < knot.length; i += 3) {
+    if (knot[i] ** 2 + knot[i + 1] ** 2 > knot[tip] ** 2 + knot[tip + 1] ** 2) {
+      tip = i
+    }
+  }
+  return {
+    angle: Math.atan2(knot[tip], knot[tip + 1]),
+    radius: Math.hypot(knot[tip], knot[tip + 1]),
+  }
 }

@@ -9,20 +9,25 @@ import {
 import type { SpeakerClock } from '../../toolkit/speakerClocks'
 import { integrateTrack, sampleTrack } from '../../toolkit/tracks'
 import type { BuildContext } from '../../visualization'
-import { createKnot, type Form } from './knot'
+import { createKnot, findTip, type Form } from './knot'
 import type { Harmonic } from './waveform'
 
 const POINT_COUNT = 15_000
 const COLUMN_COUNT = 380
-const ISOLINE_COUNTS = { glow: 84, instrument: 40 }
-const STRETCHES = { glow: 1.3, instrument: 1 }
+const ISOLINE_COUNTS = { glow: 96, instrument: 40 }
+const STRETCHES = { glow: 1.42, instrument: 1 }
 const FIRST_SCALE = 0.22
+const SWIRL = 0.3
+const OUTER_SHELL = { size: 1, hueOffset: 0 }
+const INNER_SHELL = { size: 0.62, hueOffset: 1.5 }
 
 export interface Voice {
   clock: SpeakerClock
   harmonics: Harmonic[]
   index: number
   voiceCount: number
+  /** A smaller, lighter copy that fills the gaps of a single voice. */
+  isInner: boolean
 }
 
 export interface Shell extends Voice {
@@ -43,7 +48,7 @@ function createMesh(
   const isolinesPerStrip = Math.max(1, Math.round(lineCount / rowCount))
   const material: MeshMaterial =
     style === 'glow'
-      ? { lighting: 'fold', isolinesPerStrip, isolineShare: 0.75, sheen: 0.5 }
+      ? { lighting: 'fold', isolinesPerStrip, isolineShare: 0.8, sheen: 0.8 }
       : { lighting: 'flat', isolinesPerStrip, isolineShare: 1, sheen: 0 }
   return createGridMesh(rowCount, columnCount, material)
 }
@@ -69,6 +74,13 @@ export function createShell(
   ].map(clock.selectTrack)
   const growth = integrateTrack(size.map((value) => 0.1 + value))
   const turn = integrateTrack(twist.map((value) => 4 * value - 1))
+  // Spaces the petals of the newest loops evenly.
+  const tip = findTip(createKnot(form, harmonics, 1, columnCount))
+  const finalAngle = tip.angle + (TAU * index) / (form.order * voiceCount)
+  const { size: shellSize, hueOffset } = voice.isInner
+    ? INNER_SHELL
+    : OUTER_SHELL
+  const exposure = 0.42 / Math.sqrt(voiceCount)
   const rim = createRibbonBuilder()
 
   for (let row = 0; row < rowCount; row++) {
@@ -76,25 +88,24 @@ export function createShell(
     const birthMs = clock.getTimeMs(progress)
     const knot = createKnot(form, harmonics, progress, columnCount)
     const extent = sampleTrack(growth, progress) / sampleTrack(growth, 1)
-    const scale = lerp(FIRST_SCALE, 1, extent)
+    const scale = (shellSize / tip.radius) * lerp(FIRST_SCALE, 1, extent)
     const angle =
-      form.turn * (sampleTrack(turn, progress) - 1) +
-      (TAU * index) / (form.order * voiceCount)
-    const cos = scale * Math.cos(angle)
-    const sin = scale * Math.sin(angle)
+      finalAngle +
+      0.8 * form.turn * (sampleTrack(turn, progress) - sampleTrack(turn, 1))
+
     const lift = 0.35 * (sampleTrack(height, progress) - 0.5)
     const ripple = 0.06 * sampleTrack(turbulence, progress)
     const rippleStep = (TAU * 7 * form.order) / (columnCount - 1)
     const level = sampleTrack(intensity, progress)
     const hueShift =
-      1.9 * progress - 1.6 + 2 * (sampleTrack(hue, progress) - 0.5)
+      hueOffset + 2.1 * progress - 1.8 + 2 * (sampleTrack(hue, progress) - 0.5)
     const color = isGlow
       ? colors.getColor(
           clock.speakerIndex,
           hueShift,
-          0.13 *
-            (0.4 + level * level) *
-            (0.2 + 0.8 * progress * progress) *
+          exposure *
+            (0.35 + 1.2 * level * level) *
+            (0.05 + 0.95 * progress ** 3.5) *
             smoothstep(-0.05, 0.3, progress)
         )
       : colors.getColor(
@@ -105,18 +116,23 @@ export function createShell(
     const rimColor = colors.getColor(
       clock.speakerIndex,
       isGlow ? hueShift : 0,
-      1.8
+      2
     )
 
     for (let column = 0; column < columnCount; column++) {
       const swell = 1 + ripple * Math.sin(rippleStep * column)
       const u = swell * knot[3 * column]
       const v = swell * knot[3 * column + 1]
+      // Points further out turn further, which curves the petals.
+      const curl =
+        angle + SWIRL * form.turn * ((u * u + v * v) * scale * scale - 0.7)
+      const cos = scale * Math.cos(curl)
+      const sin = scale * Math.sin(curl)
       const x = u * cos - v * sin
       const y = STRETCHES[style] * (u * sin + v * cos) + lift
       const z = scale * knot[3 * column + 2] + 0.5 * (extent - 0.7)
       setMeshPoint(mesh, row * columnCount + column, x, y, z, color, birthMs)
-      if (row === rowCount - 1) rim.addPoint(x, y, z, 1.6, rimColor, birthMs)
+      if (row === rowCount - 1) rim.addPoint(x, y, z, 2, rimColor, birthMs)
     }
   }
   return { ...voice, mesh, rim: rim.buildRibbons() }

@@ -1,5 +1,5 @@
 /** Draws one voice's orbit as a feathered band of fine lines. */
-import { smoothstep, type Vector3 } from '../../math'
+import { smoothstep } from '../../math'
 import type { GridMesh, MeshMaterial } from '../../primitives'
 import {
   createGridMesh,
@@ -10,34 +10,33 @@ import type { SpeakerClock } from '../../toolkit/speakerClocks'
 import { getMean, sampleTrack, type Track } from '../../toolkit/tracks'
 import type { BuildContext } from '../../visualization'
 import type { OrbitSamples } from './orbit'
+import type { Placement } from './placement'
 
 const MATERIALS: Record<'glow' | 'instrument', MeshMaterial> = {
   glow: {
     lighting: 'flat',
     isolinesPerStrip: 8,
     isolineShare: 0.8,
-    sheen: 0.75,
-    spine: 4,
+    sheen: 0.8,
+    spine: 6,
   },
   instrument: {
     lighting: 'flat',
-    isolinesPerStrip: 2,
+    isolinesPerStrip: 1,
     isolineShare: 1,
     sheen: 0,
-    spine: 4,
+    spine: 8,
   },
 }
-const HALF_WIDTH = 0.05
+const HALF_WIDTHS = { glow: 0.043, instrument: 0.018 }
+const EXPOSURES = { glow: 0.034, instrument: 0.03 }
+/** Scales the hue shift; the Instrument style keeps nearly pure colors. */
+const HUE_RANGES = { glow: 1, instrument: 0.3 }
 /** Each end of a strand fades over this many points. */
-const TAPER_POINT_COUNT = 14
-
-/** Where a voice's attractor stands in the sculpture. */
-export interface Placement {
-  center: Vector3
-  scale: number
-  /** Multiplies heights. */
-  stretch: number
-}
+const TAPER_POINT_COUNT = 30
+const MAX_TAPER = 0.2
+const RIPPLE_AMPLITUDE = 0.05
+const RIPPLE_FREQUENCY = 17
 
 export interface Voice {
   clock: SpeakerClock
@@ -49,117 +48,139 @@ export interface Voice {
 
 export interface Band {
   meshes: GridMesh[]
-  /** The center line of the first strand, which the playhead follows. */
-  leadPositions: Float32Array
-  /** The clock progress of each point of `leadPositions`. */
-  leadProgress: number[]
+  /** The center line, three values a point. */
+  positions: Float32Array
+  /** The clock progress of each point; it restarts with each strand. */
+  progress: Float32Array
 }
 
-function createMeshes(pointCount: number, material: MeshMaterial): GridMesh[] {
-  const meshCount = Math.ceil(pointCount / MAX_MESH_COLUMN_COUNT)
-  const columnCount = Math.floor(pointCount / meshCount)
-  return Array.from({ length: meshCount }, () =>
-    createGridMesh(2, columnCount, material)
-  )
+/** A fraction of the duration that is long enough to bend loops without kinks. */
+function getBendSigma({ strandCount, clock }: Voice): number {
+  return Math.max(0.012 * strandCount * clock.share, 0.004)
 }
 
-export function createBand(
-  { colors, style, sound, getPropertyTrack }: BuildContext,
-  { clock, samples, strandCount, placement }: Voice
-): Band {
-  const { positions, divergences, speeds } = samples
-  const { scale, stretch } = placement
-  const [centerX, centerY, centerZ] = placement.center
-  const isGlow = style === 'glow'
-  const pointCount = speeds.length
-  // Smoothed over a loop at least, so that the sound bends loops without kinks.
-  const sigma = Math.max(0.012 * strandCount * clock.share, 0.004)
-  const [size, twist, hue, intensity, turbulence]: Track[] = [
+/** Applies the sound's size, twist and turbulence, then the placement. */
+function bendOrbit(
+  { getPropertyTrack }: BuildContext,
+  voice: Voice,
+  progress: Track
+): { positions: Float32Array; crossings: Float32Array } {
+  const { scale, stretch, center, yaw, roll, swirl } = voice.placement
+  const sigma = getBendSigma(voice)
+  const [size, twist, turbulence] = [
     getPropertyTrack('size', sigma),
     getPropertyTrack('twist', sigma),
-    getPropertyTrack('hue', sigma / 3),
-    getPropertyTrack('intensity', sigma / 8),
-    getPropertyTrack('turbulence', sigma / 3),
-  ].map(clock.selectTrack)
-  // Equalizes sounds that are loud throughout and sounds with rare peaks.
-  const exposure = 0.05 / (0.25 + getMean(intensity.map((level) => level ** 3)))
-  const taper = (TAPER_POINT_COUNT * strandCount) / pointCount
+    getPropertyTrack('turbulence', sigma),
+  ].map(voice.clock.selectTrack)
+  const source = voice.samples.positions
+  const { divergences } = voice.samples
+  const positions = new Float32Array(source.length)
+  const crossings = new Float32Array(source.length)
+  const { sin, cos } = Math
 
-  const meshes = createMeshes(pointCount, MATERIALS[style])
-  const leadPositions: number[] = []
-  const leadProgress: number[] = []
-  meshes.forEach((mesh, meshIndex) => {
-    const { columnCount } = mesh
+  for (let point = 0, i = 0; i < source.length; point++, i += 3) {
+    const ripple = RIPPLE_AMPLITUDE * sampleTrack(turbulence, progress[point])
+    const u = source[i] + ripple * sin(RIPPLE_FREQUENCY * source[i + 1])
+    const y = source[i + 1] + ripple * sin(RIPPLE_FREQUENCY * source[i])
+    const turn = yaw + 0.6 * y * (sampleTrack(twist, progress[point]) - 0.4)
+    const turnCos = cos(turn)
+    const turnSin = sin(turn)
+    const x = u * turnCos + source[i + 2] * turnSin
+    const z = source[i + 2] * turnCos - u * turnSin
+    const curl = roll + swirl * (x * x + y * y - 0.5)
+    const swell = scale * (0.86 + 0.2 * sampleTrack(size, progress[point]))
+    const curlCos = swell * cos(curl)
+    const curlSin = swell * sin(curl)
+    positions[i] = center[0] + x * curlCos - y * curlSin
+    positions[i + 1] = center[1] + stretch * (x * curlSin + y * curlCos)
+    positions[i + 2] = center[2] + swell * z
+
+    const dx = divergences[i] * turnCos + divergences[i + 2] * turnSin
+    const dy = divergences[i + 1]
+    crossings[i] = dx * curlCos - dy * curlSin
+    crossings[i + 1] = stretch * (dx * curlSin + dy * curlCos)
+    crossings[i + 2] =
+      swell * (divergences[i + 2] * turnCos - divergences[i] * turnSin)
+  }
+  return { positions, crossings }
+}
+
+/** Loud passages are wide and bright; fast ones shift toward the light hue. */
+function shadeOrbit(
+  { colors, style, getPropertyTrack }: BuildContext,
+  voice: Voice,
+  progress: Track
+): { pointColors: Uint32Array; halfWidths: Float32Array } {
+  const { clock, samples, strandCount } = voice
+  const sigma = getBendSigma(voice)
+  const hue = clock.selectTrack(getPropertyTrack('hue', sigma / 3))
+  const intensity = clock.selectTrack(getPropertyTrack('intensity', sigma / 8))
+  // Equalizes sounds that are loud throughout and sounds with rare peaks.
+  const exposure =
+    EXPOSURES[style] / (0.25 + getMean(intensity.map((level) => level ** 3)))
+  const pointCount = progress.length
+  const taper = Math.min(
+    MAX_TAPER,
+    (TAPER_POINT_COUNT * strandCount) / pointCount
+  )
+
+  const pointColors = new Uint32Array(pointCount)
+  const halfWidths = new Float32Array(pointCount)
+  for (let point = 0; point < pointCount; point++) {
+    const position = progress[point]
+    const level = sampleTrack(intensity, position)
+    const speed = Math.min(samples.speeds[point], 1.8)
+    const fade = smoothstep(
+      0.1 * taper,
+      taper,
+      Math.min(position, 1 - position)
+    )
+    const hueShift =
+      1.15 * Math.tanh(2 * (speed - 1)) +
+      1.1 * sampleTrack(hue, position) -
+      1.45
+    pointColors[point] = colors.getColor(
+      clock.speakerIndex,
+      HUE_RANGES[style] * hueShift,
+      fade *
+        exposure *
+        (0.2 + 1.4 * level * level * level) *
+        (0.3 + 0.7 * speed)
+    )
+    halfWidths[point] = HALF_WIDTHS[style] * (0.5 + 0.7 * level)
+  }
+  return { pointColors, halfWidths }
+}
+
+export function createBand(context: BuildContext, voice: Voice): Band {
+  const { clock, samples, strandCount } = voice
+  const progress = samples.progress.map((value) => (value * strandCount) % 1)
+  const { positions, crossings } = bendOrbit(context, voice, progress)
+  const { pointColors, halfWidths } = shadeOrbit(context, voice, progress)
+  const meshCount = Math.ceil(progress.length / MAX_MESH_COLUMN_COUNT)
+  const columnCount = Math.floor(progress.length / meshCount)
+
+  const meshes = Array.from({ length: meshCount }, (_, meshIndex) => {
+    const mesh = createGridMesh(2, columnCount, MATERIALS[context.style])
     for (let column = 0; column < columnCount; column++) {
       // Consecutive meshes share a point.
       const point = meshIndex * (columnCount - 1) + column
       const i = 3 * point
-      const strandPosition = samples.progress[point] * strandCount
-      const progress = strandPosition % 1
-      const level = sampleTrack(intensity, progress)
-
-      const ripple = 0.06 * sampleTrack(turbulence, progress)
-      const swell = scale * (0.86 + 0.2 * sampleTrack(size, progress))
-      const u =
-        swell * (positions[i] + ripple * Math.sin(17 * positions[i + 1]))
-      const v =
-        swell * (positions[i + 1] + ripple * Math.sin(17 * positions[i]))
-      const w = swell * positions[i + 2]
-      const angle =
-        0.6 * positions[i + 1] * (sampleTrack(twist, progress) - 0.4)
-      const cos = Math.cos(angle)
-      const sin = Math.sin(angle)
-      const x = centerX + u * cos + w * sin
-      const y = centerY + v * stretch
-      const z = centerZ + w * cos - u * sin
-
-      const halfWidth = scale * HALF_WIDTH * (isGlow ? 0.4 + 0.8 * level : 0.2)
-      const dx = halfWidth * divergences[i]
-      const dy = halfWidth * divergences[i + 1] * stretch
-      const dz = halfWidth * divergences[i + 2]
-      const speed = Math.min(speeds[point], 1.8)
-      const fade = smoothstep(
-        0.1 * taper,
-        taper,
-        Math.min(progress, 1 - progress)
-      )
-      const color = isGlow
-        ? colors.getColor(
-            clock.speakerIndex,
-            Math.min(
-              0.6,
-              1.5 * (speed - 1.15) + 1.2 * (sampleTrack(hue, progress) - 0.5)
-            ),
-            fade *
-              exposure *
-              (0.2 + 1.4 * level * level * level) *
-              (0.3 + 0.7 * speed)
-          )
-        : colors.getColor(
-            clock.speakerIndex,
-            sampleTrack(hue, progress) - 0.5,
-            fade * (0.02 + 0.07 * level)
-          )
-      const birthMs = Math.min(clock.getTimeMs(progress), sound.durationMs)
-      setMeshPoint(mesh, column, x - dx, y - dy, z - dz, color, birthMs)
-      setMeshPoint(
-        mesh,
-        columnCount + column,
-        x + dx,
-        y + dy,
-        z + dz,
-        color,
-        birthMs
-      )
-      if (strandPosition < 1) {
-        leadPositions.push(x, y, z)
-        leadProgress.push(progress)
+      const birthMs = clock.getTimeMs(progress[point])
+      for (let row = 0; row < 2; row++) {
+        const offset = (2 * row - 1) * halfWidths[point]
+        setMeshPoint(
+          mesh,
+          row * columnCount + column,
+          positions[i] + offset * crossings[i],
+          positions[i + 1] + offset * crossings[i + 1],
+          positions[i + 2] + offset * crossings[i + 2],
+          pointColors[point],
+          birthMs
+        )
       }
     }
+    return mesh
   })
-  return {
-    meshes,
-    leadPositions: new Float32Array(leadPositions),
-    leadProgress,
-  }
+  return { meshes, positions, progress }
 }

@@ -21,8 +21,9 @@ import {
 } from '../../toolkit/speakerClocks'
 import { sampleTrack, type Track } from '../../toolkit/tracks'
 import type { BuildContext, Visualization } from '../../visualization'
-import { createBand, type Band, type Placement } from './band'
+import { createBand, type Band } from './band'
 import { integrateOrbit, sampleOrbit, STEP_COUNT } from './orbit'
+import { getPlacement } from './placement'
 import { SYSTEMS, type ChaoticSystem } from './systems'
 
 const SAMPLE_COUNT = 7_500
@@ -44,25 +45,8 @@ interface Attractor extends Band {
   stepCount: number
   /** The position in `system.parameterRange` over the clock's progress. */
   pitch: Track
-}
-
-/** Several attractors form a zigzag chain in which neighbors overlap. */
-function getPlacement(
-  { style }: BuildContext,
-  index: number,
-  count: number
-): Placement {
-  const isGlow = style === 'glow'
-  if (count === 1) {
-    return { center: [0, 0, 0], scale: 1, stretch: isGlow ? 1.35 : 1 }
-  }
-  const side = index % 2 === 0 ? -1 : 1
-  const rise = (isGlow ? 0.95 : 0.7) * (2 / count) ** 0.6
-  return {
-    center: [0.1 * count * side, rise * ((count - 1) / 2 - index), 0],
-    scale: 1 - 0.09 * count,
-    stretch: isGlow ? 1.15 : 1,
-  }
+  /** The `progress` of the first strand. */
+  leadProgress: number[]
 }
 
 function createAttractor(
@@ -71,8 +55,9 @@ function createAttractor(
   index: number,
   clocks: SpeakerClock[]
 ): Attractor {
-  const { sound, budgetShare, seed, getPropertyTrack } = context
-  const system = SYSTEMS[sound.speakers[clock.speakerIndex].archetype]
+  const { sound, style, budgetShare, seed, getPropertyTrack } = context
+  const speaker = sound.speakers[clock.speakerIndex]
+  const system = SYSTEMS[speaker.archetype]
   const share = budgetShare / clocks.length
   // Smaller attractors need fewer points a loop.
   const orbitShare = share ** 0.65
@@ -89,17 +74,23 @@ function createAttractor(
     (progress) => sampleTrack(pitch, (progress * strandCount) % 1),
     createRandom(seed + index)
   )
+  const samples = sampleOrbit(system, orbit, Math.floor(SAMPLE_COUNT * share))
   const band = createBand(context, {
     clock,
     strandCount,
-    samples: sampleOrbit(system, orbit, Math.floor(SAMPLE_COUNT * share)),
-    placement: getPlacement(context, index, clocks.length),
+    samples,
+    placement: getPlacement(style, speaker, index, clocks.length),
   })
-  return { ...band, clock, system, stepCount, pitch }
+  const leadPointCount = samples.progress.filter(
+    (value) => value * strandCount < 1
+  ).length
+  const leadProgress = Array.from(band.progress.subarray(0, leadPointCount))
+  return { ...band, clock, system, stepCount, pitch, leadProgress }
 }
 
+/** The growing end of the first strand, which the playhead follows. */
 function getLeadPosition(
-  { clock, leadPositions, leadProgress }: Attractor,
+  { clock, positions, leadProgress }: Attractor,
   timeMs: number
 ): Vector3 {
   const progress = clock.getProgress(timeMs)
@@ -108,7 +99,7 @@ function getLeadPosition(
   const weight =
     (progress - leadProgress[next - 1]) /
     (leadProgress[next] - leadProgress[next - 1])
-  return samplePath(leadPositions, (next - 1 + weight) / lastIndex)
+  return samplePath(positions, (next - 1 + weight) / (positions.length / 3 - 1))
 }
 
 /** Each system with the parameter values that its voice reaches. */

@@ -8,6 +8,7 @@ import type { ChaoticSystem } from './systems'
 export const STEP_COUNT = 20_000
 /** Lets the state settle on the attractor before it is recorded. */
 const TRANSIENT_STEP_COUNT = 1_500
+const DEFAULT_INITIAL_STATE = [0.3, 0.1, 0.5]
 const PARAMETER_STRIDE = 8
 /** The distance of the neighboring orbit, in state space. */
 const NEIGHBOR_DISTANCE = 1e-5
@@ -61,7 +62,8 @@ export function integrateOrbit(
   const timeStep = system.timeSpan / STEP_COUNT
   const states = new Float32Array(3 * stepCount)
   const divergences = new Float32Array(3 * stepCount)
-  const state = [0.3, 0.1, 0.5].map((value) => value + 0.05 * random())
+  const { initialState = DEFAULT_INITIAL_STATE } = system
+  const state = initialState.map((value) => value + 0.05 * random())
   const neighbor = state.map((value, i) => value + i * NEIGHBOR_DISTANCE)
   const velocity = [0, 0, 0]
   let parameter = lerp(low, high, getPitch(0))

@@ -8,6 +8,8 @@ export interface ChaoticSystem {
   parameterSymbol: string
   /** The values at the lowest and highest pitch; the flow stays bounded. */
   parameterRange: [low: number, high: number]
+  /** Needed where an orbit from near the origin is slow to become chaotic. */
+  initialState?: Vector3
   /** The model time of a full-size orbit. */
   timeSpan: number
   /** About how many loops `timeSpan` holds. */
@@ -26,7 +28,7 @@ export interface ChaoticSystem {
 }
 
 export const SYSTEMS: Record<Archetype, ChaoticSystem> = {
-  crystal: {
+  stone: {
     name: 'Halvorsen',
     parameterSymbol: 'a',
     parameterRange: [1.5, 1.32],
@@ -65,8 +67,8 @@ export const SYSTEMS: Record<Archetype, ChaoticSystem> = {
     parameterRange: [0.18, 0.22],
     timeSpan: 1300,
     loopCount: 80,
-    up: [1, 0.35, 0],
-    towardCamera: [0.1, 0.25, 1],
+    up: [0.25, 1, -0.6],
+    towardCamera: [0.45, 0.3, 1],
     getVelocity(x, y, z, a, velocity) {
       velocity[0] = a * x + y * z
       velocity[1] = 0.01 * x - 0.4 * y - x * z
@@ -76,11 +78,12 @@ export const SYSTEMS: Record<Archetype, ChaoticSystem> = {
   tide: {
     name: 'Lorenz',
     parameterSymbol: 'ρ',
-    parameterRange: [26, 33],
+    parameterRange: [27, 34],
+    initialState: [-6, 4, 30],
     timeSpan: 62,
     loopCount: 80,
-    up: [0.7, 0.6, 0.42],
-    towardCamera: [0.3, -1, 0.1],
+    up: [0.7, 0.6, 0.36],
+    towardCamera: [0.62, -1, 0.05],
     getVelocity(x, y, z, rho, velocity) {
       velocity[0] = 10 * (y - x)
       velocity[1] = x * (rho - z) - y
@@ -101,28 +104,28 @@ export const SYSTEMS: Record<Archetype, ChaoticSystem> = {
       velocity[2] = 10 * x * y + v
     },
   },
-  stone: {
-    name: 'Rössler',
-    parameterSymbol: 'a',
-    parameterRange: [0.2, 0.3],
-    timeSpan: 380,
-    loopCount: 62,
-    up: [0.1, 0.25, 1],
-    towardCamera: [-1, -0.35, 0.9],
-    getVelocity(x, y, z, a, velocity) {
-      velocity[0] = -y - z
-      velocity[1] = x + a * y
-      velocity[2] = 0.3 + z * (x - 5.2)
+  breeze: {
+    name: 'Rucklidge',
+    parameterSymbol: 'λ',
+    parameterRange: [6.4, 7.4],
+    timeSpan: 280,
+    loopCount: 70,
+    up: [0, 0.15, 1],
+    towardCamera: [1, -0.3, 0.1],
+    getVelocity(x, y, z, lambda, velocity) {
+      velocity[0] = -2 * x + lambda * y - y * z
+      velocity[1] = x
+      velocity[2] = y * y - z
     },
   },
-  breeze: {
+  crystal: {
     name: 'Thomas',
     parameterSymbol: 'b',
-    parameterRange: [0.2, 0.172],
+    parameterRange: [0.2, 0.18],
     timeSpan: 1300,
     loopCount: 85,
-    up: [0.7, 1, 0.6],
-    towardCamera: [0.25, 0.1, 1],
+    up: [0.3, 1, 0],
+    towardCamera: [1, 0.85, 1],
     getVelocity(x, y, z, b, velocity) {
       velocity[0] = Math.sin(y) - b * x
       velocity[1] = Math.sin(z) - b * y
@@ -135,8 +138,8 @@ export const SYSTEMS: Record<Archetype, ChaoticSystem> = {
     parameterRange: [1.7, 2.4],
     timeSpan: 7,
     loopCount: 100,
-    up: [0, 0.35, 1],
-    towardCamera: [1, -0.45, 0.3],
+    up: [0, 0.3, 1],
+    towardCamera: [1, -0.15, 0.1],
     getVelocity(x, y, z, c, velocity) {
       velocity[0] = 40 * (y - x) + 0.16 * x * z
       velocity[1] = 55 * x - x * z + 20 * y
