@@ -6,6 +6,7 @@ import type { Visualization } from '../visualization'
 import { dialogueScore } from './dialogueScore'
 import { ink } from './ink'
 import { phaseAttractor } from './phaseAttractor'
+import { prosodyCalligraphy } from './prosodyCalligraphy'
 import { semanticMap } from './semanticMap'
 import { soundRings } from './soundRings'
 import { strangeAttractor } from './strangeAttractor'
@@ -17,6 +18,7 @@ export const VISUALIZATIONS: Partial<Record<VisualizationId, Visualization>> = {
   'strange-attractor': strangeAttractor,
   'sound-rings': soundRings,
   'dialogue-score': dialogueScore,
+  'prosody-calligraphy': prosodyCalligraphy,
   ink,
   'semantic-map': semanticMap,
 }
