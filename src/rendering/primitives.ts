@@ -88,6 +88,18 @@ export interface PlanePose {
   yAxis: Vector3
   /** Multiplies the light of shaded shapes, default 1; 0 skips the plane. */
   gain?: number
+  /** Per-frame values that plane shaders read as `signals`; default zeros. */
+  signals?: [number, number]
+  /** Replaces the depth of `origin` in sorting; larger is drawn later. */
+  sortDepth?: number
+}
+
+/** The result of `getPose` for a plane that is not drawn in this frame. */
+export const HIDDEN_POSE: PlanePose = {
+  origin: [0, 0, 0],
+  xAxis: [1, 0, 0],
+  yAxis: [0, 1, 0],
+  gain: 0,
 }
 
 export interface FrameContext {

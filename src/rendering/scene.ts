@@ -25,6 +25,9 @@ export interface HomeView {
   distance: number
   /** Replaces `roll` in a landscape frame, to lay a tall form on its side. */
   landscapeRoll?: number
+  /** Replace `yaw` and `pitch` in a landscape frame, for a form that must stay upright. */
+  landscapeYaw?: number
+  landscapePitch?: number
   /** The director's zoom at time 0, default 1.5. */
   startZoom?: number
 }

@@ -23,7 +23,7 @@ import {
 } from './skia'
 
 /** The number of floats that `PLANE_PREAMBLE` declares. */
-const PREAMBLE_UNIFORM_COUNT = 10
+const PREAMBLE_UNIFORM_COUNT = 12
 const MAX_GAIN = 1.5
 
 interface RetainedShape {
@@ -59,8 +59,7 @@ function drawPlanes(context: DrawContext, planes: PosedPlane[]): void {
 
   for (let index = 0; index < planes.length; index++) {
     const { pose, shapes } = planes[index]
-    const { gain = 1 } = pose
-    if (gain === 0) continue
+    const { gain = 1, signals } = pose
     for (let column = 0; column < 3; column++) {
       const vector =
         column === 0 ? pose.xAxis : column === 1 ? pose.yAxis : pose.origin
@@ -98,6 +97,8 @@ function drawPlanes(context: DrawContext, planes: PosedPlane[]): void {
       uniforms[7] = (matrix[4] - screenY * matrix[7]) / w
       uniforms[8] = projection.lineScale
       uniforms[9] = projection.lineGain
+      uniforms[10] = signals ? signals[0] : 0
+      uniforms[11] = signals ? signals[1] : 0
       const shader = effect.makeShader(uniforms)
       paint.setShader(shader)
       canvas.drawVertices(vertices, BLEND_MODULATE, paint)
@@ -159,17 +160,17 @@ export function retainPlanes(
   return (context) => {
     const { right, up, towardCamera } = context.projection
     const frame = { timeMs: context.timeMs, right, up, towardCamera }
+    const visiblePlanes: PosedPlane[] = []
     for (let i = 0; i < planes.length; i++) {
       const posed = posedPlanes[i]
       const { getPose } = planes[i]
       if (getPose) posed.pose = getPose(frame)
-      if (needsSorting) posed.depth = getDot(towardCamera, posed.pose.origin)
+      const { gain, sortDepth, origin } = posed.pose
+      if (gain === 0) continue
+      if (needsSorting) posed.depth = sortDepth ?? getDot(towardCamera, origin)
+      visiblePlanes.push(posed)
     }
-    drawPlanes(
-      context,
-      needsSorting
-        ? posedPlanes.slice().sort((a, b) => a.depth - b.depth)
-        : posedPlanes
-    )
+    if (needsSorting) visiblePlanes.sort((a, b) => a.depth - b.depth)
+    drawPlanes(context, visiblePlanes)
   }
 }

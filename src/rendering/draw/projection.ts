@@ -4,7 +4,7 @@ import type { SceneStyle } from '@/domain/viewState'
 
 import { HOME_CAMERA, type Camera } from '../camera'
 import { lerp, smoothstep, type Vector3 } from '../math'
-import type { Bounds, SceneObject } from '../scene'
+import type { Bounds, HomeView, SceneObject } from '../scene'
 import { samplePath } from '../toolkit/points'
 
 export interface Rectangle {
@@ -77,13 +77,13 @@ export function projectPoint(
 }
 
 /** The camera's yaw turns about the upright axis, also in a rolled home view. */
-function getAxes({ view }: SceneObject, roll: number, camera: Camera): Axes {
+function getAxes(view: HomeView, camera: Camera): Axes {
   const m = mat4.create()
   mat4.rotateZ(m, m, camera.roll)
   mat4.rotateX(m, m, camera.pitch + view.pitch)
   mat4.rotateY(m, m, camera.yaw)
   mat4.rotateX(m, m, -view.pitch)
-  mat4.rotateZ(m, m, roll)
+  mat4.rotateZ(m, m, view.roll)
   mat4.rotateX(m, m, view.pitch)
   mat4.rotateY(m, m, view.yaw)
   return [
@@ -140,6 +140,18 @@ function getLandscapeWeight({ width, height }: Rectangle): number {
   return smoothstep(1, 1.75, width / height)
 }
 
+function getOrientedView(view: HomeView, subject: Rectangle): HomeView {
+  const { yaw, pitch, roll } = view
+  const weight = getLandscapeWeight(subject)
+  if (weight === 0) return view
+  return {
+    ...view,
+    yaw: lerp(yaw, view.landscapeYaw ?? yaw, weight),
+    pitch: lerp(pitch, view.landscapePitch ?? pitch, weight),
+    roll: lerp(roll, view.landscapeRoll ?? roll, weight),
+  }
+}
+
 /** Staggers a sound and its layer along the long side of `subject`. */
 export function splitSubject(
   subject: Rectangle,
@@ -166,19 +178,18 @@ export function createProjection(
 ): Projection {
   const { view, bounds } = object
   const distance = Math.max(view.distance, MIN_DISTANCE * bounds.radius)
-  const { landscapeRoll = view.roll } = view
-  const roll = lerp(view.roll, landscapeRoll, getLandscapeWeight(subject))
-  const axes = getAxes(object, roll, camera)
+  const orientedView = getOrientedView(view, subject)
+  const axes = getAxes(orientedView, camera)
   const [right, up, towardCamera] = axes
 
-  function measureHomeExtent(homeRoll: number): Extent {
-    const homeAxes = getAxes(object, homeRoll, HOME_CAMERA)
+  function measureHomeExtent(homeView: HomeView): Extent {
+    const homeAxes = getAxes(homeView, HOME_CAMERA)
     return measureExtent(bounds.hull, bounds, homeAxes, distance)
   }
 
-  const referenceExtent = measureHomeExtent(view.roll)
+  const referenceExtent = measureHomeExtent(view)
   const homeExtent =
-    roll === view.roll ? referenceExtent : measureHomeExtent(roll)
+    orientedView === view ? referenceExtent : measureHomeExtent(orientedView)
   const extent = measureExtent(bounds.hull, bounds, axes, distance)
   const fitScale = Math.min(
     getFitScale(homeExtent, subject, bounds),

@@ -148,30 +148,34 @@ half4 main(float2 point) {
 /**
  * Declared for every plane shader: `timeMs`, `gain` (the reveal of the shape
  * and the plane's gain), `jacobian` (pixels per plane unit; the
- * columns are the x and y axes), and the functions of `PREAMBLE`.
+ * columns are the x and y axes), the pose's `signals`, and the functions of `PREAMBLE`.
  */
 export const PLANE_PREAMBLE = `${PREAMBLE}
 uniform float2x2 jacobian;
 uniform float2 lineMetrics;
+uniform float2 signals;
 
 // The half-width in pixels of a line of nominal width 1, and its dimming.
 float getLineScale() { return lineMetrics.x; }
 float getLineGain() { return lineMetrics.y; }
 `
 
-/** Texture coordinates: direction angle, and offset across the strip. */
-export const STROKE_SHADER = `
+/** For shaders of `createStroke`; `point` is the direction angle and the offset. */
+export const STROKE_COVERAGE = `
 uniform float halfWidth;
 uniform float margin;
-half4 main(float2 point) {
+float getStrokeCoverage(float2 point) {
   float area = abs(jacobian[0].x * jacobian[1].y - jacobian[0].y * jacobian[1].x);
   float tangentLength = length(jacobian * float2(cos(point.x), sin(point.x)));
   float marginPixels = margin * area / max(tangentLength, 1e-3);
   float offset = point.y * max(1.0, marginPixels / (halfWidth * getLineScale()));
   // A strip narrower than a pixel would break into dashes.
   float fade = mix(0.15, 1.0, smoothstep(0.3, 1.1, marginPixels));
-  return half4(gain * fade * getLineGain() * getLineProfile(offset));
+  return fade * getLineGain() * getLineProfile(offset);
 }`
+
+export const STROKE_SHADER = `${STROKE_COVERAGE}
+half4 main(float2 point) { return half4(gain * getStrokeCoverage(point)); }`
 
 export const DOT_SHADER = `
 half4 main(float2 point) { return half4(gain * getDotProfile(point)); }`

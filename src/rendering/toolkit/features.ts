@@ -1,5 +1,6 @@
 import { estimatePercentiles } from '@/analysis/statistics'
 import {
+  FRAME_HOP_MS,
   MFCC_COUNT,
   UNVOICED_PITCH_HZ,
   type FrameFeatures,
@@ -24,6 +25,7 @@ const MIN_LEVEL_CEILING_DB = -35
 /** Bounds the frames read for one track entry of a long sound. */
 const MAX_POOL_SIZE = 4
 const TIMBRE_SAMPLE_COUNT = 256
+const RELEASE_FRAME_COUNT = 20
 
 /** Tracks of `TRACK_LENGTH` entries. They are cached: do not modify them. */
 export interface Features {
@@ -35,6 +37,8 @@ export interface Features {
   getMfccTrack(index: number, sigma?: number): Track
   /** log2 of the pitch in Hz, interpolated across unvoiced frames. */
   getLogPitchTrack(): Track
+  /** In [0, 1] at the full frame rate, with a short release; for `getPose`. */
+  getEnvelope(timeMs: number): number
 }
 
 /** Resamples one `channel` of frame-major `values` to `length` entries. */
@@ -168,8 +172,20 @@ function createFeatures(frames: FrameFeatures): Features {
     })
   }
 
+  function getEnvelope(timeMs: number): number {
+    const frame = Math.round(timeMs / FRAME_HOP_MS)
+    let peakDb = floorDb
+    for (let age = 0; age < RELEASE_FRAME_COUNT; age++) {
+      const levelDb = frames.rmsDb[frame - age] ?? floorDb
+      const decayDb = (LOUDNESS_RANGE_DB * age) / RELEASE_FRAME_COUNT
+      peakDb = Math.max(peakDb, levelDb - decayDb)
+    }
+    return clamp((peakDb - floorDb) / LOUDNESS_RANGE_DB)
+  }
+
   return {
     levelRangeDb: [floorDb, ceilingDb],
+    getEnvelope,
     getTrack,
     getMfccTrack,
     getLogPitchTrack,
