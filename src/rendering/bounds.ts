@@ -10,7 +10,7 @@ const MIN_RADIUS = 0.1
 
 function samplePlane(plane: Plane, count: number, samples: number[]): void {
   const { origin, xAxis, yAxis, shapes } = plane
-  const positions = shapes[0]?.positions ?? []
+  const positions = plane.outline ?? shapes[0]?.positions ?? []
   const vertexCount = positions.length / 2
   const stride = Math.max(1, vertexCount / count)
   // The phase differs between planes, so similar planes cover an outline.

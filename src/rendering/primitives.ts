@@ -113,6 +113,8 @@ export interface FrameContext {
 /** Planes are drawn first, from far to near by the depth of `origin`. */
 export interface Plane extends PlanePose {
   shapes: PlaneShape[]
+  /** The points that framing uses, two values each; default the first shape. */
+  outline?: Float32Array
   /** A pure function that moves the plane; framing uses the static pose. */
   getPose?: (frame: FrameContext) => PlanePose
 }
@@ -124,6 +126,8 @@ export interface TextStyle {
   size: number
   /** An sRGB hex string. */
   color: string
+  /** Darkens what lies behind the glyphs. */
+  hasShadow?: boolean
 }
 
 export interface TextLine extends TextStyle {

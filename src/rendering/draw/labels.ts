@@ -7,6 +7,7 @@ import { getDot, projectPoint, type Rectangle } from './projection'
 
 const MAX_TEXT_WIDTH = 600
 const MIN_GAP = 5
+const SHADOW_BLUR_RADII = [2, 4]
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 }
 /** The cosine below which a label's `normal` counts as turned away. */
 const MIN_FACING = 0.25
@@ -22,7 +23,7 @@ export function retainText(
   { skia, retain }: RetainContext,
   fonts: SceneFonts,
   text: string,
-  { font, size, color }: TextStyle,
+  { font, size, color, hasShadow }: TextStyle,
   maxWidth = MAX_TEXT_WIDTH
 ): RetainedText {
   const builder = skia.ParagraphBuilder.Make(
@@ -33,6 +34,13 @@ export function retainText(
     fontFamilies: [FONT_FAMILIES[font], FONT_FAMILIES.regular],
     fontSize: size,
     color: skia.Color(color),
+    shadows: hasShadow
+      ? SHADOW_BLUR_RADII.map((blurRadius) => ({
+          color: skia.Color('#000000'),
+          offset: { x: 0, y: 0 },
+          blurRadius,
+        }))
+      : [],
   })
   builder.addText(text)
   const paragraph = retain(builder.build())

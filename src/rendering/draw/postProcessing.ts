@@ -13,6 +13,8 @@ import {
 
 const NEAR_BLOOM_SIGMA = 8
 const FAR_BLOOM_SIGMA = 41
+/** In pixels; ink bleeds into paper, which also hides unantialiased folds. */
+const PAPER_BLEED_SIGMA = 0.65
 const GRAIN_FRAME_MS = 1000 / 24
 const GRAIN_SEED_COUNT = 97
 /** The effect strengths at a slider value of 1. */
@@ -68,6 +70,10 @@ export function retainPostProcessing(
 
   function createBlur(sigma: number): SkImageFilter {
     return skia.ImageFilter.MakeBlur(sigma, sigma, TILE_CLAMP, null)
+  }
+
+  if (hasPaperBackground) {
+    layerPaint.setImageFilter(retain(createBlur(PAPER_BLEED_SIGMA)))
   }
 
   function drawBloom(canvas: SkCanvas, scale: number, bloom: number): void {

@@ -220,11 +220,8 @@ export interface StageLayout {
   radius: number
 }
 
-/**
- * A floor dial and both plates around a sculpture, for a home view with yaw and
- * roll 0. It takes 4 planes and, times `budgetShare`, 30 labels and 800 points.
- */
-export function createInstrumentStage(
+/** Both plates, either side of a sculpture. */
+export function createSidePlates(
   context: BuildContext,
   { bottom, top, radius }: StageLayout
 ): Required<Geometry> {
@@ -247,7 +244,20 @@ export function createInstrumentStage(
       yAxis,
       width,
       height,
-    }),
-    createFloorDial(context, { y: bottom, radius })
+    })
+  )
+}
+
+/**
+ * A floor dial and both plates around a sculpture, for a home view with yaw and
+ * roll 0. It takes 4 planes and, times `budgetShare`, 30 labels and 800 points.
+ */
+export function createInstrumentStage(
+  context: BuildContext,
+  layout: StageLayout
+): Required<Geometry> {
+  return mergeGeometry(
+    createSidePlates(context, layout),
+    createFloorDial(context, { y: layout.bottom, radius: layout.radius })
   )
 }

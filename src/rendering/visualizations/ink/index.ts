@@ -6,7 +6,7 @@
 import type { Geometry } from '../../primitives'
 import type { HomeView, Sculpture } from '../../scene'
 import { mergeGeometry } from '../../toolkit/geometry'
-import { createInstrumentStage } from '../../toolkit/instrument'
+
 import { createPath } from '../../toolkit/points'
 import { createRandom } from '../../toolkit/random'
 import type { BuildContext, Visualization } from '../../visualization'
@@ -16,14 +16,13 @@ import {
   getPondPoint,
   PLAYHEAD_RADIUS,
   POND_PITCH,
-  POND_RADIUS,
 } from './pond'
 import { createShells, type Shell } from './shells'
 import { createSources, SPEAKER_LIMIT, type InkSource } from './sources'
+import { createStage } from './stage'
 import { createDroplets, createThreads } from './trails'
 
 const PATH_POINT_COUNT = 200
-const STAGE_MARGIN = 0.35
 
 const VIEWS: Record<'glow' | 'instrument', HomeView> = {
   glow: {
@@ -53,15 +52,6 @@ function createSourceGeometry(
     : { planes, sprites: [createDroplets(shells, durationMs, random)] }
 }
 
-function createStage(context: BuildContext, shells: Shell[]): Geometry {
-  const heights = shells.map(({ tip }) => tip[1])
-  return createInstrumentStage(context, {
-    bottom: Math.min(-1, ...heights) - STAGE_MARGIN,
-    top: Math.max(1, ...heights) + STAGE_MARGIN,
-    radius: POND_RADIUS,
-  })
-}
-
 function buildSculpture(context: BuildContext): Sculpture {
   const { style, texts } = context
   const random = createRandom(context.seed)
@@ -83,7 +73,7 @@ function buildSculpture(context: BuildContext): Sculpture {
       getPondPoint(progress, PLAYHEAD_RADIUS)
     ),
     previewGain: 2 * PREVIEW_GAIN,
-    summary: texts('ink.summary', { count: shells.length }),
+    summary: texts('ink.summary', { accentCount: shells.length }),
   }
 }
 

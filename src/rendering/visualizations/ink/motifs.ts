@@ -4,8 +4,8 @@ import type { Surface } from './surface'
 
 const PETAL_ROW_COUNT = 34
 const PETAL_COLUMN_COUNT = 24
-const RING_ROW_COUNT = 30
-const RING_COLUMN_COUNT = 43
+const RING_ROW_COUNT = 28
+const RING_COLUMN_COUNT = 49
 const RING_TURN_COUNT = 1.3
 
 export interface PetalForm {
@@ -32,7 +32,7 @@ export function createPetal(form: PetalForm): Surface {
     (across) => 0.55 * across * across + 0.2 * sin(4.2 * across + 3 * phase)
   )
   const shortenings = acrosses.map(
-    (across) => 0.16 * across * across + 0.025 * sin(5 * across + 2 * phase)
+    (across) => 0.11 * across ** 4 + 0.03 * sin(5 * across + 2 * phase)
   )
   const points = new Float32Array(3 * PETAL_ROW_COUNT * PETAL_COLUMN_COUNT)
   for (let row = 0, i = 0; row < PETAL_ROW_COUNT; row++) {
@@ -58,8 +58,8 @@ export function createPetal(form: PetalForm): Surface {
     rowCount: PETAL_ROW_COUNT,
     columnCount: PETAL_COLUMN_COUNT,
     points,
-    streakCount: 15,
-    streakDepth: 0.9,
+    streakCount: 17,
+    streakDepth: 1.25,
   }
 }
 
@@ -98,7 +98,7 @@ export function createVortexRing(form: RingForm): Surface {
     const forward = 1.15 * tubeRadius * sin(angle)
     for (let column = 0; column < RING_COLUMN_COUNT; column++, i += 3) {
       const lobe = lobes[column]
-      const swell = 1 + 0.17 * lobe
+      const swell = 1 + 0.2 * lobe
       const distance = 0.62 + 0.05 * lobe + outward * swell
       const height = forward * swell + 0.13 * lobe * distance
       const x = radius * distance * cosines[column]
@@ -114,6 +114,6 @@ export function createVortexRing(form: RingForm): Surface {
     columnCount: RING_COLUMN_COUNT,
     points,
     streakCount: 26,
-    streakDepth: 0.35,
+    streakDepth: 0.6,
   }
 }

@@ -47,6 +47,7 @@ export function createShellPlane(shell: Shell, durationMs: number): Plane {
   return {
     ...shell.getPose(root, 1, HOME_DIRECTION),
     shapes: [shell.shape],
+    outline: shell.outline,
     getPose,
   }
 }

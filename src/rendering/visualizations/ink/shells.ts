@@ -15,13 +15,14 @@ import { getPondPoint, POND_PITCH } from './pond'
 import { findAccents, type Accent, type InkSource } from './sources'
 import { applyFlow, flattenSurface } from './surface'
 
-const MAX_SHELL_COUNTS = { light: 32, heavy: 23 }
+const MAX_SHELL_COUNTS = { light: 32, heavy: 22 }
 const MIN_SHELL_COUNT = 14
 const SHELLS_PER_SECOND = 2
 const PROPERTY_SIGMA = 1 / 600
 
 export interface Shell {
   shape: PlaneShape
+  outline?: Float32Array
   birthMs: number
   pigment: Pigment
   /** The point of release on the pond. */
@@ -52,35 +53,38 @@ function createPetalShell(
     properties
   const root = getPondPoint(progress, lerp(0.12, 0.42, random()))
   const outward = getPondPoint(progress, 1)
-  const lean = lerp(0.3, 0.08, height) + 0.08 * random()
+  const lean = lerp(0.34, 0.07, height) + 0.08 * random()
   const axis: Vector3 = [
     Math.sin(lean) * outward[0],
     Math.cos(lean) * direction,
     Math.sin(lean) * outward[2],
   ]
   const length = scale * lerp(0.7, 2, height)
-  const width = Math.sqrt(scale) * lerp(0.13, 0.36, size)
+  const width = Math.sqrt(scale) * lerp(0.12, 0.3, size)
   const surface = createPetal({
     length,
     width,
-    bend: direction * (0.3 * outward[0] + 0.25 * (random() - 0.5)),
+    bend: direction * (0.24 * outward[0] + 0.22 * (random() - 0.5)),
     twist: lerp(0.5, 6, twist),
     phase: TAU * random(),
   })
   applyFlow(surface.points, {
-    amplitude: lerp(0.035, 0.1, turbulence),
-    frequency: 4.2,
+    amplitude: lerp(0.045, 0.105, turbulence),
+    frequency: 4.8,
     offsetX: direction * root[0] + 0.5 * root[2],
     offsetY: 0.3 * random(),
   })
+  const shape = flattenSurface(surface, 500 * random(), (along) =>
+    pigment(
+      density *
+        smoothstep(0, 0.2, along) *
+        (0.3 + 0.45 * along + 0.5 * smoothstep(0.93, 1, along))
+    )
+  )
   return {
-    shape: flattenSurface(surface, 500 * random(), (along) =>
-      pigment(
-        density *
-          smoothstep(0, 0.2, along) *
-          (0.3 + 0.5 * along + 0.8 * smoothstep(0.93, 1, along))
-      )
-    ),
+    shape,
+    // The last strip is the edge of the tip.
+    outline: shape.positions.subarray(-4 * surface.columnCount),
     birthMs: properties.birthMs,
     pigment,
     root,
@@ -103,11 +107,14 @@ function createRingShell(
   const { progress, height, size, density, turbulence, twist, pigment } =
     properties
   const root = getPondPoint(progress, lerp(0.3, 0.72, random()))
-  const depth = scale * (0.3 + 1.75 * height ** 1.3)
-  const radius = (0.11 + 0.075 * depth) * lerp(0.8, 1.35, size)
+  const depth = scale * (0.32 + 1.75 * height ** 1.45)
+  const radius = (0.14 + 0.085 * depth) * lerp(0.8, 1.35, size)
   // Deep rings drift toward the axis, so the cloud ends in a point.
-  const drift = 0.12 - 0.2 * depth * depth
-  const offset: Vector3 = [drift * root[0], direction * depth, drift * root[2]]
+  const drift = 0.15 - 0.17 * depth * depth
+  const [offsetX, offsetZ] = [root[0], root[2]].map(
+    (value) => drift * value + 1.5 * radius * (random() - 0.5)
+  )
+  const offset: Vector3 = [offsetX, direction * depth, offsetZ]
   const axis: Vector3 = [0, direction, 0]
   const surface = createVortexRing({
     radius,
@@ -117,8 +124,8 @@ function createRingShell(
     phase: TAU * random(),
   })
   applyFlow(surface.points, {
-    amplitude: radius * lerp(0.09, 0.24, turbulence),
-    frequency: 2.1 / radius,
+    amplitude: radius * lerp(0.13, 0.24, turbulence),
+    frequency: 2.5 / radius,
     offsetX: 9 * random(),
     offsetY: 9 * random(),
   })
@@ -134,7 +141,7 @@ function createRingShell(
   return {
     shape: flattenSurface(surface, 500 * random(), (along) =>
       pigment(
-        0.62 * density * smoothstep(0, 0.12, along) * smoothstep(1, 0.85, along)
+        0.4 * density * smoothstep(0, 0.12, along) * smoothstep(1, 0.85, along)
       )
     ),
     birthMs: properties.birthMs,

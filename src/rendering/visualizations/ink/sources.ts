@@ -63,7 +63,7 @@ function createSoloSources({ sound, features }: BuildContext): InkSource[] {
       weight: hasSpeech ? weight : musicWeight,
       direction,
       scale: isReflection ? 0.65 : 1,
-      hueShift: direction > 0 ? 0.2 : -1.1,
+      hueShift: direction > 0 ? 0.1 : -0.6,
       containsTime: (timeMs) =>
         sampleTrack(centroid, timeMs / durationMs) >= threshold ===
         direction > 0,

@@ -22,7 +22,7 @@ float getStreak(float position) {
 half4 main(float2 point) {
   float facing = abs(point.x);
   // Triangles on a fold are thinner than a pixel, and would stipple.
-  float density = smoothstep(0.0, 0.2, facing) * 0.17 / pow(facing + 0.1, 1.35);
+  float density = smoothstep(0.0, 0.22, facing) * 0.145 / pow(facing + 0.08, 1.55);
   float streak = getStreak(point.y) + 0.6 * getStreak(2.7 * point.y) - 0.8;
   return half4(gain * density * (1.0 + streakDepth * streak * facing));
 }`

@@ -5,7 +5,7 @@ import { createRibbonBuilder, createSpriteBuilder } from '../../toolkit/points'
 import { getGrowthMs } from './motion'
 import type { Shell } from './shells'
 
-const THREADS_PER_SHELL = 4
+const THREADS_PER_SHELL = 5
 const THREAD_SEGMENT_COUNT = 22
 const DROPLETS_PER_SHELL = 7
 
@@ -20,7 +20,7 @@ export function createThreads(
     const growthMs = getGrowthMs(birthMs, durationMs)
     for (let thread = 0; thread < THREADS_PER_SHELL; thread++) {
       const angle = TAU * random()
-      const density = lerp(0.08, 0.32, random() ** 2)
+      const density = lerp(0.06, 0.3, random() ** 2)
       const halfWidth = lerp(1.2, 2.6, random() ** 2)
       for (let i = 0; i <= THREAD_SEGMENT_COUNT; i++) {
         const along = i / THREAD_SEGMENT_COUNT
@@ -57,7 +57,7 @@ export function createDroplets(
     const growthMs = getGrowthMs(birthMs, durationMs)
     for (let i = 0; i < DROPLETS_PER_SHELL; i++) {
       const [x, y, z] = tip.map(
-        (value) => value + 2.2 * radius * (random() - 0.5)
+        (value) => value + 1.7 * radius * (random() - 0.5)
       )
       sprites.addPoint(
         x,

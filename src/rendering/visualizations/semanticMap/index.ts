@@ -6,7 +6,7 @@
 import type { Geometry } from '../../primitives'
 import type { HomeView, Sculpture } from '../../scene'
 import { mergeGeometry } from '../../toolkit/geometry'
-import { createInstrumentStage } from '../../toolkit/instrument'
+
 import { createSpriteBuilder } from '../../toolkit/points'
 import type { BuildContext, Visualization } from '../../visualization'
 import { createNodeLabels } from './labels'
@@ -15,6 +15,7 @@ import { findPassages } from './passages'
 import { createPlayheadPath } from './playhead'
 import { createRouteGeometry, createRoutes } from './routes'
 import { createRingLayouts, createShellRibbons } from './shells'
+import { createStage } from './stage'
 
 const CORE_RADIUS = 7
 const CORONA_RADIUS = 34
@@ -28,7 +29,7 @@ const VIEWS: Record<'glow' | 'instrument', HomeView> = {
     distance: 9,
     startZoom: 1.45,
   },
-  instrument: { yaw: 0, pitch: 0.25, roll: 0, distance: 20 },
+  instrument: { yaw: 0, pitch: 0.04, roll: 0, distance: 20 },
 }
 
 function createCores({ colors }: BuildContext, nodes: MapNode[]): Geometry {
@@ -40,15 +41,6 @@ function createCores({ colors }: BuildContext, nodes: MapNode[]): Geometry {
     sprites.addPoint(...center, CORONA_RADIUS, corona, startMs)
   }
   return { sprites: [sprites.buildSprites()] }
-}
-
-function createStage(context: BuildContext, nodes: MapNode[]): Geometry {
-  return createInstrumentStage(context, {
-    bottom:
-      Math.min(...nodes.map(({ center, radius }) => center[1] - radius)) - 0.3,
-    top: Math.max(...nodes.map(({ center, radius }) => center[1] + radius)),
-    radius: 1.1,
-  })
 }
 
 function buildSculpture(context: BuildContext): Sculpture {
@@ -78,7 +70,7 @@ function buildSculpture(context: BuildContext): Sculpture {
       routes
     ),
     previewGain: 0.05,
-    summary: texts('semanticMap.summary', { count: nodes.length }),
+    summary: texts('semanticMap.summary', { passageCount: nodes.length }),
   }
 }
 

@@ -1,5 +1,7 @@
 import { convertLrgbToRgb, formatHex } from 'culori/fn'
 
+import { formatTime } from '@/i18n/format'
+
 import { lerp } from '../../math'
 import type { Label, TextLine } from '../../primitives'
 import { INSTRUMENT_COLORS } from '../../toolkit/instrumentStyle'
@@ -13,16 +15,10 @@ const DETAIL_WHITENESS = 0.18
 /** The wobble of a shell reaches beyond its radius. */
 const CLEARANCE = 1.05
 const FONTS = {
-  glow: { font: 'regular', titleSize: 25, detailSize: 16 },
+  glow: { font: 'regular', titleSize: 24, detailSize: 16 },
   instrument: { font: 'monospace', titleSize: 18, detailSize: 13 },
 } as const
 const TIME_SIZE = 13
-
-/** Such as "2:05". */
-function formatClock(timeMs: number): string {
-  const seconds = Math.floor(timeMs / 1000)
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
-}
 
 /** Each node's start time, its title word, and up to two more words. */
 export function createNodeLabels(
@@ -46,7 +42,8 @@ export function createNodeLabels(
   return nodes.map((node, i): Label => {
     const [title, ...details] = wordLists[i]
     const time: TextLine = {
-      text: formatClock(node.startMs),
+      text: formatTime(node.startMs),
+      hasShadow: true,
       font: 'monospace',
       size: TIME_SIZE,
       color: INSTRUMENT_COLORS.text,
@@ -55,12 +52,14 @@ export function createNodeLabels(
       text: details.join(' · '),
       font,
       size: detailSize,
+      hasShadow: true,
       color: getTint(node, DETAIL_WHITENESS),
     }
     return {
       text: title ?? time.text,
       font,
       size: titleSize,
+      hasShadow: true,
       color: getTint(node, TITLE_WHITENESS),
       position: node.center,
       align: 'center',

@@ -8,7 +8,11 @@ import type { BuildContext } from '../../visualization'
 import { getDurationMs, getRangeMean, type Passage } from './passages'
 
 export const MAX_NODE_COUNT = 9
-const HALF_EXTENTS = { x: 0.74, y: 1.7, z: 0.62 }
+/** The Instrument style's map is shorter, to leave room for the plates. */
+const HALF_EXTENTS = {
+  glow: { x: 0.74, y: 1.7, z: 0.62 },
+  instrument: { x: 0.85, y: 1.4, z: 0.4 },
+}
 const MEAN_RADIUS = 0.285
 const RANK_WEIGHT = 0.75
 /** A mapped height outweighs the first component. */
@@ -78,7 +82,7 @@ function separateNodes(nodes: MapNode[], halfWidth: number): void {
 }
 
 export function layOutNodes(
-  { sound, getPropertyTrack }: BuildContext,
+  { sound, style, getPropertyTrack }: BuildContext,
   passages: Passage[]
 ): MapNode[] {
   const { durationMs } = sound
@@ -99,6 +103,7 @@ export function layOutNodes(
   const meanDurationMs =
     passages.reduce((sum, passage) => sum + getDurationMs(passage), 0) /
     passages.length
+  const { x, y, z } = HALF_EXTENTS[style]
   const extent = (passages.length / MAX_NODE_COUNT) ** 0.75
 
   const nodes = passages.map((passage, i): MapNode => {
@@ -106,11 +111,7 @@ export function layOutNodes(
     const nextMs = passages[i + 1]?.startMs
     return {
       ...passage,
-      center: [
-        extent * HALF_EXTENTS.x * xs[i],
-        extent * HALF_EXTENTS.y * ys[i],
-        extent * HALF_EXTENTS.z * zs[i],
-      ],
+      center: [extent * x * xs[i], extent * y * ys[i], extent * z * zs[i]],
       radius:
         MEAN_RADIUS *
         clamp(share, 0.6, 1.3) *
@@ -122,6 +123,6 @@ export function layOutNodes(
       hueShift: sound.speakers.length > 1 ? 0 : 0.9 * ys[i],
     }
   })
-  separateNodes(nodes, HALF_EXTENTS.x)
+  separateNodes(nodes, x)
   return nodes
 }

@@ -19,7 +19,7 @@ const STRAND_COUNT = 9
 const BAND_WIDTH = 0.2
 const BAND_TWIST = 4.2
 const TANGENT_SCALE = 1.1
-const DUST_PER_ROUTE = 110
+const DUST_PER_ROUTE = 150
 const DUST_SPREAD = 0.2
 const STYLE_GAINS = { glow: 1, instrument: 0.55 }
 
@@ -129,12 +129,12 @@ export function createRouteGeometry(
           path[3 * i + 2] + across * offsets[3 * i + 2],
           isSpine ? 1.7 : 1.2,
           isSpine
-            ? getColor(route, along, 1.1, 0.75)
+            ? getColor(route, along, 1.4, 1)
             : getColor(
                 route,
                 along,
-                -1.6 * across,
-                fade * lerp(0.2, 0.07, across)
+                0.3 - 1.6 * across,
+                fade * lerp(0.26, 0.1, across)
               ),
           lerp(from.departureMs, to.startMs, along)
         )

@@ -15,7 +15,7 @@ const RING_ASPECT = 1.7
 const MAX_RING_COUNT = 72
 const INNER_SCALE = 0.2
 const HARMONICS = [2, 3, 4]
-const WOBBLE = 0.42
+const WOBBLE = 0.6
 const SHADE_COUNT = 10
 const EXPOSURES = { glow: 1, instrument: 0.6 }
 
@@ -37,13 +37,14 @@ export function createRingLayouts(
   const twist = getPropertyTrack('twist', 0.3 / nodes.length)
   return nodes.map(({ radius, startMs, departureMs }) => {
     const heading = TAU * random()
-    const winding = lerp(0.8, 2.2, random()) * (random() < 0.5 ? -1 : 1)
-    const finalTilt = lerp(0.25, 0.6, random())
+    const winding = lerp(0.5, 2.6, random()) * (random() < 0.5 ? -1 : 1)
+    const finalTilt = lerp(0.2, 0.75, random())
+    const turnover = lerp(1.7, 3.4, random())
     return (growth) => {
       const timeMs = lerp(startMs, departureMs, growth)
       const amount = sampleTrack(twist, timeMs / sound.durationMs)
       // The last ring nearly faces the home camera, which rounds the outline.
-      const tilt = lerp(0.4, 4.2, amount) * (1 - growth) - finalTilt
+      const tilt = turnover * lerp(0.2, 1.8, amount) * (1 - growth) - finalTilt
       const angle = heading + winding * growth
       const scale = radius * lerp(INNER_SCALE, 1, growth ** 0.8)
       const cos = scale * Math.cos(angle)
@@ -109,20 +110,20 @@ export function createShellRibbons(
     const level = sampleTrack(intensity, progress)
     const hueShift =
       node.hueShift +
-      lerp(1.3, -1.15, growth) +
+      lerp(1.6, -0.85, growth ** 1.5) +
       2.5 * (sampleTrack(hue, progress) - 0.5)
     const speakerIndex = colors.getDominantSpeakerIndex(
       Math.min(timeMs, node.endMs - 1)
     )
     const brightness =
-      EXPOSURES[style] * (0.16 + 0.5 * level * level) * lerp(0.6, 1, growth)
+      EXPOSURES[style] * (0.22 + 0.75 * level * level) * lerp(0.65, 1, growth)
     // From the far side of the shell to the near side.
     const shades = Array.from({ length: SHADE_COUNT + 1 }, (_, i) => {
       const nearness = (2 * i) / SHADE_COUNT - 1
       return colors.getColor(
         speakerIndex,
         hueShift + 0.6 * nearness,
-        brightness * Math.exp(2 * nearness)
+        brightness * Math.exp(2.3 * nearness)
       )
     })
     for (let i = 0; i <= segmentCount; i++) {

@@ -1,0 +1,121 @@
+/** The Instrument style: a grid behind the map, and the two plates below it. */
+import type { Geometry, Plane } from '../../primitives'
+import { mergeGeometry } from '../../toolkit/geometry'
+import {
+  createLevelPlate,
+  createPitchPlate,
+  type PlateLayout,
+} from '../../toolkit/instrument'
+import {
+  createScaleLabel,
+  INSTRUMENT_COLORS,
+  INSTRUMENT_PAINTS,
+} from '../../toolkit/instrumentStyle'
+import { getTicks } from '../../toolkit/scales'
+import {
+  createRectangle,
+  createStroke,
+  type Polyline,
+} from '../../toolkit/shapes'
+import type { BuildContext } from '../../visualization'
+import type { MapNode } from './layout'
+
+const GRID_STEP = 0.2
+const MINOR_STEP = 0.05
+const TICK_LENGTH = 0.035
+/** Leaves room for the labels on the grid. */
+const SIDE_MARGIN = 0.45
+const END_MARGIN = 0.22
+/** Relative to the half-width of the grid. */
+const PLATE_WIDTH = 0.82
+const PLATE_HEIGHT = 0.45
+const PLATE_GAP = 0.22
+
+function createGrid(halfWidth: number, halfHeight: number, z: number): Plane {
+  const { plate, grid, edge } = INSTRUMENT_PAINTS
+
+  function createColumns(
+    step: number,
+    from: number,
+    to: number,
+    colors: number
+  ): Polyline[] {
+    return getTicks(-halfWidth, halfWidth, step).map((x) => ({
+      points: [x, from, x, to],
+      colors,
+    }))
+  }
+
+  function createRows(
+    step: number,
+    from: number,
+    to: number,
+    colors: number
+  ): Polyline[] {
+    return getTicks(-halfHeight, halfHeight, step).map((y) => ({
+      points: [from, y, to, y],
+      colors,
+    }))
+  }
+
+  const lines = [
+    ...createColumns(GRID_STEP, -halfHeight, halfHeight, plate),
+    ...createRows(GRID_STEP, -halfWidth, halfWidth, plate),
+    ...createColumns(5 * GRID_STEP, -halfHeight, halfHeight, grid),
+    ...createRows(5 * GRID_STEP, -halfWidth, halfWidth, grid),
+    ...createColumns(MINOR_STEP, -halfHeight, TICK_LENGTH - halfHeight, edge),
+    ...createRows(MINOR_STEP, -halfWidth, TICK_LENGTH - halfWidth, edge),
+    ...createColumns(halfWidth, -halfHeight, halfHeight, edge),
+    ...createRows(halfHeight, -halfWidth, halfWidth, edge),
+  ]
+  return {
+    origin: [0, 0, z],
+    xAxis: [1, 0, 0],
+    yAxis: [0, 1, 0],
+    shapes: [
+      createRectangle([-halfWidth, -halfHeight, halfWidth, halfHeight], plate),
+      createStroke(lines, { margin: 0.03 }),
+    ],
+  }
+}
+
+export function createStage(context: BuildContext, nodes: MapNode[]): Geometry {
+  const { sound, texts } = context
+  const [extentX, extentY, extentZ] = [0, 1, 2].map((axis) =>
+    Math.max(
+      ...nodes.map(({ center, radius }) => Math.abs(center[axis]) + radius)
+    )
+  )
+  const halfWidth = extentX + SIDE_MARGIN * extentX
+  const halfHeight = extentY + END_MARGIN
+  const z = -extentZ
+
+  function createLayout(left: number): PlateLayout {
+    return {
+      origin: [
+        left * halfWidth,
+        -halfHeight - (PLATE_GAP + PLATE_HEIGHT) * halfWidth,
+        z,
+      ],
+      xAxis: [1, 0, 0],
+      yAxis: [0, 1, 0],
+      width: PLATE_WIDTH * halfWidth,
+      height: PLATE_HEIGHT * halfWidth,
+    }
+  }
+
+  const title = createScaleLabel(
+    texts(
+      sound.transcript.lines.length > 0
+        ? 'semanticMap.byMeaning'
+        : 'semanticMap.byTimbre'
+    ),
+    [0, halfHeight, z],
+    { offset: [0, -16], color: INSTRUMENT_COLORS.title }
+  )
+  return mergeGeometry(
+    { planes: [createGrid(halfWidth, halfHeight, z)], labels: [title] },
+    createLevelPlate(context, createLayout(-0.93)),
+    createPitchPlate(context, createLayout(0.11))
+  )
+}
