@@ -1,10 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { expect } from 'vitest'
 
-import {
-  EXAMPLE_MANIFEST_PATH,
-  serializeExampleManifest,
-} from '@/features/launch/exampleFormat'
 import { ViewerScreen } from '@/screens/viewer/ViewerScreen'
 
 import {
@@ -21,14 +17,6 @@ export async function openViewer(
   prepare?: (services: FakeServices, soundIds: string[]) => unknown
 ) {
   const services = await createFakeServices()
-  const { bundledAssets } = services
-  services.bundledAssets = {
-    ...bundledAssets,
-    readAsset: async (path) =>
-      path === EXAMPLE_MANIFEST_PATH
-        ? new TextEncoder().encode(serializeExampleManifest([]))
-        : bundledAssets.readAsset(path),
-  }
   const soundIds = await seedLibrary(services, sounds)
   await prepare?.(services, soundIds)
   const [soundId] = soundIds

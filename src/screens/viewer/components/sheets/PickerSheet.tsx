@@ -24,7 +24,7 @@ import { GROUP_NAMES, VISUALIZATION_PICTURES } from './visualizationCatalog'
 const VISIBLE_TILE_COUNT = 3.3
 const TILE_GAP = 8
 /** Short screens get lower tiles, so that the third row shows. */
-const MAX_TILE_HEIGHT_FRACTION = 0.125
+const MAX_TILE_HEIGHT_FRACTION = 0.117
 
 interface PickerProps {
   visualization: VisualizationId

@@ -57,6 +57,8 @@ export function TranscriptList({
   const isMotionReduced = useAccessibilitySetting('reduceMotion')
   const [initialIndex] = useState(Math.max(currentIndex - 1, 0))
   const [isLoaded, setIsLoaded] = useState(false)
+  // Measuring rows moves the current one, so a new height scrolls again.
+  const [contentHeight, setContentHeight] = useState(0)
 
   // Scrolling would move the line that is being chosen or read aloud.
   const shouldScroll =
@@ -68,7 +70,7 @@ export function TranscriptList({
       viewPosition: CURRENT_LINE_POSITION,
       animated: !isMotionReduced,
     })
-  }, [currentIndex, shouldScroll, isMotionReduced])
+  }, [currentIndex, contentHeight, shouldScroll, isMotionReduced])
 
   const seekToLine = useCallback(
     (line: TranscriptLine) => {
@@ -87,6 +89,7 @@ export function TranscriptList({
         keyExtractor={(line) => line.id}
         initialScrollIndex={initialIndex}
         onLoad={() => setIsLoaded(true)}
+        onContentSizeChange={(_, height) => setContentHeight(height)}
         onScrollBeginDrag={beginDrag}
         onScrollEndDrag={endDrag}
         indicatorStyle="white"
