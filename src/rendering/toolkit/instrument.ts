@@ -3,7 +3,7 @@ import { estimatePercentiles } from '@/analysis/statistics'
 import { FRAME_HOP_MS, UNVOICED_PITCH_HZ } from '@/domain/frames'
 
 import { clamp, type Vector3 } from '../math'
-import type { Geometry, PlanePose } from '../primitives'
+import type { Geometry, Label, PlanePose } from '../primitives'
 import type { BuildContext } from '../visualization'
 import { resampleFrames } from './features'
 import { createFloorDial } from './floorDial'
@@ -27,6 +27,8 @@ const PITCH_OCTAVES_HZ = [25, 50, 100, 200, 400, 800, 1600, 3200]
 export interface PlateLayout extends PlanePose {
   width: number
   height: number
+  /** Lays the labels out for a time axis that points right. */
+  isHorizontal?: boolean
 }
 
 interface ScaleTick {
@@ -47,6 +49,37 @@ export function getPlatePoint(
     origin[0] + x * xAxis[0] + y * yAxis[0],
     origin[1] + x * xAxis[1] + y * yAxis[1],
     origin[2] + x * xAxis[2] + y * yAxis[2],
+  ]
+}
+
+function createValueLabels(
+  layout: PlateLayout,
+  title: string,
+  ticks: ScaleTick[]
+): Label[] {
+  const { isHorizontal, xAxis } = layout
+  const titlePoint = isHorizontal
+    ? getPlatePoint(layout, xAxis[1] > 0 ? 1 : 0, 0)
+    : getPlatePoint(layout, 0.5, 1)
+  return [
+    createScaleLabel(title, titlePoint, {
+      ...(isHorizontal
+        ? { align: 'left', offset: [0, -17] }
+        : { offset: [0, -42] }),
+      color: INSTRUMENT_COLORS.title,
+    }),
+    ...ticks.map(({ fraction, text }) =>
+      createScaleLabel(
+        text,
+        getPlatePoint(layout, fraction, isHorizontal ? 0 : 1),
+        {
+          ...(isHorizontal
+            ? { align: 'right', offset: [-6, 0] }
+            : { offset: [0, -16] }),
+          size: 13,
+        }
+      )
+    ),
   ]
 }
 
@@ -88,18 +121,7 @@ function createPlate(
   ]
   return {
     planes: [{ ...layout, shapes }],
-    labels: [
-      createScaleLabel(title, getPlatePoint(layout, 0.5, 1), {
-        offset: [0, -42],
-        color: INSTRUMENT_COLORS.title,
-      }),
-      ...ticks.map(({ fraction, text }) =>
-        createScaleLabel(text, getPlatePoint(layout, fraction, 1), {
-          offset: [0, -16],
-          size: 13,
-        })
-      ),
-    ],
+    labels: createValueLabels(layout, title, ticks),
   }
 }
 
@@ -143,8 +165,10 @@ export function createLevelPlate(
   const labels = getTicks(0, durationMs, stepMs).map((timeMs) =>
     createScaleLabel(
       formatTime(timeMs, texts),
-      getPlatePoint(layout, 0, timeMs / durationMs),
-      { align: 'right', offset: [-7, 0] }
+      getPlatePoint(layout, layout.isHorizontal ? 1 : 0, timeMs / durationMs),
+      layout.isHorizontal
+        ? { offset: [0, 13] }
+        : { align: 'right', offset: [-7, 0] }
     )
   )
   return mergeGeometry(

@@ -4,8 +4,8 @@ import type { Surface } from './surface'
 
 const PETAL_ROW_COUNT = 34
 const PETAL_COLUMN_COUNT = 24
-const RING_ROW_COUNT = 28
-const RING_COLUMN_COUNT = 49
+const RING_ROW_COUNT = 27
+const RING_COLUMN_COUNT = 55
 const RING_TURN_COUNT = 1.3
 
 export interface PetalForm {
@@ -114,6 +114,6 @@ export function createVortexRing(form: RingForm): Surface {
     columnCount: RING_COLUMN_COUNT,
     points,
     streakCount: 26,
-    streakDepth: 0.6,
+    streakDepth: 0.8,
   }
 }

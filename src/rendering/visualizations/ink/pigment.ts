@@ -9,7 +9,7 @@ const SINKING_ABSORBANCE = 0.25
 /** Equalizes the coverage of pale and saturated palette colors. */
 const PEAK_ABSORBANCE = 1.3
 /** Light on a dark ground is converted to sRGB, and so needs less density. */
-const INSTRUMENT_DENSITY = 0.3
+const INSTRUMENT_DENSITY = 0.55
 const PAPER_HUE_SHIFT = -0.7
 
 export type Pigment = (density: number) => PackedColor

@@ -13,7 +13,7 @@ export const POND_PITCH = 0.34
 export const POND_RADIUS = 1.05
 export const PLAYHEAD_RADIUS = 0.8
 const INNER_RADIUS = 0.2
-const RING_COUNT = 34
+const RING_COUNTS = { glow: 34, instrument: 14 }
 const SEGMENT_COUNT = 200
 /** Eddies are evaluated on this many rings, and interpolated between them. */
 const EDDY_RING_COUNT = 5
@@ -76,7 +76,7 @@ export function createPondRibbons(
   const spokes = createSpokes(context, sources)
   const random = createRandom(context.seed)
   const ribbons = createRibbonBuilder()
-  const ringCount = round(RING_COUNT * context.budgetShare)
+  const ringCount = round(RING_COUNTS[context.style] * context.budgetShare)
   for (let ring = 0; ring < ringCount; ring++) {
     const extent = (ring + 0.7 * random()) / ringCount
     const baseRadius = lerp(INNER_RADIUS, POND_RADIUS, extent)

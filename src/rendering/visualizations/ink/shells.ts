@@ -19,6 +19,11 @@ const MAX_SHELL_COUNTS = { light: 32, heavy: 22 }
 const MIN_SHELL_COUNT = 14
 const SHELLS_PER_SECOND = 2
 const PROPERTY_SIGMA = 1 / 600
+/** Between the plates the form is taller, and its light is in the folds. */
+const STYLES = {
+  glow: { stretch: 1, foldBoost: 0 },
+  instrument: { stretch: 1.5, foldBoost: 1.1 },
+}
 
 export interface Shell {
   shape: PlaneShape
@@ -42,6 +47,10 @@ interface ShellProperties extends Accent {
   turbulence: number
   twist: number
   pigment: Pigment
+  /** Multiplies the distance from the pond. */
+  stretch: number
+  /** Added to the fold contrast of the motif. */
+  foldBoost: number
 }
 
 function createPetalShell(
@@ -51,15 +60,16 @@ function createPetalShell(
 ): Shell {
   const { progress, height, size, density, turbulence, twist, pigment } =
     properties
+  const { stretch, foldBoost } = properties
   const root = getPondPoint(progress, lerp(0.12, 0.42, random()))
   const outward = getPondPoint(progress, 1)
-  const lean = lerp(0.34, 0.07, height) + 0.08 * random()
+  const lean = (lerp(0.34, 0.07, height) + 0.08 * random()) / stretch
   const axis: Vector3 = [
     Math.sin(lean) * outward[0],
     Math.cos(lean) * direction,
     Math.sin(lean) * outward[2],
   ]
-  const length = scale * lerp(0.7, 2, height)
+  const length = stretch * scale * lerp(0.7, 2, height)
   const width = Math.sqrt(scale) * lerp(0.12, 0.3, size)
   const surface = createPetal({
     length,
@@ -74,12 +84,16 @@ function createPetalShell(
     offsetX: direction * root[0] + 0.5 * root[2],
     offsetY: 0.3 * random(),
   })
-  const shape = flattenSurface(surface, 500 * random(), (along) =>
-    pigment(
-      density *
-        smoothstep(0, 0.2, along) *
-        (0.3 + 0.45 * along + 0.5 * smoothstep(0.93, 1, along))
-    )
+  const shape = flattenSurface(
+    surface,
+    500 * random(),
+    1.65 + foldBoost,
+    (along) =>
+      pigment(
+        density *
+          smoothstep(0, 0.2, along) *
+          (0.3 + 0.45 * along + 0.5 * smoothstep(0.93, 1, along))
+      )
   )
   return {
     shape,
@@ -106,15 +120,16 @@ function createRingShell(
 ): Shell {
   const { progress, height, size, density, turbulence, twist, pigment } =
     properties
+  const { stretch, foldBoost } = properties
   const root = getPondPoint(progress, lerp(0.3, 0.72, random()))
-  const depth = scale * (0.32 + 1.75 * height ** 1.45)
-  const radius = (0.14 + 0.085 * depth) * lerp(0.8, 1.35, size)
+  const depth = scale * (0.32 + 1.75 * height ** 1.55)
+  const radius = (0.14 + 0.075 * depth) * lerp(0.8, 1.35, size)
   // Deep rings drift toward the axis, so the cloud ends in a point.
-  const drift = 0.15 - 0.17 * depth * depth
+  const drift = 0.22 - 0.25 * depth * depth
   const [offsetX, offsetZ] = [root[0], root[2]].map(
-    (value) => drift * value + 1.5 * radius * (random() - 0.5)
+    (value) => drift * value + 1.1 * radius * (random() - 0.5)
   )
-  const offset: Vector3 = [offsetX, direction * depth, offsetZ]
+  const offset: Vector3 = [offsetX, direction * stretch * depth, offsetZ]
   const axis: Vector3 = [0, direction, 0]
   const surface = createVortexRing({
     radius,
@@ -124,8 +139,8 @@ function createRingShell(
     phase: TAU * random(),
   })
   applyFlow(surface.points, {
-    amplitude: radius * lerp(0.13, 0.24, turbulence),
-    frequency: 2.5 / radius,
+    amplitude: radius * lerp(0.09, 0.19, turbulence),
+    frequency: 3.1 / radius,
     offsetX: 9 * random(),
     offsetY: 9 * random(),
   })
@@ -139,9 +154,9 @@ function createRingShell(
   }
 
   return {
-    shape: flattenSurface(surface, 500 * random(), (along) =>
+    shape: flattenSurface(surface, 500 * random(), 1.15 + foldBoost, (along) =>
       pigment(
-        0.4 * density * smoothstep(0, 0.12, along) * smoothstep(1, 0.85, along)
+        0.42 * density * smoothstep(0, 0.12, along) * smoothstep(1, 0.85, along)
       )
     ),
     birthMs: properties.birthMs,
@@ -173,7 +188,7 @@ export function createShells(
   source: InkSource,
   random: () => number
 ): Shell[] {
-  const { sound, budgetShare, getPropertyTrack } = context
+  const { sound, style, budgetShare, getPropertyTrack } = context
   const count = clamp(
     (SHELLS_PER_SECOND * sound.durationMs) / 1000,
     MIN_SHELL_COUNT,
@@ -205,8 +220,10 @@ export function createShells(
         ),
         size: sizeRanks[i],
         density: lerp(0.6, 1.3, intensityRanks[i]) / Math.sqrt(budgetShare),
+        stretch: STYLES[style].stretch,
         turbulence: turbulences[i],
         twist: twists[i],
+        foldBoost: STYLES[style].foldBoost,
         pigment: createPigment(context, source, hues[i]),
       },
       random

@@ -12,6 +12,7 @@ import {
 /** Texture coordinates: the signed cosine, and the position across the streaks. */
 const SHELL_SHADER = `
 uniform float streakDepth;
+uniform float foldContrast;
 
 float getStreak(float position) {
   float cell = floor(position);
@@ -22,7 +23,7 @@ float getStreak(float position) {
 half4 main(float2 point) {
   float facing = abs(point.x);
   // Triangles on a fold are thinner than a pixel, and would stipple.
-  float density = smoothstep(0.0, 0.22, facing) * 0.145 / pow(facing + 0.08, 1.55);
+  float density = smoothstep(0.0, 0.3, facing) * pow(0.3 / (facing + 0.08), foldContrast);
   float streak = getStreak(point.y) + 0.6 * getStreak(2.7 * point.y) - 0.8;
   return half4(gain * density * (1.0 + streakDepth * streak * facing));
 }`
@@ -96,10 +97,14 @@ function getFacings({ rowCount, columnCount, points }: Surface): Float32Array {
   return facings
 }
 
-/** `getRowColor` takes the position along the rows, in [0, 1]. */
+/**
+ * `foldContrast` is the exponent of the density; 1 is physical. `getRowColor`
+ * takes the position along the rows, in [0, 1].
+ */
 export function flattenSurface(
   surface: Surface,
   streakOffset: number,
+  foldContrast: number,
   getRowColor: (position: number) => PackedColor
 ): PlaneShape {
   const { rowCount, columnCount, points, streakCount } = surface
@@ -142,7 +147,7 @@ export function flattenSurface(
     textureCoordinates,
     colors,
     shader: SHELL_SHADER,
-    uniforms: [surface.streakDepth],
+    uniforms: [surface.streakDepth, foldContrast],
     isOpaque: false,
     birthMs: ALWAYS_VISIBLE_MS,
   }

@@ -11,7 +11,7 @@ export const MAX_NODE_COUNT = 9
 /** The Instrument style's map is shorter, to leave room for the plates. */
 const HALF_EXTENTS = {
   glow: { x: 0.74, y: 1.7, z: 0.62 },
-  instrument: { x: 0.85, y: 1.4, z: 0.4 },
+  instrument: { x: 0.85, y: 1.3, z: 0.4 },
 }
 const MEAN_RADIUS = 0.285
 const RANK_WEIGHT = 0.75

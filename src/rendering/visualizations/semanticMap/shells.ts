@@ -110,7 +110,7 @@ export function createShellRibbons(
     const level = sampleTrack(intensity, progress)
     const hueShift =
       node.hueShift +
-      lerp(1.6, -0.85, growth ** 1.5) +
+      lerp(1.7, -0.7, growth ** 1.6) +
       2.5 * (sampleTrack(hue, progress) - 0.5)
     const speakerIndex = colors.getDominantSpeakerIndex(
       Math.min(timeMs, node.endMs - 1)

@@ -1,5 +1,6 @@
 /** The Instrument style: a grid behind the map, and the two plates below it. */
 import type { Geometry, Plane } from '../../primitives'
+import { packColor, parseLinearColor } from '../../toolkit/colors'
 import { mergeGeometry } from '../../toolkit/geometry'
 import {
   createLevelPlate,
@@ -20,19 +21,20 @@ import {
 import type { BuildContext } from '../../visualization'
 import type { MapNode } from './layout'
 
+/** Darker than a plate, so that thin rings keep their contrast. */
+const GRID_FILL = packColor(parseLinearColor(INSTRUMENT_COLORS.plate), 0.4)
 const GRID_STEP = 0.2
 const MINOR_STEP = 0.05
 const TICK_LENGTH = 0.035
 /** Leaves room for the labels on the grid. */
-const SIDE_MARGIN = 0.45
-const END_MARGIN = 0.22
+const SIDE_MARGIN = 0.55
+const END_MARGIN = 0.36
 /** Relative to the half-width of the grid. */
-const PLATE_WIDTH = 0.82
-const PLATE_HEIGHT = 0.45
-const PLATE_GAP = 0.22
+const PLATE_THICKNESS = 0.24
+const PLATE_GAP = 0.15
 
 function createGrid(halfWidth: number, halfHeight: number, z: number): Plane {
-  const { plate, grid, edge } = INSTRUMENT_PAINTS
+  const { plate, edge } = INSTRUMENT_PAINTS
 
   function createColumns(
     step: number,
@@ -61,8 +63,7 @@ function createGrid(halfWidth: number, halfHeight: number, z: number): Plane {
   const lines = [
     ...createColumns(GRID_STEP, -halfHeight, halfHeight, plate),
     ...createRows(GRID_STEP, -halfWidth, halfWidth, plate),
-    ...createColumns(5 * GRID_STEP, -halfHeight, halfHeight, grid),
-    ...createRows(5 * GRID_STEP, -halfWidth, halfWidth, grid),
+
     ...createColumns(MINOR_STEP, -halfHeight, TICK_LENGTH - halfHeight, edge),
     ...createRows(MINOR_STEP, -halfWidth, TICK_LENGTH - halfWidth, edge),
     ...createColumns(halfWidth, -halfHeight, halfHeight, edge),
@@ -73,7 +74,10 @@ function createGrid(halfWidth: number, halfHeight: number, z: number): Plane {
     xAxis: [1, 0, 0],
     yAxis: [0, 1, 0],
     shapes: [
-      createRectangle([-halfWidth, -halfHeight, halfWidth, halfHeight], plate),
+      createRectangle(
+        [-halfWidth, -halfHeight, halfWidth, halfHeight],
+        GRID_FILL
+      ),
       createStroke(lines, { margin: 0.03 }),
     ],
   }
@@ -86,21 +90,23 @@ export function createStage(context: BuildContext, nodes: MapNode[]): Geometry {
       ...nodes.map(({ center, radius }) => Math.abs(center[axis]) + radius)
     )
   )
-  const halfWidth = extentX + SIDE_MARGIN * extentX
+  const halfWidth = (1 + SIDE_MARGIN) * extentX
   const halfHeight = extentY + END_MARGIN
   const z = -extentZ
 
-  function createLayout(left: number): PlateLayout {
+  /** `direction` is 1 if the plate's value axis points up. */
+  function createLayout(row: number, direction: 1 | -1): PlateLayout {
+    const width = PLATE_THICKNESS * halfWidth
+    const top =
+      -halfHeight -
+      (PLATE_GAP + row * (PLATE_GAP + PLATE_THICKNESS)) * halfWidth
     return {
-      origin: [
-        left * halfWidth,
-        -halfHeight - (PLATE_GAP + PLATE_HEIGHT) * halfWidth,
-        z,
-      ],
-      xAxis: [1, 0, 0],
-      yAxis: [0, 1, 0],
-      width: PLATE_WIDTH * halfWidth,
-      height: PLATE_HEIGHT * halfWidth,
+      origin: [-halfWidth, direction > 0 ? top - width : top, z],
+      xAxis: [0, direction, 0],
+      yAxis: [1, 0, 0],
+      width,
+      height: 2 * halfWidth,
+      isHorizontal: true,
     }
   }
 
@@ -115,7 +121,7 @@ export function createStage(context: BuildContext, nodes: MapNode[]): Geometry {
   )
   return mergeGeometry(
     { planes: [createGrid(halfWidth, halfHeight, z)], labels: [title] },
-    createLevelPlate(context, createLayout(-0.93)),
-    createPitchPlate(context, createLayout(0.11))
+    createPitchPlate(context, createLayout(0, 1)),
+    createLevelPlate(context, createLayout(1, -1))
   )
 }
