@@ -1,0 +1,134 @@
+/**
+ * The Glow layout. Each phrase arrives on top and pushes the earlier plates
+ * down a winding stair; the oldest of a long sound tile a disc at its foot.
+ */
+import { countUntil, lerp, smoothstep, type Vector3 } from '../../math'
+import type { Figure } from './figures'
+import type { Placement } from './plateShapes'
+
+const MAX_STAIR_COUNT = 12
+const STAIR_COUNT_ABOVE_DISC = 6
+const SHRINKAGE = 0.82
+const DISC_RADIUS = 1.45
+const GOLDEN_ANGLE = 2.399963
+const ARRIVAL_MS = 650
+const ARRIVAL_HEIGHT = 0.35
+
+export interface Cascade {
+  /** The number of plates on the stair when it is full. */
+  stairCount: number
+  /** The index of the top plate; fractional while a plate arrives. */
+  getTopIndex(timeMs: number): number
+  /** Valid for `index` < `topIndex` + 1. */
+  getPlacement(index: number, topIndex: number): Placement
+}
+
+/** The placement of a plate by the number of plates above it. */
+function createSteps(count: number): Placement[] {
+  let descent = 0
+  return Array.from({ length: count + 1 }, (_, age) => {
+    const halfSize = 0.92 * SHRINKAGE ** age + 0.08
+    const center: Vector3 = [
+      0.5 * Math.sin(0.85 * age - 0.2) * smoothstep(-1, 2, age),
+      -0.8 * descent,
+      0.55 * descent,
+    ]
+    descent += 0.82 * halfSize + 0.12
+    return { center, halfSize, turn: 0.62 + 0.26 * age }
+  })
+}
+
+function blendPlacements(
+  from: Placement,
+  to: Placement,
+  weight: number
+): Placement {
+  return {
+    center: [
+      lerp(from.center[0], to.center[0], weight),
+      lerp(from.center[1], to.center[1], weight),
+      lerp(from.center[2], to.center[2], weight),
+    ],
+    halfSize: lerp(from.halfSize, to.halfSize, weight),
+    turn: lerp(from.turn, to.turn, weight),
+  }
+}
+
+/** Applies the figure's height, size and twist to a step of the stair. */
+function adjustStep(step: Placement, figure: Figure): Placement {
+  const { height, size, twist } = figure.properties
+  const [x, y, z] = step.center
+  const durationScale = smoothstep(0, 4_000, figure.endMs - figure.startMs)
+  return {
+    center: [x, y + 0.6 * step.halfSize * (height - 0.5), z],
+    halfSize:
+      step.halfSize * (0.88 + 0.12 * durationScale) * (0.7 + 0.6 * size),
+    turn: step.turn + 1.3 * (twist - 0.5),
+  }
+}
+
+function createTiles(count: number, [, y, z]: Vector3): Placement[] {
+  const halfSize = (0.56 * DISC_RADIUS) / Math.sqrt(count + 4)
+  return Array.from({ length: count }, (_, index) => {
+    const extent = Math.sqrt((index + 0.5) / (count + 4))
+    const turn = (index * GOLDEN_ANGLE) % (2 * Math.PI)
+    const radius = DISC_RADIUS * extent
+    return {
+      center: [
+        radius * Math.sin(turn),
+        y - 0.25 * extent * extent,
+        z + 0.5 + radius * Math.cos(turn),
+      ],
+      halfSize,
+      turn: (turn + Math.PI / 4) % (Math.PI / 2),
+    }
+  })
+}
+
+export function createCascade(figures: Figure[]): Cascade {
+  const { length } = figures
+  const stairCount = length > MAX_STAIR_COUNT ? STAIR_COUNT_ABOVE_DISC : length
+  const steps = createSteps(stairCount)
+  const tiles = createTiles(length - stairCount, steps[stairCount].center)
+  const entrance: Placement = {
+    center: [steps[0].center[0], ARRIVAL_HEIGHT, 0],
+    halfSize: 1.08 * steps[0].halfSize,
+    turn: steps[0].turn - 0.26,
+  }
+
+  function getTopIndex(timeMs: number): number {
+    // A plate arrives before its phrase, so that it is there for the first sound.
+    const index = countUntil(figures, timeMs, (figure) => figure.startMs)
+    if (index === 0) return 0
+    if (index === length) return length - 1
+    const { startMs } = figures[index]
+    const departureMs = Math.max(
+      startMs - ARRIVAL_MS,
+      figures[index - 1].startMs
+    )
+    return index - 1 + smoothstep(departureMs, startMs, timeMs)
+  }
+
+  function getRestingPlacement(index: number, age: number): Placement {
+    if (age >= stairCount) return tiles[index]
+    return adjustStep(age < 0 ? entrance : steps[age], figures[index])
+  }
+
+  function getPlacement(index: number, topIndex: number): Placement {
+    const age = Math.floor(topIndex - index)
+    if (age >= stairCount) return tiles[index]
+    const placement = blendPlacements(
+      getRestingPlacement(index, age),
+      getRestingPlacement(index, Math.min(age + 1, length - 1 - index)),
+      topIndex - index - age
+    )
+    // A stair that is still short starts halfway down, which keeps it centered.
+    const missingShare = Math.max(0, 1 - topIndex / Math.max(1, stairCount - 1))
+    const [, footY, footZ] = steps[stairCount - 1].center
+    placement.center[1] += 0.42 * missingShare ** 1.5 * footY
+    placement.center[2] += 0.42 * missingShare ** 1.5 * footZ
+    return placement
+  }
+
+  return { stairCount, getTopIndex, getPlacement }
+}

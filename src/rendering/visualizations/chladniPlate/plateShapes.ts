@@ -1,0 +1,72 @@
+import { smoothstep, type Vector3 } from '../../math'
+import type { PlanePose, PlaneShape } from '../../primitives'
+import { packOpaqueColor, parseLinearColor } from '../../toolkit/colors'
+import { INSTRUMENT_COLORS } from '../../toolkit/instrumentStyle'
+import { createRectangle } from '../../toolkit/shapes'
+import type { BuildContext } from '../../visualization'
+import type { Figure } from './figures'
+import { METAL_SHADER, SAND_SHADER } from './shaders'
+
+const SETTLING_MS = 900
+const UNIT_SQUARE: [number, number, number, number] = [-1, -1, 1, 1]
+const GREY_METAL = packOpaqueColor(parseLinearColor(INSTRUMENT_COLORS.tick))
+
+/** Where a horizontal plate lies. */
+export interface Placement {
+  center: Vector3
+  halfSize: number
+  /** Radians around the vertical axis. */
+  turn: number
+}
+
+export function getHueShift({ properties }: Figure): number {
+  return 2.4 * (properties.hue - 0.5)
+}
+
+export function createPlateShapes(
+  { colors, style }: BuildContext,
+  figure: Figure
+): PlaneShape[] {
+  const { speakerIndex, properties, m, n, symmetry, blend } = figure
+  const isGlow = style === 'glow'
+  const hueShift = getHueShift(figure)
+  const tint = colors.getLinearColor(speakerIndex, hueShift - 0.3)
+  const intensity = 0.8 + 2.2 * properties.intensity
+  return [
+    createRectangle(UNIT_SQUARE, isGlow ? packOpaqueColor(tint) : GREY_METAL, {
+      isOpaque: true,
+      shader: METAL_SHADER,
+      uniforms: isGlow ? [0.014, 0] : [0.07, 0.07],
+    }),
+    createRectangle(
+      UNIT_SQUARE,
+      colors.getColor(speakerIndex, hueShift + 0.15, intensity),
+      { shader: SAND_SHADER, uniforms: [m, n, symmetry, blend] }
+    ),
+  ]
+}
+
+/** The `signals` of `SAND_SHADER`. */
+export function getSandSignals(
+  { features }: BuildContext,
+  { startMs, endMs }: Figure,
+  timeMs: number
+): [settling: number, vibration: number] {
+  const settlingMs = Math.min(SETTLING_MS, 0.6 * (endMs - startMs))
+  const isSounding = timeMs >= startMs && timeMs < endMs
+  return [
+    smoothstep(-settlingMs, settlingMs, timeMs - startMs),
+    isSounding ? features.getEnvelope(timeMs) ** 3 : 0,
+  ]
+}
+
+export function getPlatePose({ center, halfSize, turn }: Placement): PlanePose {
+  const cos = halfSize * Math.cos(turn)
+  const sin = halfSize * Math.sin(turn)
+  return { origin: center, xAxis: [cos, 0, -sin], yAxis: [sin, 0, cos] }
+}
+
+/** Horizontal planes hide each other by height, whatever their centers' depth. */
+export function getSortDepth(y: number, towardCamera: Vector3): number {
+  return towardCamera[1] < 0 ? -y : y
+}

@@ -1,0 +1,57 @@
+import { smoothstep } from '../../math'
+import { sampleTrack } from '../../toolkit/tracks'
+import type { BuildContext } from '../../visualization'
+import type { Terrain } from './terrain'
+
+/** The share of a row's width over which each end fades out. */
+const EDGE_FADE = 0.16
+
+/** Values for each point of a `Terrain`. */
+export interface Shading {
+  colors: Uint32Array
+  /** The brightness of the slope under the point, in [0, 1]. */
+  glows: Float32Array
+}
+
+/** Lights the terrain from the left; higher points are brighter. */
+export function shadeTerrain(
+  { sound, colors, style, getPropertyTrack }: BuildContext,
+  { rowCount, columnCount, xs, heights }: Terrain
+): Shading {
+  const isGlow = style === 'glow'
+  const intensity = getPropertyTrack('intensity', 1 / 150)
+  const hue = getPropertyTrack('hue', 1 / 100)
+  const edgeFades = Array.from({ length: columnCount }, (_, column) =>
+    smoothstep(0, EDGE_FADE, 0.5 - Math.abs(column / (columnCount - 1) - 0.5))
+  )
+  const hueRange = isGlow ? 1 : 0.3
+  const pointColors = new Uint32Array(heights.length)
+  const glows = new Float32Array(heights.length)
+
+  for (let row = 0; row < rowCount; row++) {
+    const progress = row / (rowCount - 1)
+    const speakerIndex = colors.getDominantSpeakerIndex(
+      progress * sound.durationMs
+    )
+    const hueShift = 1.1 * sampleTrack(hue, progress) - 2.1
+    const brightness =
+      (0.55 + 0.7 * sampleTrack(intensity, progress)) *
+      smoothstep(1.01, 0.92, progress)
+    for (let column = 1; column < columnCount - 1; column++) {
+      const i = row * columnCount + column
+      const height = heights[i]
+      const slope = (heights[i + 1] - heights[i - 1]) / (xs[i + 1] - xs[i - 1])
+      const light = 0.55 + (0.45 * slope) / Math.sqrt(0.6 + slope * slope)
+      pointColors[i] = colors.getColor(
+        speakerIndex,
+        hueRange * (hueShift + 2.7 * height),
+        brightness *
+          edgeFades[column] *
+          (0.16 + height * (1.3 + 3 * height)) *
+          (0.3 + light)
+      )
+      glows[i] = (isGlow ? 1 : 0.15) * height * light * light
+    }
+  }
+  return { colors: pointColors, glows }
+}
