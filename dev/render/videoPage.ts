@@ -48,7 +48,7 @@ async function renderVideo({
   hasSubtitles,
 }: VideoTask): Promise<Result> {
   await LoadSkiaWeb({ locateFile: (name: string) => `/${name}` })
-  const skia = JsiSkApi(CanvasKit) as SkiaApi
+  const skia = JsiSkApi(CanvasKit) as unknown as SkiaApi
   const services: EncodingServices = {
     videoEncoder,
     graphics: { skia, surfacePixelFormat: 'rgba', getImageUri: String },

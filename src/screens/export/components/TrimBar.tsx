@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
@@ -44,10 +44,8 @@ export function TrimBar({
   const { haptics } = useServices()
   const colors = useColors()
   const [width, setWidth] = useState(0)
-  const [drag] = useState<{ edge: TrimEdge | null; originMs: number }>({
-    edge: null,
-    originMs: 0,
-  })
+  /** `offsetMs` leads from the finger to the edge that it holds. */
+  const dragRef = useRef<{ edge: TrimEdge; offsetMs: number }>(null)
   const trackWidth = width - 2 * HANDLE_WIDTH
   const msPerPoint = durationMs / trackWidth
 
@@ -70,14 +68,14 @@ export function TrimBar({
         getTimeMs(x),
         (MIN_TARGET_SIZE / 2) * msPerPoint
       )
-      Object.assign(drag, { edge, originMs: edge ? trim[edge] : 0 })
+      dragRef.current = edge && { edge, offsetMs: trim[edge] - getTimeMs(x) }
       if (edge) showFrame(playback, trim[edge])
       else movePlayhead(x)
     })
     .onStart(() => haptics.playEffect('selection'))
-    .onUpdate(({ x, translationX }) => {
-      if (drag.edge)
-        onMoveEdge(drag.edge, drag.originMs + translationX * msPerPoint)
+    .onUpdate(({ x }) => {
+      const drag = dragRef.current
+      if (drag) onMoveEdge(drag.edge, getTimeMs(x) + drag.offsetMs)
       else movePlayhead(x)
     })
 
@@ -108,10 +106,16 @@ export function TrimBar({
                   left: trim.startMs / msPerPoint,
                   width:
                     (trim.endMs - trim.startMs) / msPerPoint + 2 * HANDLE_WIDTH,
-                  borderColor: colors.text,
                 },
               ]}
             >
+              <View
+                style={[
+                  StyleSheet.absoluteFill,
+                  styles.outline,
+                  { borderColor: colors.text },
+                ]}
+              />
               {['start', 'end'].map((key) => (
                 <View
                   key={key}
@@ -165,16 +169,15 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    borderWidth: 2,
     borderRadius: 8,
+    overflow: 'hidden',
     flexDirection: 'row',
     justifyContent: 'space-between',
     pointerEvents: 'none',
   },
+  outline: { borderTopWidth: 2, borderBottomWidth: 2 },
   handle: {
-    width: HANDLE_WIDTH - 1,
-    margin: -1,
-    borderRadius: 2,
+    width: HANDLE_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
   },
