@@ -51,6 +51,14 @@ async function repairWavFile(
   return repaired.header
 }
 
+async function hasSamples(
+  fileSystem: FileSystem,
+  wavPath: string
+): Promise<boolean> {
+  const byteCount = (await fileSystem.getFileSize(wavPath)) ?? 0
+  return byteCount > WAV_HEADER_READ_BYTE_COUNT
+}
+
 /**
  * Turns the recording directory of `soundId` into a draft. The directory is
  * removed last and every step can be repeated, so the next launch completes a
@@ -74,6 +82,10 @@ export function saveRecording(
       await fileSystem.moveFile(`${recordingDirectory}/${file.name}`, wavPath)
 
     const header = await repairWavFile(fileSystem, wavPath)
+    if (header === null && (await hasSamples(fileSystem, wavPath))) {
+      // The file stays until all sounds are deleted, and each launch tries again.
+      return createFailure('damaged_file', `No WAV header in ${wavPath}`)
+    }
     if (header === null || getWavDurationMs(header) < MIN_DURATION_MS) {
       await discardPath(fileSystem, wavPath)
       await discardPath(fileSystem, recordingDirectory)

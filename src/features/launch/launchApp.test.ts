@@ -101,6 +101,25 @@ test('a killed recording is recovered and announced', async () => {
   expect(app.library.getState().recoveredSoundIds).toEqual(['killed'])
 })
 
+test('a killed recording with an unreadable header is kept', async () => {
+  const { fileSystem } = app.services
+  await writeKilledRecording(3_000)
+  await fileSystem.writeFileRange(
+    resolveLibraryPath(
+      fileSystem,
+      `${getRecordingPath('killed')}/recording.wav`
+    ),
+    0,
+    new Uint8Array(44)
+  )
+  await restartApp()
+  await restartApp()
+
+  expect(await listFiles(fileSystem)).toContainEqual(
+    expect.stringContaining('killed.wav')
+  )
+})
+
 test('a killed recording under one second is discarded', async () => {
   const paths = await listFiles(app.services.fileSystem)
   await writeKilledRecording(500)
