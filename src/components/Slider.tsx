@@ -32,7 +32,8 @@ export function Slider({
       </ThemedText>
       <NativeSlider
         accessibilityLabel={label}
-        aria-valuetext={valueText}
+        // Only core components translate `aria-*` props.
+        accessibilityValue={{ text: valueText }}
         value={value}
         step={0.01}
         tapToSeek
