@@ -49,9 +49,14 @@ export interface MeshMaterial {
   sheen: number
   /**
    * If positive, the mesh fades toward its first and last rows, and has a
-   * center line of this strength.
+   * center line of this strength, which flares after its birth.
    */
   spine?: number
+  /**
+   * For rows that are born in order: a row's light falls with this power of its
+   * index relative to the newest row, so the mesh is brightest where it grows.
+   */
+  trailExponent?: number
 }
 
 /** Row-major points; a row is a polyline. Normals are column x row direction. */

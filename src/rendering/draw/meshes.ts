@@ -1,5 +1,6 @@
 import type { SkShader } from '@shopify/react-native-skia'
 
+import { clamp } from '../math'
 import type { GridMesh } from '../primitives'
 import type { Bounds } from '../scene'
 import {
@@ -95,6 +96,18 @@ function projectMesh(
   }
 }
 
+/** The fractional index of the row that is born at `timeMs`. */
+function getNewestRow(
+  { rowCount, columnCount, birthsMs }: GridMesh,
+  timeMs: number
+): number {
+  let row = 1
+  while (row < rowCount - 1 && birthsMs[row * columnCount] < timeMs) row++
+  const previousMs = birthsMs[(row - 1) * columnCount]
+  const intervalMs = Math.max(1, birthsMs[row * columnCount] - previousMs)
+  return row - 1 + clamp((timeMs - previousMs) / intervalMs)
+}
+
 function retainTexture(
   { skia, retain }: RetainContext,
   pixels: Uint8Array,
@@ -145,6 +158,7 @@ export function retainMesh(
     material.isolineShare,
     material.sheen,
     material.spine ?? 0,
+    material.trailExponent ?? 0,
   ]
 
   return (context) => {
@@ -156,7 +170,8 @@ export function retainMesh(
       projection.pixelsPerUnit,
       projection.lineScale,
       object.fog * bounds.radius,
-      meshUniforms
+      meshUniforms,
+      getNewestRow(mesh, context.timeMs)
     )
     drawTransientVertices(
       context,

@@ -78,10 +78,16 @@ const MESH_LIGHTING = {
   float diffuse = max(0.0, dot(front, float3(-0.58, 0.5, 0.64)));
   float specular = max(0.0, dot(front, float3(-0.36, 0.3, 0.883)));
   float fill = max(0.0, dot(front, float3(0.86, -0.1, 0.5)));
-  float light = 0.14 + 0.6 * pow(diffuse, 4.0) + 8.5 * pow(specular, 46.0) + 3.0 * pow(fill, 14.0);
-  return light * mix(0.35, 1.0, smoothstep(-0.1, 0.1, normal.z));`,
+  float rim = pow(1.0 - front.z, 3.0) * smoothstep(0.0, 0.2, front.z);
+  float light = 0.09 + 0.45 * pow(diffuse, 4.0) + 9.0 * pow(specular, 44.0) + 14.0 * pow(specular, 220.0) + 3.0 * pow(fill, 18.0) + 1.3 * rim;
+  return light * mix(0.2, 1.0, smoothstep(-0.1, 0.1, normal.z));`,
   ink: 'return 0.55 / pow(abs(normal.z) + 0.2, 1.5);',
 }
+
+/** Compresses each channel separately, so that highlights turn white. */
+const WHITENING_OUTPUT = `float3 tint = float3(readPage(point, 1.0).a, readPage(point, 2.0).a, readPage(point, 3.0).a);
+  float3 color = peak * (tint + 0.01) / (max(tint.r, max(tint.g, tint.b)) + 0.01);
+  return half4((1.0 - exp(-color * light)) / color, (1.0 - exp(-peak * light)) / peak);`
 
 /** Texture coordinates: column and row. See `meshAttributes.ts`. */
 export function getMeshShader(lighting: keyof typeof MESH_LIGHTING): string {
@@ -97,6 +103,8 @@ uniform float isolinesPerStrip;
 uniform float isolineShare;
 uniform float sheen;
 uniform float spine;
+uniform float trailExponent;
+uniform float newestRow;
 
 float getLighting(float3 normal) {
   ${MESH_LIGHTING[lighting]}
@@ -131,8 +139,14 @@ half4 main(float2 point) {
     float offset = 2.0 * point.y / (rowCount - 1.0) - 1.0;
     float halfWidth = 0.5 * (rowCount - 1.0) * isolinesPerStrip * spacing;
     float centerLine = exp(-offset * offset * halfWidth * halfWidth / 0.6);
+    float ageMs = timeMs - birthMs;
+    centerLine *= 1.0 + 9.0 * (1.0 - completion) * step(0.0, ageMs) * exp(-max(ageMs, 0.0) / 900.0);
     // A band narrower than a pixel would break into dashes.
     coverage = (coverage + spine * centerLine) * (1.0 - offset * offset) * smoothstep(-0.5, 2.0, halfWidth);
+  }
+
+  if (trailExponent > 0.0) {
+    coverage *= mix(0.05, 1.0, pow(min(1.0, (point.y + 0.01) / (newestRow + 0.01)), trailExponent));
   }
 
   float alignment = dot(tangent, float3(-0.55, 0.7, 0.455));
@@ -141,7 +155,7 @@ half4 main(float2 point) {
     * coverage * exp(fog * depth);
   // Compresses the product with the vertex color, whose peak is stored, to at most 1.
   float peak = scalars.a * scalars.a + 0.002;
-  return half4((1.0 - exp(-peak * light)) / peak);
+  ${lighting === 'glass' ? WHITENING_OUTPUT : 'return half4((1.0 - exp(-peak * light)) / peak);'}
 }`
 }
 

@@ -33,7 +33,7 @@ const GLOW_VIEW: HomeView = {
   roll: 0,
   landscapeRoll: Math.PI / 2,
   distance: 7,
-  startZoom: 2.8,
+  startZoom: 2.6,
 }
 
 /** The point at `phase`, in [0, 1], of the loop that grows at `timeMs`. */
@@ -89,7 +89,7 @@ function createShells(context: BuildContext, form: Form): Shell[] {
   }))
   if (voices.length === 1) voices.push({ ...voices[0], isInner: true })
   return voices.map((voice, index) =>
-    createShell(context, form, { ...voice, index, voiceCount: voices.length })
+    createShell(context, form, { ...voice, index, shellCount: voices.length })
   )
 }
 
@@ -123,7 +123,7 @@ function buildSculpture(context: BuildContext): Sculpture {
       )
     }),
     fog: 0.55,
-    previewGain: 0.04,
+    previewGain: 0.012,
     summary: texts('phaseAttractor.summary', { order: form.order }),
   }
 }

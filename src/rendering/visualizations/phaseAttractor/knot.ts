@@ -36,7 +36,7 @@ export function getForm({ sound, features }: BuildContext): Form {
     order,
     winding: order % 2 === 1 && order > 3 ? 2 : 1,
     turn:
-      (direction * lerp(2.6, 3.6, smoothstep(0.2, 1.2, high - low))) /
+      (direction * lerp(2.1, 2.9, smoothstep(0.2, 1.2, high - low))) /
       Math.sqrt(order),
   }
 }

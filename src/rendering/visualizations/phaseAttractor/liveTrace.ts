@@ -11,9 +11,9 @@ import type { BuildContext } from '../../visualization'
 import type { Shell } from './shell'
 
 /** The trace and its echoes, each delayed by `ECHO_DELAY_MS`. */
-const ECHO_GAINS = [1, 0.45, 0.25, 0.12]
-const ECHO_DELAY_MS = 30
-const MAX_KEYFRAME_COUNT = 24
+const ECHO_GAINS = [1, 0.45, 0.2]
+const ECHO_DELAY_MS = 40
+const MAX_KEYFRAME_COUNT = 36
 const FADE_OUT_MS = 300
 
 function createOutline({ mesh }: Shell, row: number): Float32Array {
@@ -27,10 +27,10 @@ export function createLiveTrace(
   { sound, colors, features, budgetShare }: BuildContext,
   shell: Shell
 ): Plane[] {
-  const { clock, mesh, voiceCount } = shell
+  const { clock, mesh, shellCount } = shell
   const [floorDb, ceilingDb] = features.levelRangeDb
   const keyframeCount = Math.floor(
-    (MAX_KEYFRAME_COUNT * budgetShare) / voiceCount
+    (MAX_KEYFRAME_COUNT * budgetShare) / shellCount
   )
   const color = colors.getColor(clock.speakerIndex, 0.3, 2)
   const restPose: PlanePose = {
@@ -48,7 +48,7 @@ export function createLiveTrace(
     const levelDb =
       sound.frames.rmsDb[Math.round(echoMs / FRAME_HOP_MS)] ?? floorDb
     const loudness = clamp((levelDb - floorDb) / (ceilingDb - floorDb))
-    const scale = 0.8 + 0.4 * loudness * loudness
+    const scale = 0.88 + 0.3 * loudness * loudness
     return {
       origin: [0, 0, 0],
       xAxis: [scale, 0, 0],
@@ -62,7 +62,7 @@ export function createLiveTrace(
 
   return Array.from({ length: keyframeCount }, (_, keyframe) => {
     const row = Math.round(
-      ((keyframe + 1) / keyframeCount) * (mesh.rowCount - 1)
+      ((keyframe + 0.5) / keyframeCount) * (mesh.rowCount - 1)
     )
     const shapes = [
       createStroke([{ points: createOutline(shell, row), colors: color }], {

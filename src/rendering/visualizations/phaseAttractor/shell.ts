@@ -1,6 +1,11 @@
 /** Joins the loops of one voice into a surface that grows outward with time. */
-import { lerp, smoothstep, TAU } from '../../math'
-import type { GridMesh, MeshMaterial, Ribbons } from '../../primitives'
+import { lerp, TAU } from '../../math'
+import type {
+  GridMesh,
+  MeshMaterial,
+  PackedColor,
+  Ribbons,
+} from '../../primitives'
 import {
   createGridMesh,
   createRibbonBuilder,
@@ -14,18 +19,42 @@ import type { Harmonic } from './waveform'
 
 const POINT_COUNT = 15_000
 const COLUMN_COUNT = 380
-const ISOLINE_COUNTS = { glow: 96, instrument: 40 }
+const MATERIALS: Record<
+  'glow' | 'instrument',
+  Omit<MeshMaterial, 'isolinesPerStrip'>
+> = {
+  glow: {
+    lighting: 'fold',
+    isolineShare: 0.78,
+    sheen: 0.8,
+    trailExponent: 3.2,
+  },
+  instrument: {
+    lighting: 'flat',
+    isolineShare: 1,
+    sheen: 0,
+    trailExponent: 1.5,
+  },
+}
+const ISOLINE_COUNTS = { glow: 108, instrument: 50 }
+const EXPOSURES = { glow: 0.42, instrument: 0.24 }
+/** Scales the hue shift; the Instrument style keeps nearly pure colors. */
+const HUE_RANGES = { glow: 1, instrument: 0.25 }
 const STRETCHES = { glow: 1.42, instrument: 1 }
 const FIRST_SCALE = 0.22
-const SWIRL = 0.3
-const OUTER_SHELL = { size: 1, hueOffset: 0 }
-const INNER_SHELL = { size: 0.62, hueOffset: 1.5 }
+/** Points further out turn further, which curves the petals. */
+const SWIRL = 0.38
+const RIPPLES_PER_PETAL = 7
+const RIM_HALF_WIDTH = 2
+const INNER_SIZE = 0.62
+const INNER_HUE_SHIFT = 1.5
 
 export interface Voice {
   clock: SpeakerClock
   harmonics: Harmonic[]
+  /** The position among the `shellCount` shells. */
   index: number
-  voiceCount: number
+  shellCount: number
   /** A smaller, lighter copy that fills the gaps of a single voice. */
   isInner: boolean
 }
@@ -36,21 +65,87 @@ export interface Shell extends Voice {
   rim: Ribbons
 }
 
+interface LoopPose {
+  scale: number
+  angle: number
+  lift: number
+  depth: number
+  /** Relative to the radius. */
+  ripple: number
+}
+
 function createMesh(
   { style, budgetShare }: BuildContext,
-  voiceCount: number
+  shellCount: number
 ): GridMesh {
-  const share = budgetShare / voiceCount
+  const share = budgetShare / shellCount
   const columnCount = Math.round(COLUMN_COUNT * share ** 0.3)
   // The rim takes the points of one row.
   const rowCount = Math.floor((POINT_COUNT * share) / columnCount) - 1
   const lineCount = ISOLINE_COUNTS[style] * share ** 0.3
   const isolinesPerStrip = Math.max(1, Math.round(lineCount / rowCount))
-  const material: MeshMaterial =
-    style === 'glow'
-      ? { lighting: 'fold', isolinesPerStrip, isolineShare: 0.8, sheen: 0.8 }
-      : { lighting: 'flat', isolinesPerStrip, isolineShare: 1, sheen: 0 }
-  return createGridMesh(rowCount, columnCount, material)
+  return createGridMesh(rowCount, columnCount, {
+    ...MATERIALS[style],
+    isolinesPerStrip,
+  })
+}
+
+/** Returns the pose of the loop at a progress of the voice's clock. */
+function createLoopLayout(
+  { getPropertyTrack }: BuildContext,
+  form: Form,
+  { clock, harmonics, index, shellCount, isInner }: Voice
+): (progress: number) => LoopPose {
+  const sigma = clock.share / 10
+  const [height, size, twist, turbulence] = [
+    getPropertyTrack('height', sigma),
+    getPropertyTrack('size', sigma / 2),
+    getPropertyTrack('twist', sigma),
+    getPropertyTrack('turbulence', sigma),
+  ].map(clock.selectTrack)
+  const growth = integrateTrack(size.map((value) => 0.1 + value))
+  const turn = integrateTrack(twist.map((value) => 4 * value - 1))
+  // The newest loops of all shells have one size and evenly spaced petals.
+  const tip = findTip(createKnot(form, harmonics, 1, COLUMN_COUNT))
+  const finalScale = (isInner ? INNER_SIZE : 1) / tip.radius
+  const finalAngle = tip.angle + (TAU * index) / (form.order * shellCount)
+
+  return (progress) => {
+    const extent = sampleTrack(growth, progress) / sampleTrack(growth, 1)
+    const remainingTurn = sampleTrack(turn, 1) - sampleTrack(turn, progress)
+    return {
+      scale: finalScale * lerp(FIRST_SCALE, 1, extent),
+      angle: finalAngle - form.turn * remainingTurn,
+      lift: 0.35 * (sampleTrack(height, progress) - 0.5),
+      depth: 0.35 * (extent - 0.4),
+      ripple: 0.06 * sampleTrack(turbulence, progress),
+    }
+  }
+}
+
+/** Returns the color of the loop at a progress of the voice's clock. */
+function createLoopShading(
+  { colors, style, getPropertyTrack }: BuildContext,
+  { clock, shellCount, isInner }: Voice
+): (progress: number) => PackedColor {
+  const hue = clock.selectTrack(getPropertyTrack('hue', clock.share / 20))
+  const intensity = clock.selectTrack(
+    getPropertyTrack('intensity', clock.share / 50)
+  )
+  const exposure = EXPOSURES[style] / Math.sqrt(shellCount)
+  return (progress) => {
+    const level = sampleTrack(intensity, progress)
+    const hueShift =
+      (isInner ? INNER_HUE_SHIFT : 0) +
+      1.9 * progress +
+      2 * sampleTrack(hue, progress) -
+      2.6
+    return colors.getColor(
+      clock.speakerIndex,
+      HUE_RANGES[style] * hueShift,
+      exposure * (0.4 + 1.1 * level * level)
+    )
+  }
 }
 
 export function createShell(
@@ -58,81 +153,39 @@ export function createShell(
   form: Form,
   voice: Voice
 ): Shell {
-  const { colors, style, getPropertyTrack } = context
-  const { clock, harmonics, index, voiceCount } = voice
-  const isGlow = style === 'glow'
-  const mesh = createMesh(context, voiceCount)
+  const { clock, harmonics } = voice
+  const mesh = createMesh(context, voice.shellCount)
   const { rowCount, columnCount } = mesh
-  const sigma = clock.share / 10
-  const [height, size, twist, turbulence, hue, intensity] = [
-    getPropertyTrack('height', sigma),
-    getPropertyTrack('size', sigma / 2),
-    getPropertyTrack('twist', sigma),
-    getPropertyTrack('turbulence', sigma),
-    getPropertyTrack('hue', sigma / 2),
-    getPropertyTrack('intensity', sigma / 5),
-  ].map(clock.selectTrack)
-  const growth = integrateTrack(size.map((value) => 0.1 + value))
-  const turn = integrateTrack(twist.map((value) => 4 * value - 1))
-  // Spaces the petals of the newest loops evenly.
-  const tip = findTip(createKnot(form, harmonics, 1, columnCount))
-  const finalAngle = tip.angle + (TAU * index) / (form.order * voiceCount)
-  const { size: shellSize, hueOffset } = voice.isInner
-    ? INNER_SHELL
-    : OUTER_SHELL
-  const exposure = 0.42 / Math.sqrt(voiceCount)
+  const getPose = createLoopLayout(context, form, voice)
+  const getColor = createLoopShading(context, voice)
+  const stretch = STRETCHES[context.style]
+  const rippleStep = (TAU * RIPPLES_PER_PETAL * form.order) / (columnCount - 1)
   const rim = createRibbonBuilder()
+  const rimColor = context.colors.getColor(
+    clock.speakerIndex,
+    HUE_RANGES[context.style] * (voice.isInner ? INNER_HUE_SHIFT : 0.3),
+    2
+  )
 
   for (let row = 0; row < rowCount; row++) {
     const progress = row / (rowCount - 1)
     const birthMs = clock.getTimeMs(progress)
     const knot = createKnot(form, harmonics, progress, columnCount)
-    const extent = sampleTrack(growth, progress) / sampleTrack(growth, 1)
-    const scale = (shellSize / tip.radius) * lerp(FIRST_SCALE, 1, extent)
-    const angle =
-      finalAngle +
-      0.8 * form.turn * (sampleTrack(turn, progress) - sampleTrack(turn, 1))
-
-    const lift = 0.35 * (sampleTrack(height, progress) - 0.5)
-    const ripple = 0.06 * sampleTrack(turbulence, progress)
-    const rippleStep = (TAU * 7 * form.order) / (columnCount - 1)
-    const level = sampleTrack(intensity, progress)
-    const hueShift =
-      hueOffset + 2.1 * progress - 1.8 + 2 * (sampleTrack(hue, progress) - 0.5)
-    const color = isGlow
-      ? colors.getColor(
-          clock.speakerIndex,
-          hueShift,
-          exposure *
-            (0.35 + 1.2 * level * level) *
-            (0.05 + 0.95 * progress ** 3.5) *
-            smoothstep(-0.05, 0.3, progress)
-        )
-      : colors.getColor(
-          clock.speakerIndex,
-          0.2 * hueShift,
-          (0.04 + 0.12 * level) * (0.2 + progress)
-        )
-    const rimColor = colors.getColor(
-      clock.speakerIndex,
-      isGlow ? hueShift : 0,
-      2
-    )
-
+    const { scale, angle, lift, depth, ripple } = getPose(progress)
+    const color = getColor(progress)
     for (let column = 0; column < columnCount; column++) {
-      const swell = 1 + ripple * Math.sin(rippleStep * column)
+      const swell = scale * (1 + ripple * Math.sin(rippleStep * column))
       const u = swell * knot[3 * column]
       const v = swell * knot[3 * column + 1]
-      // Points further out turn further, which curves the petals.
-      const curl =
-        angle + SWIRL * form.turn * ((u * u + v * v) * scale * scale - 0.7)
-      const cos = scale * Math.cos(curl)
-      const sin = scale * Math.sin(curl)
+      const curl = angle + SWIRL * form.turn * (u * u + v * v - 0.7)
+      const cos = Math.cos(curl)
+      const sin = Math.sin(curl)
       const x = u * cos - v * sin
-      const y = STRETCHES[style] * (u * sin + v * cos) + lift
-      const z = scale * knot[3 * column + 2] + 0.5 * (extent - 0.7)
+      const y = stretch * (u * sin + v * cos) + lift
+      const z = scale * knot[3 * column + 2] + depth
       setMeshPoint(mesh, row * columnCount + column, x, y, z, color, birthMs)
-      if (row === rowCount - 1) rim.addPoint(x, y, z, 2, rimColor, birthMs)
+      if (row === rowCount - 1)
+        rim.addPoint(x, y, z, RIM_HALF_WIDTH, rimColor, birthMs)
     }
   }
   return { ...voice, mesh, rim: rim.buildRibbons() }

@@ -87,7 +87,7 @@ function bendOrbit(
     const turnSin = sin(turn)
     const x = u * turnCos + source[i + 2] * turnSin
     const z = source[i + 2] * turnCos - u * turnSin
-    const curl = roll + swirl * (x * x + y * y - 0.5)
+    const curl = roll + swirl * (Math.tanh(x * x + y * y) - 0.45)
     const swell = scale * (0.86 + 0.2 * sampleTrack(size, progress[point]))
     const curlCos = swell * cos(curl)
     const curlSin = swell * sin(curl)

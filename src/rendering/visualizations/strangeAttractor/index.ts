@@ -150,7 +150,8 @@ function buildSculpture(context: BuildContext): Sculpture {
       )
     }),
     fog: 1,
-    previewGain: 0.05,
+    previewGain: 0.035,
+
     summary: texts('strangeAttractor.summary', {
       stepCount: attractors.reduce((sum, { stepCount }) => sum + stepCount, 0),
     }),

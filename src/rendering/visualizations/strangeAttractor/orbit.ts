@@ -187,22 +187,27 @@ function resampleVectors(
   return result
 }
 
+/** Centers `positions`, scales their outline, and flattens a deep orbit. */
 function normalizePositions(positions: Float32Array): void {
   const count = positions.length / 3
-  const mean = [0, 0, 0]
-  for (let i = 0; i < 3 * count; i++) mean[i % 3] += positions[i] / count
-  let variance = 0
-  for (let i = 0; i < 3 * count; i++) {
-    const value = (positions[i] -= mean[i % 3])
-    variance += (value * value) / count
-  }
-  const limit = MAX_DEVIATION * Math.sqrt(variance)
+  const [varianceX, varianceY, varianceZ] = [0, 1, 2].map((axis) => {
+    let sum = 0
+    let sumOfSquares = 0
+    for (let i = axis; i < 3 * count; i += 3) sum += positions[i]
+    for (let i = axis; i < 3 * count; i += 3) {
+      const value = (positions[i] -= sum / count)
+      sumOfSquares += value * value
+    }
+    return sumOfSquares / count
+  })
+  const limit = MAX_DEVIATION * Math.sqrt(varianceX + varianceY)
+  const depthLimit = Math.max(limit, 1.5 * MAX_DEVIATION * Math.sqrt(varianceZ))
   for (let i = 0; i < 3 * count; i += 3) {
     const x = positions[i] / limit
     const y = positions[i + 1] / limit
-    const z = positions[i + 2] / limit
+    const z = positions[i + 2] / depthLimit
     const squaredRadius = x * x + y * y + z * z
-    const scale = 1.35 / Math.sqrt(Math.sqrt(1 + squaredRadius * squaredRadius))
+    const scale = 1.25 / Math.sqrt(Math.sqrt(1 + squaredRadius * squaredRadius))
     positions[i] = x * scale
     positions[i + 1] = y * scale
     positions[i + 2] = z * scale

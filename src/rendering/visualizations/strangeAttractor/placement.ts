@@ -26,7 +26,7 @@ export interface Placement {
   yaw: number
   /** Radians about the line of sight. */
   roll: number
-  /** The further roll at a radius of 1, which curls the wings. */
+  /** The further roll from the center to the edge, which curls the wings. */
   swirl: number
 }
 
@@ -55,6 +55,6 @@ export function getPlacement(
     stretch: STRETCHES[style] ** (1 / count),
     yaw: 0.7 * (range - 0.5),
     roll: 0.9 * (rhythm - contour),
-    swirl: clamp(1.1 * octaves, -1, 1.3),
+    swirl: clamp(1.3 * octaves, -1.1, 1.5),
   }
 }

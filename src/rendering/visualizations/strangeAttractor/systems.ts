@@ -6,7 +6,7 @@ import type { Vector3 } from '../../math'
 export interface ChaoticSystem {
   name: string
   parameterSymbol: string
-  /** The values at the lowest and highest pitch; the flow stays bounded. */
+  /** The values at the lowest and highest pitch; the range avoids periodic orbits. */
   parameterRange: [low: number, high: number]
   /** Needed where an orbit from near the origin is slow to become chaotic. */
   initialState?: Vector3
@@ -45,7 +45,7 @@ export const SYSTEMS: Record<Archetype, ChaoticSystem> = {
   mist: {
     name: 'Aizawa',
     parameterSymbol: 'd',
-    parameterRange: [3, 4],
+    parameterRange: [3.4, 4],
     timeSpan: 170,
     loopCount: 90,
     up: [0.4, 0, 1],
@@ -58,13 +58,13 @@ export const SYSTEMS: Record<Archetype, ChaoticSystem> = {
         0.95 * z -
         (z * z * z) / 3 -
         (x * x + y * y) * (1 + 0.25 * z) +
-        0.04 * z * x * x * x
+        0.008 * z * x * x * x
     },
   },
   spark: {
     name: 'Four-wing',
     parameterSymbol: 'a',
-    parameterRange: [0.18, 0.22],
+    parameterRange: [0.21, 0.23],
     timeSpan: 1300,
     loopCount: 80,
     up: [0.25, 1, -0.6],
@@ -97,7 +97,7 @@ export const SYSTEMS: Record<Archetype, ChaoticSystem> = {
     timeSpan: 52,
     loopCount: 75,
     up: [-0.5, 1, 0.35],
-    towardCamera: [1, 0.1, 0.45],
+    towardCamera: [1, 0.4, 0.25],
     getVelocity(x, y, z, v, velocity) {
       velocity[0] = -10 * (x + y)
       velocity[1] = -y - 10 * x * z
@@ -121,7 +121,7 @@ export const SYSTEMS: Record<Archetype, ChaoticSystem> = {
   crystal: {
     name: 'Thomas',
     parameterSymbol: 'b',
-    parameterRange: [0.2, 0.18],
+    parameterRange: [0.196, 0.18],
     timeSpan: 1300,
     loopCount: 85,
     up: [0.3, 1, 0],
@@ -135,7 +135,7 @@ export const SYSTEMS: Record<Archetype, ChaoticSystem> = {
   thunder: {
     name: 'Dequan Li',
     parameterSymbol: 'c',
-    parameterRange: [1.7, 2.4],
+    parameterRange: [2.3, 2.72],
     timeSpan: 7,
     loopCount: 100,
     up: [0, 0.3, 1],

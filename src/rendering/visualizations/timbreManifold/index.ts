@@ -28,7 +28,7 @@ const GLOW_VIEW: HomeView = {
   roll: -0.2,
   landscapeRoll: -1.4,
   distance: 6,
-  startZoom: 1.7,
+  startZoom: 1.3,
 }
 
 function createReadout({ texts }: BuildContext, axes: TimbreAxis[]): Readout {
@@ -45,8 +45,8 @@ function createReadout({ texts }: BuildContext, axes: TimbreAxis[]): Readout {
 }
 
 function buildSculpture(context: BuildContext): Sculpture {
-  const { features, style, texts } = context
-  const axes = getTimbreAxes(features, FINE_SIGMA)
+  const { style, texts } = context
+  const axes = getTimbreAxes(context, FINE_SIGMA)
   const traces = createTraces(context, axes, TRACE_COUNT)
   const { mesh, edge } = createPetals(context, traces)
   const decoration =
@@ -58,7 +58,7 @@ function buildSculpture(context: BuildContext): Sculpture {
     view: style === 'glow' ? GLOW_VIEW : READOUT_VIEW,
     playheadPath: edge.positions,
     fog: 0.6,
-    previewGain: 0.05,
+    previewGain: 0.035,
     summary: texts('timbreManifold.summary', {
       coefficientCount: COEFFICIENT_COUNT,
     }),

@@ -16,10 +16,12 @@ export const FINE_SIGMA = 1 / 135
 const COARSE_SIGMA = 1 / 42
 /** Slower changes place the petals, and faster ones shape them. */
 const TREND_SIGMA = 1 / 36
-const PETAL_RADIUS = 0.26
+const PETAL_RADIUS = 0.245
 /** The standard deviations of the trend. */
 const TREND_HEIGHTS = { glow: 0.56, instrument: 0.36 }
 const TREND_WIDTH = 0.25
+/** Exaggerates the distance between voices. */
+const SPEAKER_SEPARATION = 1.5
 const MAX_LEAN = 0.9
 const MAX_DEVIATION = 2.4
 
@@ -41,13 +43,14 @@ function getSlope(track: Track): Track {
 }
 
 /** The fast part of `axes`, as loops of similar size. */
-function createLoops(axes: Track[], trends: Track[]): Track[] {
-  const [first, second, third] = axes.map((track, axis) =>
-    standardizeTrack(
-      track.map((value, i) => value - trends[axis][i]),
+function createLoops(axes: TimbreAxis[]): Track[] {
+  const [first, second, third] = axes.map(({ residual }) => {
+    const trend = smoothTrack(residual, TREND_SIGMA)
+    return standardizeTrack(
+      residual.map((value, i) => value - trend[i]),
       1e-9
     )
-  )
+  })
   // A coordinate against a slope turns each reversal into a round loop.
   const [firstSlope, secondSlope] = [first, second].map(getSlope)
   const loops = [
@@ -59,14 +62,25 @@ function createLoops(axes: Track[], trends: Track[]): Track[] {
     first.map((_, i) => loops[0][i] ** 2 + loops[1][i] ** 2 + third[i] ** 2),
     TREND_SIGMA
   )
-  const gains = power.map((value) => (value / 3 + 1e-3) ** -0.36)
+  const gains = power.map((value) => (value / 3 + 1e-3) ** -0.42)
   return loops.map((track) => track.map((value, i) => value * gains[i]))
 }
 
 /** Where timbre has little trend, a rising helix spreads the petals instead. */
-function createTrend(axes: Track[], trends: Track[]): Track[] {
-  const trendShare = getVariance(trends[0]) / (getVariance(axes[0]) + 1e-12)
-  const weight = lerp(0.2, 0.62, smoothstep(0.35, 0.8, trendShare))
+function createTrend(axes: TimbreAxis[]): Track[] {
+  // The path moves quickly from one voice's cloud to the next.
+  const trends = axes.map(({ track, residual }) => {
+    const speakerMeans = smoothTrack(
+      track.map((value, i) => value - residual[i]),
+      FINE_SIGMA
+    )
+    return smoothTrack(residual, TREND_SIGMA).map(
+      (value, i) => value + SPEAKER_SEPARATION * speakerMeans[i]
+    )
+  })
+  const trendShare =
+    getVariance(trends[0]) / (getVariance(axes[0].track) + 1e-12)
+  const weight = lerp(0.2, 0.68, smoothstep(0.35, 0.8, trendShare))
   const helix = [
     (progress: number) => 3.5 * (progress - 0.5),
     (progress: number) => 1.4 * Math.sin(1.5 * TAU * progress),
@@ -88,7 +102,7 @@ function blendTracks(track: Track, guide: Track, guideWeight: number): Track {
 
 function createFinePath(
   { getPropertyTrack, style }: BuildContext,
-  timbreAxes: TimbreAxis[]
+  axes: TimbreAxis[]
 ): Path {
   function getSmoothTrack(property: VisualProperty): Track {
     return smoothTrack(getPropertyTrack(property, TREND_SIGMA), FINE_SIGMA)
@@ -97,11 +111,10 @@ function createFinePath(
   const size = getSmoothTrack('size')
   const twist = getSmoothTrack('twist')
   const height = standardizeTrack(getSmoothTrack('height'), 0.05)
-  const axes = timbreAxes.map(({ track }) => track)
-  const trends = axes.map((track) => smoothTrack(track, TREND_SIGMA))
-  const [loopX, loopY, loopZ] = createLoops(axes, trends)
-  const [firstTrend, trendX, trendZ] = createTrend(axes, trends)
-  const trendY = blendTracks(firstTrend, height, 0.25)
+
+  const [loopX, loopY, loopZ] = createLoops(axes)
+  const [firstTrend, trendX, trendZ] = createTrend(axes)
+  const trendY = blendTracks(firstTrend, height, 0.2)
 
   const path: Path = [size.slice(), size.slice(), size.slice()]
   for (let i = 0; i < size.length; i++) {

@@ -31,7 +31,7 @@ function getExposure([x, y]: Path): number {
   for (let i = 1; i < x.length; i++) {
     length += Math.hypot(x[i] - x[i - 1], y[i] - y[i - 1])
   }
-  return 6.8 / (15 + length)
+  return 7.6 / (15 + length)
 }
 
 /** The light dips at the ends and at speaker changes, where color would jump. */
@@ -81,7 +81,7 @@ export function createPetals(
     const birthMs = progress * sound.durationMs
     const speakerIndex = speakers.indexes[column]
     const level = 0.35 + 1.1 * sampleTrack(intensity, progress)
-    const hueShift = 0.05 + 1.2 * (sampleTrack(hue, progress) - 0.5)
+    const hueShift = 2.1 * sampleTrack(hue, progress) - 0.95
     const ripple = 0.045 * sampleTrack(turbulence, progress)
     const fade = speakers.fades[column]
     for (let row = 0; row < rows.length; row++) {

@@ -1,7 +1,8 @@
 import { MFCC_COUNT } from '@/domain/frames'
+import { MAX_SPEAKER_COUNT } from '@/domain/speaker'
 
 import { TAU } from '../../math'
-import { resampleFrames, type Features } from '../../toolkit/features'
+import { resampleFrames } from '../../toolkit/features'
 import { getPrincipalComponents } from '../../toolkit/pca'
 import {
   getMean,
@@ -10,6 +11,7 @@ import {
   TRACK_LENGTH,
   type Track,
 } from '../../toolkit/tracks'
+import type { BuildContext } from '../../visualization'
 
 /** Coefficient 0 is the level, which is no part of timbre. */
 export const COEFFICIENT_COUNT = MFCC_COUNT - 1
@@ -20,8 +22,10 @@ const IDLE_CYCLE_COUNTS = [5, 8, 13]
 const IDLE_AMPLITUDE = 0.004
 
 export interface TimbreAxis {
-  /** The centered coordinate over time. */
+  /** The coordinate over time. */
   track: Track
+  /** `track` relative to the mean of the current speaker. */
+  residual: Track
   /** The fraction of the smoothed coefficients' variance along this axis. */
   varianceShare: number
 }
@@ -31,8 +35,28 @@ export function getVariance(track: Track): number {
   return getMean(track.map((value) => (value - mean) * (value - mean)))
 }
 
-/** The three principal components of a sound's MFCCs. */
-export function getTimbreAxes(features: Features, sigma: number): TimbreAxis[] {
+function subtractSpeakerMeans(
+  track: Track,
+  weights: Track,
+  speakerIndexes: Track
+): Track {
+  const sums = new Float64Array(MAX_SPEAKER_COUNT)
+  const totalWeights = new Float64Array(MAX_SPEAKER_COUNT)
+  for (let i = 0; i < track.length; i++) {
+    sums[speakerIndexes[i]] += weights[i] * track[i]
+    totalWeights[speakerIndexes[i]] += weights[i]
+  }
+  return track.map(
+    (value, i) =>
+      value - sums[speakerIndexes[i]] / totalWeights[speakerIndexes[i]]
+  )
+}
+
+/** The three principal components of the MFCCs, smoothed by `sigma`. */
+export function getTimbreAxes(
+  { sound, features, colors }: BuildContext,
+  sigma: number
+): TimbreAxis[] {
   // The spectrum of a quiet frame describes noise.
   const weights = features
     .getTrack('rmsDb')
@@ -59,6 +83,17 @@ export function getTimbreAxes(features: Features, sigma: number): TimbreAxis[] {
     1e-6
   )
 
+  const speakerIndexes = weights.map((_, i) =>
+    colors.getSpeakerIndex((i / TRACK_LENGTH) * sound.durationMs)
+  )
+
+  function smoothProjection(projection: Track): Track {
+    return smoothTrack(
+      smoothWeightedTrack(projection, weights, 0.7 * sigma),
+      0.7 * sigma
+    )
+  }
+
   return getPrincipalComponents(variables, 3).map(({ axis, scores }, index) => {
     const projection = new Float32Array(TRACK_LENGTH).map(
       (_, i) =>
@@ -69,10 +104,11 @@ export function getTimbreAxes(features: Features, sigma: number): TimbreAxis[] {
       const weight = axis[j] * scales[j]
       for (let i = 0; i < TRACK_LENGTH; i++) projection[i] += weight * values[i]
     })
-    const track = smoothWeightedTrack(projection, weights, 0.7 * sigma)
-    const mean = getMean(track)
     return {
-      track: smoothTrack(track, 0.7 * sigma).map((value) => value - mean),
+      track: smoothProjection(projection),
+      residual: smoothProjection(
+        subtractSpeakerMeans(projection, weights, speakerIndexes)
+      ),
       varianceShare: getVariance(scores) / totalVariance,
     }
   })
