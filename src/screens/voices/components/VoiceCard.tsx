@@ -50,6 +50,7 @@ export function VoiceCard({
 
   return (
     <View
+      testID="voice-card"
       style={[
         styles.card,
         { backgroundColor: colors.elevated, borderColor: colors.border },
@@ -66,7 +67,10 @@ export function VoiceCard({
             onPress={onRename}
             style={({ pressed }) => [styles.name, pressed && styles.pressed]}
           >
-            <View style={[styles.swatch, { backgroundColor: color }]} />
+            <View
+              testID="voice-color"
+              style={[styles.swatch, { backgroundColor: color }]}
+            />
             <ThemedText
               variant="label"
               numberOfLines={2}
