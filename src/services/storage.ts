@@ -1,6 +1,9 @@
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core'
 
-/** A synchronous SQLite connection; the app applies its migrations at launch. */
+/**
+ * A synchronous SQLite connection; the app applies its migrations at launch.
+ * A query made with `prepare()` is valid only until the next `await`.
+ */
 export type Database = BaseSQLiteDatabase<'sync', unknown>
 
 export interface DirectoryEntry {
@@ -11,7 +14,7 @@ export interface DirectoryEntry {
 
 /** Paths are absolute and are not URIs. I/O errors reject. */
 export interface FileSystem {
-  /** Persistent and excluded from backups. */
+  /** Persistent and excluded from backups; absent before the first launch. */
   readonly libraryDirectory: string
   /** The system may clear it. Only files in it can be shared. */
   readonly cacheDirectory: string

@@ -53,13 +53,16 @@ async function startRecorder(
       },
     })
   )
+  // getCurrentDuration takes a lock, and the recorder drops input while it is held.
+  let meterFrameCount = 0
   throwOnError(
-    recorder.onAudioReady(METER_FORMAT, ({ buffer }) =>
+    recorder.onAudioReady(METER_FORMAT, ({ buffer }) => {
+      meterFrameCount += buffer.length
       listener.onLevel(
         computeRms(buffer.getChannelData(0)),
-        recorder.getCurrentDuration() * 1000
+        (meterFrameCount * 1000) / METER_FORMAT.sampleRate
       )
-    )
+    })
   )
   recorder.onError(() => listener.onInterruption())
   throwOnError(await recorder.start())
