@@ -6,6 +6,18 @@ import { presets, reactNative } from 'vitest-native'
 const STARTUP_WARNING_PATTERN =
   /resolves to two different files|^ProgressBarAndroid has been extracted/
 
+/** Their JavaScript runs in the contract tests, on the modules of test/support/android. */
+const DEVICE_LIBRARIES = [
+  /@react-native-(async-storage|camera-roll|documents)\//,
+  /expo-(file-system|sqlite)\//,
+  /react-native-(permissions|share)\//,
+]
+
+const BROWSER_TEST_PATTERNS = [
+  'test/browser/**/*.test.ts',
+  'test/acceptance/*.browser.test.ts',
+]
+
 export default defineConfig({
   resolve: {
     alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) },
@@ -20,7 +32,25 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{src,dev,scripts,test}/**/*.test.ts'],
-          exclude: ['test/browser/**'],
+          exclude: ['test/browser/**', 'test/contracts/**'],
+        },
+      },
+      {
+        extends: true,
+        define: { __DEV__: false },
+        resolve: {
+          // Vitest ignores the `module` field, and a mock does not reach require().
+          alias: Object.fromEntries(
+            ['@react-native-camera-roll/camera-roll', 'react-native-share'].map(
+              (name) => [name, `${name}/lib/module/index.js`]
+            )
+          ),
+          extensions: ['.android.js', '.native.js', '.js', '.ts', '.json'],
+        },
+        test: {
+          name: 'contracts',
+          include: ['test/contracts/*.test.ts'],
+          server: { deps: { inline: DEVICE_LIBRARIES } },
         },
       },
       {
@@ -48,7 +78,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'browser',
-          include: ['test/browser/**/*.test.ts'],
+          include: BROWSER_TEST_PATTERNS,
           globalSetup: ['test/browser/support/globalSetup.ts'],
           testTimeout: 240_000,
           // One Chromium at a time, after the other projects: WebGL uses every core.

@@ -1,6 +1,8 @@
 import { createFailure, createSuccess } from '@/domain/result'
+import { createQueuedEmitter } from '@/services/queuedEmitter'
 import type { Services } from '@/services/Services'
 import type { FileSystem, KeyValueStorage } from '@/services/storage'
+import type { ExternalFile } from '@/services/system'
 
 import { STUB_FILE_BYTES } from './codecs'
 import type { FakeControls } from './controls'
@@ -34,6 +36,8 @@ export function createFakeSystem(
   fileSystem: FileSystem
 ): SystemServices {
   const { calls } = controls
+  const sharedFiles = createQueuedEmitter<ExternalFile>()
+  controls.sharedFile.subscribe(sharedFiles.emit)
   let isInForeground = true
   controls.foreground.subscribe((value) => (isInForeground = value))
 
@@ -55,7 +59,7 @@ export function createFakeSystem(
         controls.pickedFile
           ? createSuccess(controls.pickedFile)
           : createFailure('cancelled'),
-      subscribeToSharedFiles: controls.sharedFile.subscribe,
+      subscribeToSharedFiles: sharedFiles.subscribe,
       releaseFile: async (file) => void calls.releasedFiles.push(file),
     },
     haptics: { playEffect: (effect) => void calls.hapticEffects.push(effect) },
@@ -68,10 +72,14 @@ export function createFakeSystem(
       openSystemSettings: async () => void calls.openedSettingsCount++,
     },
     photoLibrary: {
-      saveMedia: (path, mediaType) =>
-        runUnlessFailing(controls, 'photoLibrary', async () => {
+      async saveMedia(path, mediaType) {
+        if ((await fileSystem.getFileSize(path)) === null) {
+          return createFailure('photo_save_failed', `No file at ${path}`)
+        }
+        return runUnlessFailing(controls, 'photoLibrary', async () => {
           calls.savedMedia.push({ path, mediaType })
-        }),
+        })
+      },
     },
     shareSheet: {
       shareFile: async (path, mimeType) =>

@@ -1,10 +1,11 @@
 import { describe, expect, test } from 'vitest'
 
+import { ANDROID_IMPLEMENTATION } from '../support/android/implementations'
 import { SERVICE_IMPLEMENTATIONS } from '../support/serviceImplementations'
 
 const ASSET_PATH = 'fonts/Inter-Regular.ttf'
 
-describe.each(SERVICE_IMPLEMENTATIONS)(
+describe.each([...SERVICE_IMPLEMENTATIONS, ANDROID_IMPLEMENTATION])(
   'BundledAssets: %s',
   (_name, createServices) => {
     test('copies an asset into the file system', async () => {

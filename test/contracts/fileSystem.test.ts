@@ -2,11 +2,13 @@ import { beforeEach, describe, expect, test } from 'vitest'
 
 import type { FileSystem } from '@/services/storage'
 
+import { ANDROID_IMPLEMENTATION } from '../support/android/implementations'
 import { SERVICE_IMPLEMENTATIONS } from '../support/serviceImplementations'
 
 const BYTES = Uint8Array.of(1, 2, 3, 4)
+const MISSING_PATH_PATTERN = /ENOENT|does not exist/
 
-describe.each(SERVICE_IMPLEMENTATIONS)(
+describe.each([...SERVICE_IMPLEMENTATIONS, ANDROID_IMPLEMENTATION])(
   'FileSystem: %s',
   (_name, createServices) => {
     let fileSystem: FileSystem
@@ -79,14 +81,14 @@ describe.each(SERVICE_IMPLEMENTATIONS)(
       async (method) => {
         await expect(
           fileSystem[method](`${directory}/missing`)
-        ).rejects.toThrow('ENOENT')
+        ).rejects.toThrow(MISSING_PATH_PATTERN)
       }
     )
 
     test('rejects a write into a missing directory', async () => {
       await expect(
         fileSystem.writeFile(`${directory}/missing/file`, BYTES)
-      ).rejects.toThrow('ENOENT')
+      ).rejects.toThrow(MISSING_PATH_PATTERN)
     })
   }
 )

@@ -6,7 +6,7 @@ import { createNodeServices } from '../../dev/node/nodeServices'
 import { createPreviewServices } from './previewServices'
 import { createTemporaryDirectory } from './temporaryDirectory'
 
-type Implementation = [
+export type Implementation = [
   name: string,
   createServices: () => Promise<FakeServices>,
 ]

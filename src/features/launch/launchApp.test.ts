@@ -64,7 +64,7 @@ async function crashDuringProcessing(start: () => unknown) {
 }
 
 test('the first launch installs the examples in manifest order', () => {
-  expect(listTitles(app)).toEqual(['Two voices', 'A short poem', 'Night piano'])
+  expect(listTitles(app)).toEqual(['Two voices', 'Read aloud', 'Night piano'])
 })
 
 test('a later launch keeps the changes made to an example', async () => {

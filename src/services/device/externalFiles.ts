@@ -9,11 +9,13 @@ import { Linking, Platform } from 'react-native'
 
 import { createFailure, createSuccess } from '@/domain/result'
 
+import { createQueuedEmitter } from '../queuedEmitter'
 import type { ExternalFile, ExternalFiles } from '../system'
 import { fileSystem } from './fileSystem'
 import { convertToPath } from './fileUri'
+import { removeAbandonedCopies, watchSharedInbox } from './sharedInbox'
 
-/** iOS copies a picked file under `tmp` and a shared one into `Inbox`. */
+/** On iOS, every picked or shared file is a copy in one of these directories. */
 const SYSTEM_COPY_PATTERN = /\/(tmp|Documents\/Inbox)\//
 
 /** The last entries are what providers call a file with an unknown extension. */
@@ -28,24 +30,18 @@ async function describeFile(uri: string): Promise<ExternalFile> {
 
 /** Both native projects deliver a shared file as a link to its URI. */
 export function createExternalFiles(): ExternalFiles {
-  const listeners = new Set<(file: ExternalFile) => void>()
-  const undeliveredFiles: ExternalFile[] = []
-
-  function deliverFiles(): void {
-    if (listeners.size === 0) return
-    for (const file of undeliveredFiles.splice(0)) {
-      for (const listener of listeners) listener(file)
-    }
-  }
+  const sharedFiles = createQueuedEmitter<ExternalFile>()
 
   async function receiveUri(uri: string | null | undefined): Promise<void> {
-    if (!uri) return
-    undeliveredFiles.push(await describeFile(uri))
-    deliverFiles()
+    if (uri) sharedFiles.emit(await describeFile(uri))
   }
 
   void Linking.getInitialURL().then(receiveUri)
   Linking.addEventListener('url', ({ url }) => void receiveUri(url))
+  if (Platform.OS === 'ios') {
+    watchSharedInbox((uri) => void receiveUri(uri))
+    Linking.getInitialURL().then(removeAbandonedCopies).catch(console.warn)
+  }
 
   return {
     async pickFile() {
@@ -61,11 +57,7 @@ export function createExternalFiles(): ExternalFiles {
         )
       }
     },
-    subscribeToSharedFiles(listener) {
-      listeners.add(listener)
-      deliverFiles()
-      return () => listeners.delete(listener)
-    },
+    subscribeToSharedFiles: sharedFiles.subscribe,
     async releaseFile({ uri }) {
       if (Platform.OS === 'ios' && SYSTEM_COPY_PATTERN.test(uri)) {
         await fileSystem.removePath(convertToPath(uri))
