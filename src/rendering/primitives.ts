@@ -99,6 +99,9 @@ export interface PlanePose {
   sortDepth?: number
 }
 
+/** The `sortDepth` of a floor, which is drawn first from any angle. */
+export const BEHIND_ALL_DEPTH = -100
+
 /** The result of `getPose` for a plane that is not drawn in this frame. */
 export const HIDDEN_POSE: PlanePose = {
   origin: [0, 0, 0],

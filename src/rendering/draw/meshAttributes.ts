@@ -15,6 +15,7 @@ export interface MeshAttributes {
  * from a texture, and a frame only projects positions. The pages hold:
  * 0: birth time (two bytes), log2 of the row spacing, square root of the peak color;
  * 1: the tangent along the row; 2: the normal; 3: the position within `bounds`.
+ * The alpha channels of pages 1 to 3 hold the color's red, green and blue.
  */
 export function encodeMeshAttributes(
   { rowCount, columnCount, positions, colors, birthsMs }: GridMesh,
@@ -70,14 +71,17 @@ export function encodeMeshAttributes(
       bytes[j] = 127.5 + 127.5 * tx
       bytes[j + 1] = 127.5 + 127.5 * ty
       bytes[j + 2] = 127.5 + 127.5 * tz
+      bytes[j + 3] = (color >> 16) & 255
       j += pageSize
       bytes[j] = 127.5 + nx * normalScale
       bytes[j + 1] = 127.5 + ny * normalScale
       bytes[j + 2] = 127.5 + nz * normalScale
+      bytes[j + 3] = (color >> 8) & 255
       j += pageSize
       bytes[j] = 127.5 + (positions[i] - centerX) * positionScale
       bytes[j + 1] = 127.5 + (positions[i + 1] - centerY) * positionScale
       bytes[j + 2] = 127.5 + (positions[i + 2] - centerZ) * positionScale
+      bytes[j + 3] = color & 255
     }
   }
   return {

@@ -6,10 +6,10 @@ import { countUntil, lerp, smoothstep, type Vector3 } from '../../math'
 import type { Figure } from './figures'
 import type { Placement } from './plateShapes'
 
-const MAX_STAIR_COUNT = 12
-const STAIR_COUNT_ABOVE_DISC = 6
-const SHRINKAGE = 0.82
-const DISC_RADIUS = 1.45
+const MAX_STAIR_COUNT = 16
+const STAIR_COUNT_ABOVE_DISC = 5
+const SHRINKAGE = 0.69
+const DISC_RADIUS = 1.25
 const GOLDEN_ANGLE = 2.399963
 const ARRIVAL_MS = 650
 const ARRIVAL_HEIGHT = 0.35
@@ -25,15 +25,15 @@ export interface Cascade {
 
 /** The placement of a plate by the number of plates above it. */
 function createSteps(count: number): Placement[] {
+  let x = 0
   let descent = 0
   return Array.from({ length: count + 1 }, (_, age) => {
-    const halfSize = 0.92 * SHRINKAGE ** age + 0.08
-    const center: Vector3 = [
-      0.5 * Math.sin(0.85 * age - 0.2) * smoothstep(-1, 2, age),
-      -0.8 * descent,
-      0.55 * descent,
-    ]
-    descent += 0.82 * halfSize + 0.12
+    const halfSize = 0.87 * SHRINKAGE ** age + 0.13
+    const center: Vector3 = [x, -0.8 * descent, 0.55 * descent]
+    // Measured from straight down; the swing grows toward the small plates.
+    const heading = (0.3 + 0.11 * age) * Math.cos(0.58 * age + 0.5)
+    x += 1.9 * halfSize * Math.sin(heading) * smoothstep(-3, 5, age)
+    descent += halfSize * (0.25 + 0.72 * Math.cos(heading)) * (1 + 0.04 * age)
     return { center, halfSize, turn: 0.62 + 0.26 * age }
   })
 }
@@ -62,13 +62,13 @@ function adjustStep(step: Placement, figure: Figure): Placement {
   return {
     center: [x, y + 0.6 * step.halfSize * (height - 0.5), z],
     halfSize:
-      step.halfSize * (0.88 + 0.12 * durationScale) * (0.7 + 0.6 * size),
+      step.halfSize * (0.92 + 0.08 * durationScale) * (0.7 + 0.6 * size),
     turn: step.turn + 1.3 * (twist - 0.5),
   }
 }
 
 function createTiles(count: number, [, y, z]: Vector3): Placement[] {
-  const halfSize = (0.56 * DISC_RADIUS) / Math.sqrt(count + 4)
+  const halfSize = (0.62 * DISC_RADIUS) / Math.sqrt(count + 4)
   return Array.from({ length: count }, (_, index) => {
     const extent = Math.sqrt((index + 0.5) / (count + 4))
     const turn = (index * GOLDEN_ANGLE) % (2 * Math.PI)
@@ -76,8 +76,8 @@ function createTiles(count: number, [, y, z]: Vector3): Placement[] {
     return {
       center: [
         radius * Math.sin(turn),
-        y - 0.25 * extent * extent,
-        z + 0.5 + radius * Math.cos(turn),
+        y - 0.45 - 0.2 * extent * extent,
+        z + 0.55 + radius * Math.cos(turn),
       ],
       halfSize,
       turn: (turn + Math.PI / 4) % (Math.PI / 2),

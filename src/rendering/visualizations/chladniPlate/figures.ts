@@ -9,7 +9,7 @@ import type { BuildContext } from '../../visualization'
 
 const MAX_FIGURE_COUNT = 240
 const MIN_MODE = 3
-const MAX_MODE = 9
+const MAX_MODE = 7
 
 /** The standing wave of one phrase. */
 export interface Figure extends SpeakerRange {
@@ -79,17 +79,15 @@ export function createFigures(context: BuildContext): Figure[] {
     ) as Figure['properties']
     const pitchHz = getMedianPitchHz(sound.frames.pitchHz, phrase)
     const octave = Math.log2((pitchHz ?? 150) / 100)
-    const m = clamp(Math.round(3.6 + 1.7 * octave), MIN_MODE, MAX_MODE)
-    // An even difference gives the figure the symmetry of the square.
-    const pairCount = Math.floor((m - 1) / 2)
-    const n = m - 2 * Math.round(lerp(pairCount, 1, properties.turbulence))
+    const m = clamp(Math.round(3.3 + 1.5 * octave), MIN_MODE, MAX_MODE)
+    const n = Math.round(lerp(1, m - 1, properties.turbulence))
     return {
       ...phrase,
       pitchHz,
       m,
       n,
       symmetry: (phrases.length - index) % 3 === 2 ? -1 : 1,
-      blend: lerp(0.2, 0.8, timbres[index]) * (0.4 + properties.turbulence),
+      blend: lerp(-0.75, 0.85, timbres[index]),
       properties,
     }
   })

@@ -20,7 +20,7 @@ import {
 import { SPILL_SHADER } from './shaders'
 
 /** The gain of the oldest plates. */
-const MIN_GAIN = 0.6
+const MIN_GAIN = 0.55
 
 /** Sand that falls from the nearer of the two edges along `axis` of `plate`. */
 function getSpillPose(
@@ -50,14 +50,14 @@ export function createGlowPlanes(
 ): Plane[] {
   const figure = figures[index]
   const finalPose = getPlatePose(getPlacement(index, figures.length - 1))
-  const reach = 0.55 + 0.45 * figure.properties.intensity
+  const reach = 0.7 + 0.45 * figure.properties.intensity
 
   function getPose({ timeMs, towardCamera }: FrameContext): PlanePose {
     const topIndex = getTopIndex(timeMs)
     const age = topIndex - index
     if (age <= -1) return HIDDEN_POSE
     const pose = getPlatePose(getPlacement(index, topIndex))
-    pose.gain = age < 0 ? 1 + age : MIN_GAIN + (1 - MIN_GAIN) * 0.6 ** age
+    pose.gain = age < 0 ? 1 + age : MIN_GAIN + (1 - MIN_GAIN) * 0.45 ** age
     pose.signals = getSandSignals(context, figure, timeMs)
     pose.sortDepth = getSortDepth(pose.origin[1], towardCamera)
     return pose
@@ -66,7 +66,7 @@ export function createGlowPlanes(
   function createSpill(axis: 'xAxis' | 'yAxis', seed: number): Plane {
     const color = context.colors.getColor(
       figure.speakerIndex,
-      getHueShift(figure) - 0.2,
+      getHueShift(figure) - 0.4,
       1.2
     )
     return {

@@ -9,7 +9,8 @@ import type { BuildContext, Visualization } from '../../visualization'
 import { createCascade } from './cascade'
 import { createFigures, type Figure } from './figures'
 import { createGlowPlanes } from './glowPlanes'
-import { createInstrumentStair } from './instrumentStair'
+import { createChart } from './chart'
+import { getPlatePose, type Placement } from './plateShapes'
 
 const PLAYHEAD_STEP_MS = 150
 
@@ -20,6 +21,16 @@ function createPlayheadPath(
   return createPath(Math.ceil(durationMs / PLAYHEAD_STEP_MS) + 1, (progress) =>
     getPosition(progress * durationMs)
   )
+}
+
+/** The plate is bowed there, where the playhead stands out against the background. */
+function getFarCorner(placement: Placement): Vector3 {
+  const { origin, xAxis, yAxis } = getPlatePose(placement)
+  return [
+    origin[0] + xAxis[0] - yAxis[0],
+    origin[1],
+    origin[2] + xAxis[2] - yAxis[2],
+  ]
 }
 
 function buildGlow(context: BuildContext, figures: Figure[]): Sculpture {
@@ -35,23 +46,20 @@ function buildGlow(context: BuildContext, figures: Figure[]): Sculpture {
       landscapeYaw: 1.25,
       landscapePitch: 0.62,
       distance: 18,
-      startZoom: 1.1,
+      startZoom: 1.06,
     },
     playheadPath: createPlayheadPath(context, (timeMs) => {
       const topIndex = cascade.getTopIndex(timeMs)
-      return cascade.getPlacement(Math.round(topIndex), topIndex).center
+      return getFarCorner(cascade.getPlacement(Math.round(topIndex), topIndex))
     }),
   }
 }
 
 function buildInstrument(context: BuildContext, figures: Figure[]): Sculpture {
-  const { getPlayheadPosition, ...geometry } = createInstrumentStair(
-    context,
-    figures
-  )
+  const { getPlayheadPosition, ...geometry } = createChart(context, figures)
   return {
     ...geometry,
-    view: { yaw: 0, pitch: 0.55, roll: 0, distance: 24 },
+    view: { yaw: 0, pitch: 0.14, roll: 0, distance: 30 },
     playheadPath: createPlayheadPath(context, getPlayheadPosition),
     summary: context.texts('chladniPlate.summary', { count: figures.length }),
   }

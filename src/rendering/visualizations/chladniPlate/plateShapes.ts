@@ -1,6 +1,10 @@
-import { smoothstep, type Vector3 } from '../../math'
+import { lerp, smoothstep, type Vector3 } from '../../math'
 import type { PlanePose, PlaneShape } from '../../primitives'
-import { packOpaqueColor, parseLinearColor } from '../../toolkit/colors'
+import {
+  packOpaqueColor,
+  parseLinearColor,
+  type LinearColor,
+} from '../../toolkit/colors'
 import { INSTRUMENT_COLORS } from '../../toolkit/instrumentStyle'
 import { createRectangle } from '../../toolkit/shapes'
 import type { BuildContext } from '../../visualization'
@@ -8,6 +12,7 @@ import type { Figure } from './figures'
 import { METAL_SHADER, SAND_SHADER } from './shaders'
 
 const SETTLING_MS = 900
+const MIN_TINT = 0.06
 const UNIT_SQUARE: [number, number, number, number] = [-1, -1, 1, 1]
 const GREY_METAL = packOpaqueColor(parseLinearColor(INSTRUMENT_COLORS.tick))
 
@@ -23,6 +28,15 @@ export function getHueShift({ properties }: Figure): number {
   return 2.4 * (properties.hue - 0.5)
 }
 
+/** Scales `color` to a peak of 1; the shader divides by each channel. */
+function getTint(color: LinearColor): LinearColor {
+  const peak = Math.max(...color)
+  const [red, green, blue] = color.map((value) =>
+    Math.max(value / peak, MIN_TINT)
+  )
+  return [red, green, blue]
+}
+
 export function createPlateShapes(
   { colors, style }: BuildContext,
   figure: Figure
@@ -30,19 +44,19 @@ export function createPlateShapes(
   const { speakerIndex, properties, m, n, symmetry, blend } = figure
   const isGlow = style === 'glow'
   const hueShift = getHueShift(figure)
-  const tint = colors.getLinearColor(speakerIndex, hueShift - 0.3)
-  const intensity = 0.8 + 2.2 * properties.intensity
+  const tint = getTint(colors.getLinearColor(speakerIndex, hueShift - 0.6))
+  const looseness = lerp(0.3, 2.5, properties.turbulence)
+  const exposure = (isGlow ? 1 : 0.35) * lerp(3.2, 7.5, properties.intensity)
   return [
     createRectangle(UNIT_SQUARE, isGlow ? packOpaqueColor(tint) : GREY_METAL, {
       isOpaque: true,
       shader: METAL_SHADER,
-      uniforms: isGlow ? [0.014, 0] : [0.07, 0.07],
+      uniforms: isGlow ? [0.007, 0] : [0.05, 0.06],
     }),
-    createRectangle(
-      UNIT_SQUARE,
-      colors.getColor(speakerIndex, hueShift + 0.15, intensity),
-      { shader: SAND_SHADER, uniforms: [m, n, symmetry, blend] }
-    ),
+    createRectangle(UNIT_SQUARE, packOpaqueColor(tint), {
+      shader: SAND_SHADER,
+      uniforms: [m, n, symmetry, blend, looseness, exposure, ...tint],
+    }),
   ]
 }
 

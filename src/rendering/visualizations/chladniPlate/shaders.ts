@@ -41,6 +41,9 @@ export const SAND_SHADER = `${PLATE_FUNCTIONS}
 uniform float2 mode;
 uniform float symmetry;
 uniform float blend;
+uniform float looseness;
+uniform float exposure;
+uniform float3 tint;
 
 // The displacement of a free square plate, then its gradient.
 float3 getWave(float2 point, float2 order) {
@@ -61,26 +64,28 @@ float getGrains(float2 position, float density, float seed) {
 }
 
 half4 main(float2 point) {
-  float2 position = 0.62 * point;
-  float3 wave = getWave(position, mode) + blend * getWave(position, mode + float2(1.0, -1.0));
-  float slope = 0.62 * length(wave.yz) + 0.4;
+  float3 wave = getWave(point, mode) + (blend + 0.14 * signals.y) * getWave(point, mode + float2(1.0, -1.0));
+  float slope = length(wave.yz) + 0.6;
   float size = length(jacobian[0]) + length(jacobian[1]);
   float scatter = 1.0 - signals.x;
-  float width = max(0.011, 1.9 / size) * (1.0 + 0.8 * signals.y) + 0.2 * scatter * scatter;
+  float width = max(0.0085, 1.3 / size) * (1.0 + 0.7 * signals.y) + 0.12 * scatter * scatter;
   float offset = wave.x / (slope * width);
-  float line = exp(-offset * offset) * mix(1.0, 0.12, sqrt(scatter));
-  float dust = exp(wave.x > 0.0 ? -2.4 * wave.x : 9.0 * wave.x) * (0.16 + 0.2 * signals.y);
+  // A wider line holds the same sand, so vibration does not flash.
+  float line = exp(-offset * offset) * min(1.0, 0.011 / width);
+  float dust = exp(wave.x > 0.0 ? -2.6 * wave.x : 12.0 * wave.x) * 0.2 * looseness;
   float density = line + dust + 0.004;
 
   // Loose grains jump to a new position 30 times a second while the plate vibrates.
   float jump = step(0.15, signals.y) * mod(floor(timeMs / 33.0), 16.0) * 7.0;
-  float grains = getGrains(point * 96.0 + 200.0, density, 0.0)
-    + getGrains(float2x2(0.8, 0.6, -0.6, 0.8) * point * 120.0 + 200.0, density, jump)
-    + getGrains(float2x2(0.28, 0.96, -0.96, 0.28) * point * 75.0 + 200.0, 0.5 * density, jump);
+  float grains = getGrains(point * 130.0 + 200.0, density, 0.0)
+    + getGrains(float2x2(0.8, 0.6, -0.6, 0.8) * point * 160.0 + 200.0, density, jump)
+    + getGrains(float2x2(0.28, 0.96, -0.96, 0.28) * point * 105.0 + 200.0, 0.5 * density, jump);
   // Grains smaller than a pixel would flicker, so they give way to their mean.
-  float sand = mix(0.55 * line + 0.2 * dust, grains + 0.2 * line, smoothstep(70.0, 230.0, size));
-  float light = 2.4 * gain * getSpotlight(point) * (sand + 0.05 * dust);
-  return half4((1.0 - exp(-light)) * saturate(getEdgePixels(point)));
+  float sand = mix(0.6 * line + 0.1 * dust, grains + 0.35 * line * line, smoothstep(30.0, 200.0, size));
+  float light = exposure * gain * gain * getSpotlight(point) * (sand + 0.012 * dust);
+  // Each channel saturates separately, so dense sand turns pale.
+  half3 response = (1.0 - exp(-light * tint)) / tint;
+  return half4(response, 1.0 - exp(-light)) * saturate(getEdgePixels(point));
 }`
 
 /** Sand that falls from an edge; y runs from 0 at the edge to 1. */
@@ -91,15 +96,16 @@ half4 main(float2 point) {
   float position = (point.x + 1.0) * 55.0;
   float lane = floor(position);
   float chance = getHash(float2(lane, seed));
-  float clump = 0.6 + 0.4 * sin(5.0 * point.x + seed) * sin(11.0 * point.x + 2.0 * seed);
-  float reach = clump * (0.25 + 0.75 * chance * chance);
+  float clump = 0.7 + 0.3 * sin(5.0 * point.x + seed) * sin(11.0 * point.x + 2.0 * seed);
+  float reach = clump * (0.4 + 0.6 * chance * chance);
   float across = (fract(position) - 0.5) * size / (55.0 * getLineScale());
   float profile = exp(-across * across / 0.5);
   float fall = max(0.0, 1.0 - point.y / reach);
-  float streak = fall * fall * (0.03 + 0.5 * pow(getHash(float2(seed, lane)), 3.0));
+  float streak = fall * fall * (0.06 + 0.5 * pow(getHash(float2(seed, lane)), 3.0));
 
   float drop = fract(getHash(float2(lane + 3.0, seed + 9.0)) + timeMs / (1400.0 + 1500.0 * chance));
   float along = (point.y - drop * drop * min(1.0, 1.5 * reach)) * length(jacobian[1]) / getLineScale();
   float grain = exp(-along * along / 1.2) * (1.0 - drop * drop) * step(0.45, fract(chance * 37.0));
-  return half4(gain * getLineGain() * profile * min(1.0, streak + grain));
+  float haze = 0.05 * pow(1.0 - point.y, 5.0) * smoothstep(1.0, 0.85, abs(point.x));
+  return half4(gain * (haze + getLineGain() * profile * min(1.0, streak + grain)));
 }`

@@ -7,7 +7,7 @@ import { HIDDEN_POSE, type FrameContext, type Plane } from '../../primitives'
 import type { BuildContext } from '../../visualization'
 import { createProfileShapes } from './profileShapes'
 import type { Shading } from './shading'
-import { getDepth, type Terrain } from './terrain'
+import { getDepth, getSlide, type Terrain } from './terrain'
 
 const X_AXIS: Vector3 = [1, 0, 0]
 const Y_AXIS: Vector3 = [0, 1, 0]
@@ -19,27 +19,29 @@ const RISING_COUNT = 4
 const SWELL = 0.3
 
 /** 1 where the ridges face the camera, 0 where the slices do. */
-export function getRidgeWeight({ right }: FrameContext): number {
+function getRidgeWeight({ right }: FrameContext): number {
   return smoothstep(0.5, 0.56, Math.abs(right[0]))
 }
 
 export function createRidges(
-  { sound: { durationMs }, features }: BuildContext,
+  context: BuildContext,
   { rowCount, columnCount, xs, heights }: Terrain,
-  { colors, glows }: Shading
+  { colors, slopeColors, glows }: Shading
 ): Plane[] {
+  const { durationMs } = context.sound
   const stepMs = durationMs / (rowCount - 1)
   return Array.from({ length: rowCount }, (_, row): Plane => {
     const range = [row * columnCount, (row + 1) * columnCount]
-    const origin: Vector3 = [0, 0, getDepth(row / (rowCount - 1))]
+    const z = getDepth(row / (rowCount - 1))
     return {
-      origin,
+      origin: [0, 0, z],
       xAxis: X_AXIS,
       yAxis: Y_AXIS,
       shapes: createProfileShapes({
         xs: xs.subarray(...range),
         heights: heights.subarray(...range),
         colors: colors.subarray(...range),
+        slopeColors: slopeColors.subarray(...range),
         glows: glows.subarray(...range),
         birthsMs: new Float32Array(columnCount).fill(
           (row - RISING_COUNT) * stepMs
@@ -49,11 +51,12 @@ export function createRidges(
         const age = frame.timeMs / stepMs - row
         if (age <= -RISING_COUNT) return HIDDEN_POSE
         const gain = getRidgeWeight(frame)
+        const origin: Vector3 = [0, 0, z + getSlide(context, frame.timeMs)]
         if (age >= RISING_COUNT || frame.timeMs >= durationMs) {
           return { origin, xAxis: X_AXIS, yAxis: Y_AXIS, gain }
         }
         const rise = smoothstep(-RISING_COUNT, 0, age)
-        const energy = features.getEnvelope(frame.timeMs) ** 3
+        const energy = context.features.getEnvelope(frame.timeMs) ** 3
         const swell = SWELL * energy * smoothstep(RISING_COUNT, 0, age)
         const flare = smoothstep(1.5, 0, Math.abs(age))
         return {
@@ -81,10 +84,11 @@ function advanceIndexes(
 }
 
 export function createSlices(
-  { sound, budgetShare }: BuildContext,
+  context: BuildContext,
   terrain: Terrain,
-  { colors, glows }: Shading
+  { colors, slopeColors, glows }: Shading
 ): Plane[] {
+  const { sound, budgetShare } = context
   const { rowCount, columnCount, xs, heights } = terrain
   const progresses = Array.from(
     { length: rowCount },
@@ -98,10 +102,9 @@ export function createSlices(
 
   return Array.from({ length: count }, (_, slice): Plane => {
     const x = halfWidth * ((2 * slice + 1) / count - 1)
-    const origin: Vector3 = [x, 0, 0]
     advanceIndexes(terrain, indexes, x)
     return {
-      origin,
+      origin: [x, 0, 0],
       xAxis: Z_AXIS,
       yAxis: Y_AXIS,
       shapes: createProfileShapes({
@@ -111,11 +114,12 @@ export function createSlices(
           return lerp(heights[i], heights[i + 1], weight)
         }),
         colors: indexes.map((i) => colors[i]),
+        slopeColors: indexes.map((i) => slopeColors[i]),
         glows: indexes.map((i) => glows[i]),
         birthsMs,
       }),
       getPose: (frame) => ({
-        origin,
+        origin: [x, 0, getSlide(context, frame.timeMs)],
         xAxis: Z_AXIS,
         yAxis: Y_AXIS,
         gain: 1 - getRidgeWeight(frame),

@@ -9,9 +9,10 @@ import { createPath } from '../../toolkit/points'
 import { sampleTrack, smoothTrack } from '../../toolkit/tracks'
 import type { BuildContext, Visualization } from '../../visualization'
 import { createRidges, createSlices } from './cuts'
-import { createFlatRows, createGroundPlates } from './ground'
+import { createGrid } from './grid'
+import { createGroundPlates } from './groundPlates'
 import { shadeTerrain } from './shading'
-import { createTerrain, getDepth, type Terrain } from './terrain'
+import { createTerrain, getDepth, getSlide, type Terrain } from './terrain'
 
 /** Higher powers draw the playhead nearer to the summit of a ridge. */
 const SUMMIT_POWER = 6
@@ -19,25 +20,28 @@ const SUMMIT_POWER = 6
 const VIEWS: Record<BuildContext['style'], HomeView> = {
   glow: {
     yaw: 0.1,
-    pitch: 0.68,
+    pitch: 0.7,
     roll: 0,
     landscapeYaw: 0.45,
     landscapePitch: 0.36,
-    distance: 9,
-    startZoom: 1.7,
+    distance: 11,
+    startZoom: 1.55,
   },
   instrument: {
     yaw: 0,
-    pitch: 0.85,
+    pitch: 0.95,
     roll: 0,
     landscapeYaw: 0.6,
     landscapePitch: 0.5,
-    distance: 16,
+    distance: 24,
   },
 }
 
 /** Follows the summits, without jumping between two of equal height. */
-function createSummitPath(terrain: Terrain): Float32Array {
+function createSummitPath(
+  context: BuildContext,
+  terrain: Terrain
+): Float32Array {
   const { rowCount, columnCount, xs, heights } = terrain
   const summitColumns = new Float32Array(rowCount).map((_, row) => {
     let moment = 0
@@ -53,24 +57,29 @@ function createSummitPath(terrain: Terrain): Float32Array {
   return createPath(rowCount, (progress) => {
     const row = Math.round(progress * (rowCount - 1))
     const i = row * columnCount + Math.round(sampleTrack(columns, progress))
-    return [xs[i], heights[i], getDepth(progress)]
+    const slide = getSlide(context, progress * context.sound.durationMs)
+    return [xs[i], heights[i], getDepth(progress) + slide]
   })
 }
 
 function buildSculpture(context: BuildContext): Sculpture {
-  const { style, texts } = context
+  const { sound, style, texts } = context
   const terrain = createTerrain(context)
   const shading = shadeTerrain(context, terrain)
   const planes = [
     ...createRidges(context, terrain, shading),
     ...createSlices(context, terrain, shading),
-    createFlatRows(context, terrain),
   ]
-  const plates = style === 'instrument' ? createGroundPlates(context) : {}
+  const ground =
+    style === 'glow'
+      ? {
+          planes: sound.speakers.map(({ index }) => createGrid(context, index)),
+        }
+      : createGroundPlates(context)
   return {
-    ...mergeGeometry({ planes }, plates),
+    ...mergeGeometry({ planes }, ground),
     view: VIEWS[style],
-    playheadPath: createSummitPath(terrain),
+    playheadPath: createSummitPath(context, terrain),
     summary: texts('neonLandscape.summary', { ridgeCount: terrain.rowCount }),
   }
 }

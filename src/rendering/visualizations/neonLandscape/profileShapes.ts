@@ -3,21 +3,20 @@ import { STROKE_COVERAGE } from '../../draw/shaders'
 import { ALWAYS_VISIBLE_MS, type PlaneShape } from '../../primitives'
 
 const CREST_HALF_WIDTH = 1.3
-const CREST_MARGIN = 0.02
-const OPAQUE_ALPHA = 0xff000000
+const CREST_MARGIN = 0.013
 
 /** Texture coordinates: birth time, and the glow of the slope. */
 const SKIRT_SHADER = `
 half4 main(float2 point) {
   float opacity = gain * step(point.x, timeMs);
-  return half4(half3(opacity * 0.2 * point.y * (0.35 + point.y)), opacity);
+  return half4(half3(opacity * 0.19 * point.y * (0.3 + point.y)), opacity);
 }`
 
 /** Texture coordinates: birth time, and offset; `signals.x` widens the crest. */
 const CREST_SHADER = `${STROKE_COVERAGE}
 half4 main(float2 point) {
   float coverage = getStrokeCoverage(float2(0.0, point.y / (1.0 + signals.x)));
-  float reveal = point.x > timeMs ? previewGain : mix(getRevealGain(point.x), 1.0, 0.5);
+  float reveal = point.x > timeMs ? previewGain : mix(getRevealGain(point.x), 1.0, 0.65);
   return half4(gain * coverage * reveal * (1.0 + 0.2 * signals.x));
 }`
 
@@ -26,6 +25,7 @@ export interface Profile {
   xs: ArrayLike<number>
   heights: ArrayLike<number>
   colors: ArrayLike<number>
+  slopeColors: ArrayLike<number>
   glows: ArrayLike<number>
   birthsMs: ArrayLike<number>
 }
@@ -57,7 +57,7 @@ function createSkirt(profile: Profile): PlaneShape {
     positions[j + 1] = heights[i]
     textureCoordinates[j] = textureCoordinates[j + 2] = birthsMs[i]
     textureCoordinates[j + 1] = glows[i]
-    colors[2 * i] = colors[2 * i + 1] = profile.colors[i] | OPAQUE_ALPHA
+    colors[2 * i] = colors[2 * i + 1] = profile.slopeColors[i]
   }
   return shape
 }

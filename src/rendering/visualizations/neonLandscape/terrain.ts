@@ -1,13 +1,13 @@
 import { MFCC_COUNT } from '@/domain/frames'
 
-import { lerp, smoothstep } from '../../math'
+import { clamp, lerp, smoothstep } from '../../math'
 import { createNoise } from '../../toolkit/random'
 import { getMean, sampleTrack } from '../../toolkit/tracks'
 import type { BuildContext } from '../../visualization'
 
-export const TERRAIN_LENGTH = 5.2
-export const TERRAIN_HALF_WIDTH = 1.25
-const PEAK_HEIGHT = 1.05
+export const TERRAIN_LENGTH = 5.6
+export const TERRAIN_HALF_WIDTH = 1.2
+const PEAK_HEIGHT = 1.2
 /** Keeps the terrain of a nearly silent sound low. */
 const MIN_PEAK = 0.3
 const ROW_COUNT = 200
@@ -31,6 +31,18 @@ export interface Terrain {
 
 export function getDepth(progress: number): number {
   return TERRAIN_LENGTH * (progress - 0.5)
+}
+
+/**
+ * The terrain's offset in z. It starts at the center of the frame and recedes
+ * as it grows, except in the Instrument style, where it must match its scales.
+ */
+export function getSlide(
+  { sound, style }: BuildContext,
+  timeMs: number
+): number {
+  if (style === 'instrument') return 0
+  return 0.5 * TERRAIN_LENGTH * clamp(1 - timeMs / sound.durationMs)
 }
 
 /** Returns the log spectral envelope at each of `progresses`. */
@@ -59,13 +71,13 @@ function createProfiles(spectra: Float32Array[]): Float32Array[] {
   const ranges = spectra.map((row) => Math.max(...row) - Math.min(...row))
   const scale = SPECTRAL_CONTRAST / (getMean(new Float32Array(ranges)) + 1e-3)
   const window = spectra[0].map(
-    (_, i, { length }) => Math.sin((Math.PI * i) / (length - 1)) ** 2
+    (_, i, { length }) => Math.sin((Math.PI * i) / (length - 1)) ** 1.7
   )
   return spectra.map((spectrum) => {
     const profile = spectrum.map(
       (value, i) => window[i] * Math.exp(scale * value)
     )
-    const divisor = Math.max(...profile) ** 0.75
+    const divisor = Math.max(...profile) ** 0.85
     return profile.map((value) => value / divisor)
   })
 }
@@ -114,9 +126,9 @@ export function createTerrain(context: BuildContext): Terrain {
     const level =
       (0.04 + sampleTrack(height, progress) ** 1.5) *
       smoothstep(1, 0.93, progress)
-    const roughness = 0.07 + 0.24 * sampleTrack(turbulence, progress)
+    const roughness = 0.12 + 0.22 * sampleTrack(turbulence, progress)
     const outline =
-      style === 'glow' ? 0.4 + 0.6 * Math.sin(Math.PI * progress) ** 0.6 : 0.8
+      style === 'glow' ? 0.5 + 0.5 * Math.sin(Math.PI * progress) ** 0.6 : 0.8
     const halfWidth =
       TERRAIN_HALF_WIDTH * outline * (0.6 + 0.8 * sampleTrack(size, progress))
     const bend = 0.7 * (sampleTrack(twist, progress) - 0.5)

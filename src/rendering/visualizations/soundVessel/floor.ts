@@ -4,7 +4,7 @@ import { createFill } from '../../toolkit/shapes'
 import type { BuildContext } from '../../visualization'
 import type { Surface } from './surface'
 
-const FLOOR_RADIUS = 0.86
+const FLOOR_RADIUS = 0.74
 const CORNER_COUNT = 16
 const RIPPLE_SPACING = 0.032
 
@@ -23,15 +23,15 @@ half4 main(float2 point) {
   float spacing = ${RIPPLE_SPACING} * area / length(jacobian * float2(-direction.y, direction.x));
   float offset = (fract(phase) - 0.5) * spacing / getLineScale();
   float line = mix(0.35, exp(-offset * offset / 0.8), smoothstep(1.8, 3.2, spacing));
-  float falloff = pow(1.0 - extent, 2.6 - 1.2 * signals.x) * smoothstep(0.7, 1.1, radius / footRadius);
-  return half4(gain * falloff * (0.08 + line));
+  float falloff = pow(1.0 - extent, 2.6 - 0.6 * signals.x) * smoothstep(0.7, 1.1, radius / footRadius);
+  return half4(gain * getLineGain() * falloff * (0.08 + line));
 }`
 
 export function createFloor(
   { colors, features }: BuildContext,
   { form, getSection }: Surface
 ): Plane {
-  const color = colors.getColor(colors.getSpeakerIndex(0), -0.4, 0.24)
+  const color = colors.getColor(colors.getSpeakerIndex(0), -0.6, 0.26)
   const points = Array.from({ length: CORNER_COUNT + 1 }, (_, i) => {
     const angle = (TAU * i) / CORNER_COUNT
     return [FLOOR_RADIUS * Math.cos(angle), FLOOR_RADIUS * Math.sin(angle)]

@@ -11,7 +11,7 @@ const SECTION_COUNT = 108
 const GLASS: MeshMaterial = {
   lighting: 'glass',
   isolinesPerStrip: 1,
-  isolineShare: 0.72,
+  isolineShare: 0.86,
   sheen: 0.25,
 }
 
@@ -21,7 +21,7 @@ export function createGlassWall(
 ): GridMesh {
   const meridianCount = Math.floor(MERIDIAN_COUNT * Math.sqrt(budgetShare))
   const sectionCount = Math.floor(SECTION_COUNT * Math.sqrt(budgetShare))
-  const intensity = getPropertyTrack('intensity', 1 / 60)
+  const intensity = getPropertyTrack('intensity', 1 / 40)
   const hue = getPropertyTrack('hue', 1 / 24)
   const mesh = createGridMesh(meridianCount + 1, sectionCount, GLASS)
 
@@ -30,15 +30,15 @@ export function createGlassWall(
     const birthMs = progress * sound.durationMs
     const section = getSection(progress)
     const speakerIndex = colors.getDominantSpeakerIndex(birthMs)
-    const hueShift = 1.3 * sampleTrack(hue, progress) - 0.9
-    const brightness = 0.12 + 0.26 * sampleTrack(intensity, progress)
+    const hueShift = 1.7 * sampleTrack(hue, progress) - 1.55
+    const brightness = 0.2 + 0.3 * sampleTrack(intensity, progress)
     for (let row = 0; row <= meridianCount; row++) {
       const angle = (TAU * row) / meridianCount
       const rib = Math.cos(form.ribCount * angle)
       const point = getPoint(section, angle)
       const color = colors.getColor(
         speakerIndex,
-        hueShift + 0.45 * rib,
+        hueShift + 0.35 * rib,
         brightness * (1 + 0.3 * rib)
       )
       const index = row * sectionCount + column

@@ -14,7 +14,7 @@ import { createGlassWall } from './glass'
 import { createContours, createGlassRings, createRims } from './rings'
 import { createSurface, VESSEL_HEIGHT, type Surface } from './surface'
 
-const STAGE_RADIUS = 0.5
+const STAGE_RADIUS = 0.42
 const PLAYHEAD_PERIOD_MS = 5_000
 const PLAYHEAD_STEP_MS = 200
 const MIN_PATH_LENGTH = 100
@@ -49,7 +49,7 @@ function buildSculpture(context: BuildContext): Sculpture {
   if (context.style === 'glow') {
     return {
       ...mergeGeometry(buildGlass(context, surface), rims),
-      view: { yaw: 0, pitch: 0.34, roll: 0, distance: 9, startZoom: 1.25 },
+      view: { yaw: 0, pitch: 0.34, roll: 0, distance: 9, startZoom: 1.15 },
       playheadPath,
       previewGain: 0.03,
     }

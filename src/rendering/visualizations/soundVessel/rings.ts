@@ -25,8 +25,8 @@ half4 main(float2 point) {
   float2 tangent = normalize(jacobian * float2(cos(point.x), sin(point.x)));
   float area = jacobian[0].x * jacobian[1].y - jacobian[0].y * jacobian[1].x;
   float fromAbove = smoothstep(0.75, 0.95, abs(area) / dot(jacobian[0], jacobian[0]));
-  float facing = max(fromAbove, smoothstep(0.75, -0.1, tangent.x));
-  return half4(gain * mix(0.07, 1.0, facing) * getStrokeCoverage(point));
+  float facing = max(fromAbove, smoothstep(0.6, -0.3, tangent.x));
+  return half4(gain * mix(0.045, 1.0, facing) * getStrokeCoverage(point));
 }`
 
 function getSectionPose({ y, turn, tilt }: Section, scale = 1): PlanePose {
@@ -75,7 +75,7 @@ export function createContours(
     const color = colors.getColor(
       colors.getDominantSpeakerIndex(birthMs),
       0.7 * (sampleTrack(hue, progress) - 0.5),
-      isEdge ? 2.5 : 0.35 + 1.1 * sampleTrack(intensity, progress)
+      isEdge ? 2.5 : 0.25 + 1.1 * sampleTrack(intensity, progress)
     )
     const ring = createRing(surface, progress, color, { birthMs })
     if (index < count - 1) ring.shapes[0].shader = CONTOUR_SHADER
@@ -94,18 +94,18 @@ export function createGlassRings(
     halfWidth: number
   ): Plane {
     const speakerIndex = colors.getDominantSpeakerIndex(birthMs)
-    const color = colors.getColor(speakerIndex, 0.4, intensity)
+    const color = colors.getColor(speakerIndex, 0, intensity)
     const progress = birthMs / sound.durationMs
     return createRing(surface, progress, color, { birthMs, halfWidth })
   }
 
   const stride = Math.ceil(sound.onsetsMs.length / ONSET_RING_COUNT)
   return [
-    createTimedRing(0, 1.2, 1.6),
-    createTimedRing(sound.durationMs, 2.6, 2),
+    createTimedRing(0, 0.5, 1.3),
+    createTimedRing(sound.durationMs, 2.4, 1.7),
     ...sound.onsetsMs
       .filter((_, index) => index % stride === 0)
-      .map((onsetMs) => createTimedRing(onsetMs, 0.07, 1.2)),
+      .map((onsetMs) => createTimedRing(onsetMs, 0.05, 1.2)),
   ]
 }
 

@@ -9,7 +9,9 @@ import {
 } from '../../toolkit/tracks'
 import type { BuildContext } from '../../visualization'
 
-export const VESSEL_HEIGHT = 2.1
+export const VESSEL_HEIGHT = 2.2
+/** The plates of the Instrument style need room on both sides. */
+const WIDTH_SCALES = { glow: 1, instrument: 0.72 }
 const LOBE_DEPTH = 0.03
 const MAX_TILT = 0.5
 
@@ -19,6 +21,8 @@ export interface Form {
   bellyProgress: number
   /** Sustained sounds have a longer belly. */
   bellyLength: number
+  /** Sounds with fewer onsets are rounder. */
+  bellyRadius: number
   /** Higher sounds have a narrower neck. */
   neckRadius: number
   /** Melodic sounds have a wider lip. */
@@ -55,12 +59,14 @@ export function getForm({ sound, features }: BuildContext): Form {
     [0.1, 0.5, 0.9]
   )
   const [centroidHz] = estimatePercentiles(sound.frames.spectralCentroid, [0.5])
+  const onsetsPerSecond = (1000 * sound.onsetsMs.length) / sound.durationMs
   const sustain = getMean(features.getTrack('rmsDb'))
   return {
-    bellyProgress: lerp(0.27, 0.52, sound.climaxMs / sound.durationMs),
-    bellyLength: lerp(0.18, 0.3, smoothstep(0.35, 0.85, sustain)),
-    neckRadius: lerp(0.19, 0.08, smoothstep(6.2, 8.8, median)),
-    lipRadius: lerp(0.14, 0.36, smoothstep(0.1, 1.5, high - low)),
+    bellyProgress: lerp(0.25, 0.5, sound.climaxMs / sound.durationMs),
+    bellyLength: lerp(0.19, 0.3, smoothstep(0.4, 0.85, sustain)),
+    bellyRadius: lerp(0.5, 0.34, smoothstep(1, 6, onsetsPerSecond)),
+    neckRadius: lerp(0.2, 0.065, smoothstep(6.3, 8.3, median)),
+    lipRadius: lerp(0.14, 0.5, smoothstep(0.1, 1.8, high - low)),
     ribCount: clamp(Math.round(3 * Math.log2(1 + centroidHz / 130)), 6, 14),
   }
 }
@@ -70,9 +76,11 @@ function getEnvelopeRadius(form: Form, progress: number): number {
   const bellyDistance = (progress - form.bellyProgress) / form.bellyLength
   return (
     form.neckRadius +
-    0.4 * Math.exp(-(bellyDistance ** 2)) +
+    form.bellyRadius *
+      Math.exp(-(bellyDistance ** 2)) *
+      smoothstep(-0.1, 0.2, progress) +
     form.lipRadius * smoothstep(0.74, 1.1, progress) ** 1.5 +
-    0.13 * Math.exp(-22 * progress)
+    0.1 * Math.exp(-26 * progress)
   )
 }
 
@@ -80,11 +88,11 @@ export function createSurface(context: BuildContext): Surface {
   const { features, style, getPropertyTrack } = context
   const form = getForm(context)
   const height = getPropertyTrack('height', 1 / 16)
-  const size = getPropertyTrack('size', 1 / 26)
-  const turbulence = getPropertyTrack('turbulence', 1 / 20)
-  const twist = getPropertyTrack('twist', 1 / 30)
+  const size = getPropertyTrack('size', 1 / 19)
+  const turbulence = getPropertyTrack('turbulence', 1 / 12)
+  const twist = getPropertyTrack('twist', 1 / 16)
   const rise = integrateTrack(height.map((value) => 0.4 + value))
-  const turn = integrateTrack(twist.map((value) => 1.2 + 7 * value))
+  const turn = integrateTrack(twist.map((value) => 2 + 6 * value))
   const lobeTracks = [1, 2, 3].map((index) =>
     standardizeTrack(features.getMfccTrack(index, 1 / 14))
   )
@@ -100,14 +108,15 @@ export function createSurface(context: BuildContext): Surface {
     return {
       y: VESSEL_HEIGHT * level,
       radius:
+        WIDTH_SCALES[style] *
         getEnvelopeRadius(form, progress) *
-        (0.72 + 0.36 * sampleTrack(size, progress)),
+        (0.76 + 0.32 * sampleTrack(size, progress)),
       turn: sampleTrack(turn, progress),
       tilt:
         MAX_TILT *
         (sampleTrack(height, progress) - 0.5) *
         smoothstep(0, 0.4, progress),
-      ribDepth: 0.018 + 0.05 * sampleTrack(turbulence, progress),
+      ribDepth: 0.026 + 0.034 * sampleTrack(turbulence, progress),
       lobes: [offset, oval, trefoil],
     }
   }
