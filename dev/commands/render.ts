@@ -1,5 +1,5 @@
-import { mkdir, writeFile } from 'node:fs/promises'
-import { dirname } from 'node:path'
+import { copyFile, mkdir, writeFile } from 'node:fs/promises'
+import { dirname, join } from 'node:path'
 
 import { InvalidArgumentError, Option, program } from 'commander'
 
@@ -183,16 +183,19 @@ async function renderMp4(
   })
   const request = {
     ...format,
-    outputPath,
+    // Neither a failure nor Ctrl-C may touch an existing file at `outputPath`.
+    outputPath: join(createProcessDirectory(), 'video.mp4'),
     wavPaths: files.map((file) => file.wavPath),
     audioRange: { startMs, endMs },
   }
   await mkdir(dirname(outputPath), { recursive: true })
-  return renderVideo(
+  const result = await renderVideo(
     analyses,
     { request, viewState, hasSubtitles: options.subtitles },
     createProgressPrinter('Rendering')
   )
+  if (result.ok) await copyFile(request.outputPath, outputPath)
+  return result
 }
 
 const isVideo = /\.mp4$/i.test(options.output)

@@ -43,6 +43,8 @@ function createSession(
   mixPath: string
 ): EncodingSession {
   const { outputPath, width, height, fps, frameCount } = request
+  // A cap on a constant quality: an average bitrate leaves the first frames coarse.
+  const bitrate = Math.round(request.videoBitrate)
   const partialPath = `${outputPath}.partial`
   const controller = new AbortController()
   const run = execa({
@@ -57,7 +59,7 @@ function createSession(
   const encoder = run`ffmpeg ${FFMPEG_LOG_ARGUMENTS} -y
     -f rawvideo -pixel_format yuv420p -video_size ${width}x${height} -framerate ${fps} ${BT709_ARGUMENTS} -i -
     -i ${formatFileArgument(mixPath)}
-    -c:v libx264 -preset veryfast -b:v ${Math.round(request.videoBitrate)} ${BT709_ARGUMENTS}
+    -c:v libx264 -preset veryfast -crf 8 -maxrate ${bitrate} -bufsize ${bitrate} ${BT709_ARGUMENTS}
     -c:a aac -b:a 192k -movflags +faststart -f mp4 ${formatFileArgument(partialPath)}`
   converter.stdout.pipe(encoder.stdin)
   void encoder.then(() => converter.kill())

@@ -8,7 +8,7 @@ import type { PaintFrame } from './framePainter'
 import { createSurface, readPixels } from './frameSurface'
 
 /** A timer waits for the next display frame, so not every frame can afford one. */
-const YIELD_INTERVAL_MS = 100
+const YIELD_INTERVAL_MS = 200
 
 export type EncodingServices = Pick<
   Services,
@@ -68,10 +68,7 @@ async function appendFrames(
       index++
 
       if (performance.now() >= nextYieldMs) {
-        await Promise.all([
-          appending,
-          new Promise((resolve) => setTimeout(resolve)),
-        ])
+        await new Promise((resolve) => setTimeout(resolve))
         nextYieldMs = performance.now() + YIELD_INTERVAL_MS
       }
     }

@@ -39,6 +39,7 @@ function drawText(
   )
   const scene = {
     backgroundColor: '#000000',
+    style: 'glow',
     overlay: legendEntryCount > 0 ? { legend: Array(legendEntryCount) } : null,
   } as Scene
   const line = { words: createWords(text), speakerIndex: 1 } as TranscriptLine

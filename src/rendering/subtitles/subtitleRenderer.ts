@@ -27,7 +27,8 @@ const BALANCE_TOLERANCE = 8
 /** The scrim's gradient, as distances above the bottom of the text. */
 const SCRIM_START = 130
 const SCRIM_END = 45
-const SCRIM_OPACITY = { dark: 0.62, paper: 0.85 }
+/** Ink and an instrument's numbers compete with text more than a glow does. */
+const SCRIM_OPACITY = { glow: 0.62, instrument: 0.85, paper: 0.85 }
 /** The scrim stays through a short gap between cues, so that it never pulses. */
 const SCRIM_HOLD_MS = 300
 const SCRIM_FADE_MS = 500
@@ -128,7 +129,7 @@ export function createSubtitleRenderer(
 
   function drawScrim(
     canvas: SkCanvas,
-    { backgroundColor, hasPaperBackground }: Scene,
+    { backgroundColor, hasPaperBackground, style }: Scene,
     { frameWidth, textBottom, sceneBottom }: SubtitleArea,
     strength: number
   ): void {
@@ -143,7 +144,7 @@ export function createSubtitleRenderer(
     )
     scrimPaint.setShader(gradient)
     scrimPaint.setAlphaf(
-      strength * SCRIM_OPACITY[hasPaperBackground ? 'paper' : 'dark']
+      strength * SCRIM_OPACITY[hasPaperBackground ? 'paper' : style]
     )
     canvas.drawRect(
       skia.XYWHRect(0, top, frameWidth, sceneBottom - top),

@@ -1,7 +1,11 @@
 import type { ExportSettings } from '@/domain/exportJob'
-import { getFrameSize } from '@/features/export/videoFormat'
+import {
+  type ExportOptions,
+  getFrameSize,
+  getRequiredByteCount,
+} from '@/features/export/videoFormat'
 import { i18n } from '@/i18n'
-import { formatDecimal, formatTime } from '@/i18n/format'
+import { formatByteCount, formatDecimal, formatTime } from '@/i18n/format'
 import type { Localization } from '@/services/system'
 
 const MINUTE_MS = 60_000
@@ -36,6 +40,16 @@ export function formatVideoSize({
   resolution,
 }: ExportSettings): string {
   return i18n.t('export:size', { ...getFrameSize(aspect, resolution) })
+}
+
+/** Rounded up to the last digit shown, so that freeing this much is enough. */
+export function formatRequiredSpace(
+  options: ExportOptions,
+  localization: Localization
+): string {
+  const byteCount = getRequiredByteCount(options)
+  const step = byteCount < 1e9 ? 1e6 : 1e8
+  return formatByteCount(Math.ceil(byteCount / step) * step, localization)
 }
 
 export function formatRemainingTime(remainingMs: number | null): string {

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/Button'
+import { Icon } from '@/components/Icon'
 import { Notice } from '@/components/Notice'
+import { BUTTON_HEIGHT } from '@/components/theme'
+import { ThemedText } from '@/components/ThemedText'
 import {
   type DeliveryOutcome,
   type ExportedMedia,
@@ -66,14 +69,22 @@ export function DeliveryActions({
         />
       )}
       <View style={styles.row}>
-        <Button
-          label={t(isSaved ? 'delivery.saved' : 'delivery.save')}
-          icon={isSaved ? 'check' : 'download'}
-          variant={isSaved ? 'neutral' : 'primary'}
-          isBusy={pendingAction === 'save'}
-          onPress={() => void deliverMedia('save')}
-          style={styles.save}
-        />
+        {isSaved ? (
+          <View accessible style={[styles.save, styles.saved]}>
+            <Icon name="check" size={21} color="success" />
+            <ThemedText variant="headline" style={styles.savedText}>
+              {t('delivery.saved')}
+            </ThemedText>
+          </View>
+        ) : (
+          <Button
+            label={t('delivery.save')}
+            icon="download"
+            isBusy={pendingAction === 'save'}
+            onPress={() => void deliverMedia('save')}
+            style={styles.save}
+          />
+        )}
         <Button
           label={t('common:share')}
           icon="share"
@@ -91,5 +102,13 @@ const styles = StyleSheet.create({
   column: { gap: 8 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   save: { flexGrow: 5, maxWidth: '100%', paddingHorizontal: 12 },
+  saved: {
+    minHeight: BUTTON_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+  },
+  savedText: { flexShrink: 1 },
   share: { flexGrow: 1, paddingHorizontal: 12 },
 })

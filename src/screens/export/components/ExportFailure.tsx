@@ -8,12 +8,10 @@ import type { ErrorCode } from '@/domain/result'
 import {
   type ExportOptions,
   getLowerQuality,
-  getRequiredByteCount,
 } from '@/features/export/videoFormat'
-import { formatByteCount } from '@/i18n/format'
 import { useServices } from '@/services/ServicesContext'
 
-import { formatVideoSize } from '../exportTexts'
+import { formatRequiredSpace, formatVideoSize } from '../exportTexts'
 import { useBackAction } from '../useBackAction'
 
 const ICONS = {
@@ -53,7 +51,7 @@ export function ExportFailure({
       icon={ICONS[cause]}
       title={t(`failure.${cause}.title`)}
       message={t(messageKey, {
-        byteCount: formatByteCount(getRequiredByteCount(options), localization),
+        byteCount: formatRequiredSpace(options, localization),
         size: formatVideoSize(options),
         fps: options.fps,
       })}

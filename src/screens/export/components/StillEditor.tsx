@@ -49,7 +49,7 @@ export function StillEditor({
     subtitles: null,
     endingStartMs: null,
   }
-  const { durationMs, objects } = composition.scene
+  const { durationMs, objects } = session.composition.scene
   const size = getStillSize(aspect)
   const [subject, setSubject] = useState<(typeof SUBJECTS)[number]>('frame')
   const pausedMs = useStore(playback, ({ status, positionMs }) =>
@@ -69,7 +69,7 @@ export function StillEditor({
 
   function prepareFile(): ReturnType<typeof exportStill> {
     playback.getState().pause()
-    const { timeMs } = frameSource.readFrame(composition.scene)
+    const { timeMs } = frameSource.readFrame(session.composition.scene)
     return exportStill(services, sound, composition, timeMs, size)
   }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react'
+import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
@@ -45,7 +45,9 @@ export function TrimBar({
   const colors = useColors()
   const [width, setWidth] = useState(0)
   /** `offsetMs` leads from the finger to the edge that it holds. */
-  const dragRef = useRef<{ edge: TrimEdge; offsetMs: number }>(null)
+  const [drag, setDrag] = useState<{ edge: TrimEdge; offsetMs: number } | null>(
+    null
+  )
   const trackWidth = width - 2 * HANDLE_WIDTH
   const msPerPoint = durationMs / trackWidth
 
@@ -68,16 +70,16 @@ export function TrimBar({
         getTimeMs(x),
         (MIN_TARGET_SIZE / 2) * msPerPoint
       )
-      dragRef.current = edge && { edge, offsetMs: trim[edge] - getTimeMs(x) }
+      setDrag(edge && { edge, offsetMs: trim[edge] - getTimeMs(x) })
       if (edge) showFrame(playback, trim[edge])
       else movePlayhead(x)
     })
     .onStart(() => haptics.playEffect('selection'))
     .onUpdate(({ x }) => {
-      const drag = dragRef.current
       if (drag) onMoveEdge(drag.edge, getTimeMs(x) + drag.offsetMs)
       else movePlayhead(x)
     })
+    .onFinalize(() => setDrag(null))
 
   return (
     <GestureDetector gesture={gesture}>
