@@ -7,7 +7,7 @@ import { createProjection, projectPoint } from '@/rendering/draw/projection'
 import type { Vector3 } from '@/rendering/math'
 import type { PlanePose } from '@/rendering/primitives'
 import type { Scene, SceneObject } from '@/rendering/scene'
-import type { Visualization } from '@/rendering/visualization'
+import type { BuildContext, Visualization } from '@/rendering/visualization'
 
 const IMAGE_AREA = { x: 0, y: 0, width: 72, height: 128 }
 
@@ -22,6 +22,25 @@ export function createScene(
     viewState: { ...DEFAULT_VIEW_STATE, ...viewState },
     texts: i18n.getFixedT(null, 'scene'),
   })
+}
+
+/** The context that `visualization` receives for `sound`, by default settings. */
+export function createBuildContext(
+  visualization: Visualization,
+  sound: SoundAnalysis
+): BuildContext {
+  const contexts: BuildContext[] = []
+  createScene(
+    {
+      ...visualization,
+      buildSculpture(context) {
+        contexts.push(context)
+        return visualization.buildSculpture(context)
+      },
+    },
+    sound
+  )
+  return contexts[0]
 }
 
 function getPoses(object: SceneObject, timeMs: number): PlanePose[] {

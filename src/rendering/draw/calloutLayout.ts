@@ -3,6 +3,7 @@ import { TAU } from '../math'
 import type { Rectangle } from './projection'
 
 const GAP = 7
+const MARGIN = 18
 const STEP_COUNT = 14
 /** Refinement lets a block slide along an obstacle instead of jumping. */
 const BISECTION_COUNT = 4
@@ -47,8 +48,10 @@ function measureOverlap(
 ): number {
   const right = x + width
   const bottom = y + height
-  if (x < area.x + GAP || right > area.x + area.width - GAP) return Infinity
-  if (y < area.y || bottom > area.y + area.height) return Infinity
+  if (x < area.x + MARGIN || right > area.x + area.width - MARGIN)
+    return Infinity
+  if (y < area.y + MARGIN || bottom > area.y + area.height - MARGIN)
+    return Infinity
   for (let i = 0; i < boxes.length; i++) {
     const box = boxes[i]
     if (

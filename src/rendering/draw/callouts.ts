@@ -1,33 +1,27 @@
 import type { Label } from '../primitives'
-import { layOutCallout, type Circle } from './calloutLayout'
+import { layOutCallout, type Circle, type Obstacles } from './calloutLayout'
 import type { DrawContext, RetainContext } from './context'
 import type { SceneFonts } from './fonts'
 import { drawScaled, retainText } from './labels'
-import {
-  getDot,
-  projectPoint,
-  scaleRectangle,
-  type Rectangle,
-} from './projection'
+import { getDot, projectPoint, type Projection } from './projection'
 
 const MAX_LINE_WIDTH = 220
 /** Text prefers the sides of a tall frame, and above or below in a wide one. */
 const LONG_AXIS_WEIGHT = 0.3
 
-/** `area` is in pixels; `boxes` is shared with `DrawLabels`. */
-export type DrawCallouts = (
-  context: DrawContext,
-  scale: number,
-  area: Rectangle,
-  boxes: Rectangle[]
-) => void
+export interface RetainedCallouts {
+  /** The spheres in text units, which are pixels divided by `scale`. */
+  projectSpheres(projection: Projection, scale: number): Circle[]
+  /** `obstacles` is in text units; its `boxes` gains the new text. */
+  draw(context: DrawContext, scale: number, obstacles: Obstacles): void
+}
 
 /** Draws those of `labels` that have a `callout`; earlier ones choose first. */
 export function retainCallouts(
   retainContext: RetainContext,
   fonts: SceneFonts,
   labels: Label[]
-): DrawCallouts {
+): RetainedCallouts {
   const blocks = labels.flatMap((label) => {
     const { callout, position, birthMs = 0 } = label
     if (!callout) return []
@@ -40,10 +34,8 @@ export function retainCallouts(
     return [{ position, birthMs, radius: callout.radius, lines, width, height }]
   })
 
-  return ({ canvas, projection, object, timeMs }, scale, pixelArea, boxes) => {
-    if (blocks.length === 0) return
-    const area = scaleRectangle(pixelArea, 1 / scale)
-    const circles = blocks.map(({ position, radius }): Circle => {
+  function projectSpheres(projection: Projection, scale: number): Circle[] {
+    return blocks.map(({ position, radius }) => {
       const point = projectPoint(projection, position)
       const w = getDot(projection.w, position) + projection.w[3]
       return {
@@ -52,7 +44,16 @@ export function retainCallouts(
         radius: (radius * projection.pixelsPerUnit) / (w * scale),
       }
     })
-    const obstacles = { circles, boxes, area }
+  }
+
+  function draw(
+    { canvas, projection, object, timeMs }: DrawContext,
+    scale: number,
+    obstacles: Obstacles
+  ): void {
+    if (blocks.length === 0) return
+    const { area, boxes } = obstacles
+    const circles = projectSpheres(projection, scale)
     const center = projectPoint(projection, object.bounds.center)
     const isWide = area.width > area.height
 
@@ -77,4 +78,6 @@ export function retainCallouts(
       })
     })
   }
+
+  return { projectSpheres, draw }
 }

@@ -5,7 +5,7 @@ import { getStrikeEnvelope } from '../cues'
 import { getCompletion } from '../director'
 import { clamp } from '../math'
 import type { Scene, SceneObject } from '../scene'
-import { retainCallouts, type DrawCallouts } from './callouts'
+import { retainCallouts, type RetainedCallouts } from './callouts'
 import type { DrawContext, DrawFunction, RetainContext } from './context'
 import type { SceneFonts } from './fonts'
 import { retainLabels, type DrawLabels } from './labels'
@@ -66,7 +66,7 @@ export interface Renderer {
 interface RetainedObject {
   drawGeometry(context: DrawContext, stride: number): void
   drawLabels: DrawLabels
-  drawCallouts: DrawCallouts
+  callouts: RetainedCallouts
 }
 
 interface RetainedScene {
@@ -91,7 +91,7 @@ function retainObject(
       fonts,
       object.labels.filter((label) => !label.callout)
     ),
-    drawCallouts: retainCallouts(context, fonts, object.labels),
+    callouts: retainCallouts(context, fonts, object.labels),
     drawGeometry(drawContext, stride) {
       drawFunctionsByStride[stride] ??= [
         drawPlanes,
@@ -194,8 +194,15 @@ export function createRenderer(skia: SkiaApi, fonts: SceneFonts): Renderer {
     contexts.forEach((context, i) =>
       retained.objects[i].drawLabels(context, textScale, labelBoxes)
     )
+    const obstacles = {
+      area: scaleRectangle(area, 1 / textScale),
+      boxes: labelBoxes,
+      circles: contexts.flatMap(({ projection }, i) =>
+        retained.objects[i].callouts.projectSpheres(projection, textScale)
+      ),
+    }
     contexts.forEach((context, i) =>
-      retained.objects[i].drawCallouts(context, textScale, area, labelBoxes)
+      retained.objects[i].callouts.draw(context, textScale, obstacles)
     )
     retained.overlay?.draw(canvas, subjectArea, textScale)
     canvas.restore()

@@ -1,8 +1,10 @@
 /** Poses of planes that turn toward the camera, for `Plane.getPose`. */
+import { vec3 } from 'gl-matrix'
+
 import type { Vector3 } from '../math'
 import type { PlanePose } from '../primitives'
 
-export const UP_AXIS: Vector3 = [0, 1, 0]
+const MIN_FORESHORTENING = 0.55
 
 function getCrossProduct(a: Vector3, b: Vector3, length: number): Vector3 {
   const x = a[1] * b[2] - a[2] * b[1]
@@ -23,16 +25,19 @@ export function getBillboardPose(
   return { origin, xAxis, yAxis: getCrossProduct(towardCamera, xAxis, scale) }
 }
 
-/** Turns only about the unit vector `axis`, so it foreshortens along y. */
+/** Foreshortens along the unit vector `axis`, but not to a line. */
 export function getAxialBillboardPose(
   origin: Vector3,
   axis: Vector3,
   towardCamera: Vector3,
   scale: number
 ): PlanePose {
+  const cosine = vec3.dot(axis, towardCamera)
+  const length = Math.sqrt(1 - (1 - MIN_FORESHORTENING ** 2) * cosine * cosine)
+  const xAxis = getCrossProduct(axis, towardCamera, scale)
   return {
     origin,
-    xAxis: getCrossProduct(axis, towardCamera, scale),
-    yAxis: [axis[0] * scale, axis[1] * scale, axis[2] * scale],
+    xAxis,
+    yAxis: getCrossProduct(towardCamera, xAxis, scale * length),
   }
 }

@@ -10,19 +10,21 @@ import { mergeGeometry } from '../../toolkit/geometry'
 import { createPath } from '../../toolkit/points'
 import { createRandom } from '../../toolkit/random'
 import type { BuildContext, Visualization } from '../../visualization'
-import { createShellPlane, createWispPlanes, PREVIEW_GAIN } from './motion'
+import { createShells } from './createShells'
+import { createShellPlane, createWispPlanes } from './motion'
 import {
   createPondRibbons,
   getPondPoint,
   PLAYHEAD_RADIUS,
   POND_PITCH,
 } from './pond'
-import { createShells, type Shell } from './shells'
+import type { Shell } from './shell'
 import { createSources, SPEAKER_LIMIT, type InkSource } from './sources'
 import { createStage } from './stage'
 import { createDroplets, createThreads } from './trails'
 
 const PATH_POINT_COUNT = 200
+const LINE_PREVIEW_GAIN = 0.3
 
 const VIEWS: Record<'glow' | 'instrument', HomeView> = {
   glow: {
@@ -31,7 +33,7 @@ const VIEWS: Record<'glow' | 'instrument', HomeView> = {
     roll: 0,
     landscapeRoll: -1.25,
     distance: 9,
-    startZoom: 1.3,
+    startZoom: 1.2,
   },
   instrument: { yaw: 0, pitch: POND_PITCH, roll: 0, distance: 20 },
 }
@@ -72,7 +74,7 @@ function buildSculpture(context: BuildContext): Sculpture {
     playheadPath: createPath(PATH_POINT_COUNT, (progress) =>
       getPondPoint(progress, PLAYHEAD_RADIUS)
     ),
-    previewGain: 2 * PREVIEW_GAIN,
+    previewGain: LINE_PREVIEW_GAIN,
     summary: texts('ink.summary', { accentCount: shells.length }),
   }
 }

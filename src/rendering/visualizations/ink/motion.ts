@@ -1,22 +1,24 @@
-import { clamp, countUntil, lerp, smoothstep } from '../../math'
-import type { FrameContext, Plane, PlanePose } from '../../primitives'
+import { clamp, countUntil, lerp, smoothstep, type Vector3 } from '../../math'
+import {
+  HIDDEN_POSE,
+  type FrameContext,
+  type Plane,
+  type PlanePose,
+} from '../../primitives'
 import type { BuildContext } from '../../visualization'
 import { getPondPoint, PLAYHEAD_RADIUS } from './pond'
-import type { Shell } from './shells'
+import type { Shell } from './shell'
 import type { InkSource } from './sources'
 
-export const PREVIEW_GAIN = 0.1
+const PREVIEW_GAIN = 0.12
 const PREVIEW_FADE_MS = 400
+/** Ink is denser before it has spread. */
+const FRESH_GAIN = 1.5
 const MAX_GROWTH_MS = 2_200
 const WISP_COUNT = 8
 const WISP_MS = 1_500
-const HOME_DIRECTION: PlanePose['origin'] = [0, 0, 1]
-const HIDDEN_POSE: PlanePose = {
-  origin: [0, 0, 0],
-  xAxis: [0, 0, 0],
-  yAxis: [0, 0, 0],
-  gain: 0,
-}
+const ONSET_PEAK_DELAY_MS = 60
+const HOME_DIRECTION: Vector3 = [0, 0, 1]
 
 /** Shortened near the end, so that every shell completes with the sound. */
 export function getGrowthMs(birthMs: number, durationMs: number): number {
@@ -28,6 +30,11 @@ export function easeGrowth(age: number): number {
   return 1 - (1 - clamp(age)) ** 3
 }
 
+function applyGain(pose: PlanePose, gain: number): PlanePose {
+  pose.gain = gain * (pose.gain ?? 1)
+  return pose
+}
+
 /** The shell waits as a faint preview, then unfurls from the pond. */
 export function createShellPlane(shell: Shell, durationMs: number): Plane {
   const { root, birthMs } = shell
@@ -37,11 +44,12 @@ export function createShellPlane(shell: Shell, durationMs: number): Plane {
     const ageMs = timeMs - birthMs
     const growth = ageMs < 0 ? 1 : easeGrowth(ageMs / growthMs)
     const pose = shell.getPose(root, growth, towardCamera)
-    pose.gain =
+    return applyGain(
+      pose,
       ageMs < 0
         ? PREVIEW_GAIN * smoothstep(0, PREVIEW_FADE_MS, -ageMs)
-        : lerp(1.5, 1, growth)
-    return pose
+        : lerp(FRESH_GAIN, 1, growth)
+    )
   }
 
   return {
@@ -57,13 +65,16 @@ export function createShellPlane(shell: Shell, durationMs: number): Plane {
  * whatever the duration. The planes take the onsets in rotation.
  */
 export function createWispPlanes(
-  { sound, budgetShare }: BuildContext,
+  { sound, features, budgetShare }: BuildContext,
   source: InkSource,
   shells: Shell[]
 ): Plane[] {
   const { durationMs } = sound
   const onsetsMs = sound.onsetsMs.filter(source.containsTime)
-  const templates = shells.slice(0, WISP_COUNT * budgetShare)
+  const templates = shells
+    .slice()
+    .sort((a, b) => Math.abs(b.tip[1]) - Math.abs(a.tip[1]))
+    .slice(0, WISP_COUNT * budgetShare)
 
   return templates.map((shell, slot) => {
     const releasesMs = onsetsMs.filter((_, i) => i % templates.length === slot)
@@ -76,11 +87,17 @@ export function createWispPlanes(
       const age = (timeMs - releaseMs) / clamp(nextMs - releaseMs, 1, WISP_MS)
       if (age >= 1) return HIDDEN_POSE
       const root = getPondPoint(releaseMs / durationMs, PLAYHEAD_RADIUS)
-      const pose = shell.getPose(root, 0.55 * easeGrowth(age), towardCamera)
-      pose.gain = 1.5 * (1 - age * age)
-      return pose
+      const loudness = features.getEnvelope(releaseMs + ONSET_PEAK_DELAY_MS)
+      const reach = lerp(0.15, 0.5, loudness)
+      const pose = shell.getPose(root, reach * easeGrowth(age), towardCamera)
+      return applyGain(pose, FRESH_GAIN * (1 - age) ** 1.3)
     }
 
-    return { ...HIDDEN_POSE, shapes: [shell.shape], getPose }
+    return {
+      ...HIDDEN_POSE,
+      shapes: [shell.shape],
+      outline: new Float32Array(0),
+      getPose,
+    }
   })
 }

@@ -10,7 +10,11 @@ const SINKING_ABSORBANCE = 0.25
 const PEAK_ABSORBANCE = 1.3
 /** Light on a dark ground is converted to sRGB, and so needs less density. */
 const INSTRUMENT_DENSITY = 0.55
-const PAPER_HUE_SHIFT = -0.7
+/** Dense warm ink turns brown, so it is shifted toward red and darkened less. */
+const WARM_HUE_SHIFT = -0.75
+const WARM_DARKNESS = 0.72
+/** Green carries most of the luminance; with less, ink vanishes on the paper. */
+const MIN_GREEN_ABSORBANCE = 0.48
 
 export type Pigment = (density: number) => PackedColor
 
@@ -29,14 +33,19 @@ export function createPigment(
         INSTRUMENT_DENSITY * density
       )
   }
-  const isHeavy = source.weight === 'heavy'
+  const [red, , blue] = colors.getLinearColor(source.speakerIndex)
+  const isWarm = blue > red
   const base = colors.getLinearColor(
     source.speakerIndex,
-    hueShift + (isHeavy ? 0 : PAPER_HUE_SHIFT)
+    hueShift + (isWarm ? WARM_HUE_SHIFT : 0)
   )
-  const neutral =
-    (isHeavy ? HEAVY_ABSORBANCE : 0) +
+  const darkness =
+    (source.weight === 'heavy' ? HEAVY_ABSORBANCE : 0) +
     (source.direction < 0 ? SINKING_ABSORBANCE : 0)
+  const neutral = Math.max(
+    isWarm ? WARM_DARKNESS * darkness : darkness,
+    MIN_GREEN_ABSORBANCE - base[1]
+  )
   const scale = (PEAK_ABSORBANCE - neutral) / Math.max(...base)
   const absorbance = base.map((value) => neutral + scale * value) as LinearColor
   return (density) => packColor(absorbance, density)

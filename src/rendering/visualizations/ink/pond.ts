@@ -94,7 +94,7 @@ export function createPondRibbons(
       const angle = firstAngle + (TAU * i) / SEGMENT_COUNT
       const radius = baseRadius * (1 + sampleTrack(eddies, extent))
       const pressure = 0.65 + 0.35 * sin(phase + 5 * angle)
-      const density = strength * (0.2 + 0.8 * loudness * pressure)
+      const density = strength * (0.28 + 0.72 * loudness * pressure)
       ribbons.addPoint(
         radius * sin(angle),
         0,

@@ -10,7 +10,7 @@ import { formatTime, getTicks, getTimeStepMs } from '../../toolkit/scales'
 import { createFill, createStroke, type Polyline } from '../../toolkit/shapes'
 import type { BuildContext } from '../../visualization'
 import { getPondPoint, POND_RADIUS } from './pond'
-import type { Shell } from './shells'
+import type { Shell } from './shell'
 
 const DIAL_RADIUS = 1.12 * POND_RADIUS
 const RIM_RADIUS = 0.86 * DIAL_RADIUS

@@ -23,10 +23,14 @@ float getStreak(float position) {
 half4 main(float2 point) {
   float facing = abs(point.x);
   // Triangles on a fold are thinner than a pixel, and would stipple.
-  float density = smoothstep(0.0, 0.3, facing) * pow(0.3 / (facing + 0.08), foldContrast);
+  float density = smoothstep(0.02, 0.36, facing) * pow(0.32 / (facing + 0.08), foldContrast);
   float streak = getStreak(point.y) + 0.6 * getStreak(2.7 * point.y) - 0.8;
-  return half4(gain * density * (1.0 + streakDepth * streak * facing));
+  // Periods of 8 and 12 streaks, so that the variation closes around a ring.
+  float thickness = 1.0 + 0.4 * sin(0.7854 * point.y) + 0.35 * sin(0.5236 * point.y);
+  return half4(gain * density * thickness * (1.0 + streakDepth * streak * facing));
 }`
+
+const STREAK_RANGE = 500
 
 export interface Surface {
   rowCount: number
@@ -99,11 +103,11 @@ function getFacings({ rowCount, columnCount, points }: Surface): Float32Array {
 
 /**
  * `foldContrast` is the exponent of the density; 1 is physical. `getRowColor`
- * takes the position along the rows, in [0, 1].
+ * takes the position along the rows; it and `streakSeed` are in [0, 1].
  */
 export function flattenSurface(
   surface: Surface,
-  streakOffset: number,
+  streakSeed: number,
   foldContrast: number,
   getRowColor: (position: number) => PackedColor
 ): PlaneShape {
@@ -113,6 +117,7 @@ export function flattenSurface(
   const positions = new Float32Array(2 * (rowCount - 1) * stripSize)
   const textureCoordinates = new Float32Array(positions.length)
   const colors = new Uint32Array(positions.length / 2)
+  const streakOffset = STREAK_RANGE * streakSeed
   const streakStep = streakCount / (columnCount - 1)
 
   // A row is the lower edge of its own strip and the upper edge of the previous.

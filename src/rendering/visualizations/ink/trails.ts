@@ -3,7 +3,7 @@ import { lerp, smoothstep, TAU } from '../../math'
 import type { Ribbons, Sprites } from '../../primitives'
 import { createRibbonBuilder, createSpriteBuilder } from '../../toolkit/points'
 import { getGrowthMs } from './motion'
-import type { Shell } from './shells'
+import type { Shell } from './shell'
 
 const THREADS_PER_SHELL = 5
 const THREAD_SEGMENT_COUNT = 22

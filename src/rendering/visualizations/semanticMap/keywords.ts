@@ -2,6 +2,9 @@ import { isStopWord } from '@/analysis/transcript/vocabulary'
 
 const KEYWORD_COUNT = 3
 const MAX_SCORED_LENGTH = 9
+/** Adverbs and participles are long without being rare. */
+const WEAK_SUFFIX = /...(ly|ing)$/
+const WEAK_SUFFIX_WEIGHT = 0.65
 const SURROUNDING_PUNCTUATION = /^[\s"'“‘([¿¡…—-]+|[\s"'”’)\].,;:!?…—-]+$/g
 
 /** Fillers and vague words that are not function words. */
@@ -9,7 +12,9 @@ const FILLER_WORDS = new Set(
   `actually basically literally really totally probably maybe perhaps anyway
   kind sort mean know guess right gonna wanna going thing things stuff something
   anything everything somebody someone sometimes always quite pretty much even
-  hmm mm mhm huh ah er erm yep let thou thee thy thine`.split(/\s+/)
+  only again across another other partly hmm mm mhm huh ah er erm yep let thou thee thy thine`.split(
+    /\s+/
+  )
 )
 
 /** Counts the content words, in lower case and without punctuation. */
@@ -36,7 +41,9 @@ export function findKeywords(passages: string[][]): string[][] {
       const passageCount = countsByPassage.filter((other) =>
         other.has(word)
       ).length
-      const rarity = Math.min(word.length, MAX_SCORED_LENGTH)
+      const rarity =
+        Math.min(word.length, MAX_SCORED_LENGTH) *
+        (WEAK_SUFFIX.test(word) ? WEAK_SUFFIX_WEIGHT : 1)
       return { word, score: rarity * Math.sqrt(count / passageCount) }
     }).sort((a, b) => b.score - a.score)
   )

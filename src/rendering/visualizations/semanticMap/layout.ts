@@ -120,7 +120,7 @@ export function layOutNodes(
         nextMs === undefined
           ? passage.endMs
           : nextMs - Math.min(MAX_TRAVEL_MS, 0.35 * (nextMs - passage.startMs)),
-      hueShift: sound.speakers.length > 1 ? 0 : 0.9 * ys[i],
+      hueShift: sound.speakers.length > 1 ? 0 : 0.85 * ys[i] - 0.4,
     }
   })
   separateNodes(nodes, x)

@@ -12,8 +12,8 @@ import type { MapNode } from './layout'
 
 const POINT_COUNT = 10_400
 const RING_ASPECT = 1.7
-const MAX_RING_COUNT = 72
-const INNER_SCALE = 0.2
+const MAX_RING_COUNT = 64
+const INNER_SCALE = 0.16
 const HARMONICS = [2, 3, 4]
 const WOBBLE = 0.6
 const SHADE_COUNT = 10
@@ -38,15 +38,15 @@ export function createRingLayouts(
   return nodes.map(({ radius, startMs, departureMs }) => {
     const heading = TAU * random()
     const winding = lerp(0.5, 2.6, random()) * (random() < 0.5 ? -1 : 1)
-    const finalTilt = lerp(0.2, 0.75, random())
-    const turnover = lerp(1.7, 3.4, random())
+    const finalTilt = lerp(0.35, 0.9, random())
+    const turnover = lerp(2.2, 3.6, random())
     return (growth) => {
       const timeMs = lerp(startMs, departureMs, growth)
       const amount = sampleTrack(twist, timeMs / sound.durationMs)
       // The last ring nearly faces the home camera, which rounds the outline.
       const tilt = turnover * lerp(0.2, 1.8, amount) * (1 - growth) - finalTilt
       const angle = heading + winding * growth
-      const scale = radius * lerp(INNER_SCALE, 1, growth ** 0.8)
+      const scale = radius * lerp(INNER_SCALE, 1, growth ** 0.62)
       const cos = scale * Math.cos(angle)
       const sin = scale * Math.sin(angle)
       return {
@@ -110,13 +110,15 @@ export function createShellRibbons(
     const level = sampleTrack(intensity, progress)
     const hueShift =
       node.hueShift +
-      lerp(1.7, -0.7, growth ** 1.6) +
+      lerp(1.7, -0.9, growth ** 1.4) +
       2.5 * (sampleTrack(hue, progress) - 0.5)
     const speakerIndex = colors.getDominantSpeakerIndex(
       Math.min(timeMs, node.endMs - 1)
     )
     const brightness =
-      EXPOSURES[style] * (0.22 + 0.75 * level * level) * lerp(0.65, 1, growth)
+      EXPOSURES[style] *
+      (0.28 + 0.75 * level * level) *
+      lerp(0.95, 0.65, growth)
     // From the far side of the shell to the near side.
     const shades = Array.from({ length: SHADE_COUNT + 1 }, (_, i) => {
       const nearness = (2 * i) / SHADE_COUNT - 1
