@@ -100,6 +100,8 @@ describe('iOS', () => {
     expect(findCaptures(project, /MARKETING_VERSION = (.+);/g)).toEqual([
       version,
       version,
+      version,
+      version,
     ])
   })
 
@@ -107,7 +109,7 @@ describe('iOS', () => {
     // `pod install` adds references to the files that it generates.
     const paths = findCaptures(
       project,
-      /PBXFileReference;.* path = "?((?:Phonolith|\.\.)\/[^";]+)"?; sourceTree = "<group>"/g
+      /PBXFileReference;.* path = "?((?:Phonolith|ShareExtension|\.\.)\/[^";]+)"?; sourceTree = "<group>"/g
     )
     expect(findMissingPaths(paths.map((path) => join('ios', path)))).toEqual([])
   })

@@ -34,8 +34,8 @@ const sources = {
 registerDynamicLanguage({ swift })
 
 test.each(
-  [SWIFT_DIRECTORY, IOS_SOURCE_DIRECTORY].flatMap((directory) =>
-    listFiles(directory, '.swift')
+  [SWIFT_DIRECTORY, IOS_SOURCE_DIRECTORY, 'ios/ShareExtension'].flatMap(
+    (directory) => listFiles(directory, '.swift')
   )
 )('%s parses', (path) => {
   // The grammar predates access levels on imports.

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { useExitGuard } from '@/components/useExitGuard'
 import { useCapture } from '@/features/capture/useCapture'
+import { replaceScreen } from '@/navigation/replaceScreen'
 import type { ScreenProps } from '@/navigation/routes'
 
 import { CaptureFailure } from './components/CaptureFailure'
@@ -20,7 +21,7 @@ export function CaptureScreen({
 
   useEffect(() => {
     if (phase === 'saved' && soundId !== null) {
-      navigation.replace('Processing', {
+      replaceScreen(navigation, 'Processing', {
         soundId,
         stopReason: stopReason ?? undefined,
       })

@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native'
+import { StackActions } from '@react-navigation/native'
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
 import { describe, expect, it } from 'vitest'
 
 import { createFakeServices } from '../../../dev/fakes/fakeServices'
@@ -24,6 +25,26 @@ describe('ImportScreen', () => {
     await waitFor(() =>
       expect(navigation.getCurrentRoute()?.name).toBe('Processing')
     )
+  })
+
+  it('imports a second file that arrives during decoding too', async () => {
+    const { app, navigation } = await renderImport({ taskDurationMs: 300 })
+    const value = { uri: 'file:///shared/Song.m4a', name: 'Song.m4a' }
+
+    act(() =>
+      navigation.dispatch(
+        StackActions.push('Import', { selection: { ok: true, value } })
+      )
+    )
+
+    await waitFor(() =>
+      expect(navigation.getRootState().routes.map(({ name }) => name)).toEqual([
+        'Library',
+        'Processing',
+        'Processing',
+      ])
+    )
+    expect(listTitles(app).sort()).toEqual(['Song', 'Toast'])
   })
 
   it.each([

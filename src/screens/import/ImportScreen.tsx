@@ -9,6 +9,7 @@ import {
   setStageState,
 } from '@/features/processing/processingProgress'
 import { processSound } from '@/features/processing/processSound'
+import { replaceScreen } from '@/navigation/replaceScreen'
 import type { ScreenProps } from '@/navigation/routes'
 
 import { ProcessingView } from '../processing/components/ProcessingView'
@@ -32,7 +33,7 @@ export function ImportScreen({
     }).then((result) => {
       if (result.ok) {
         void processSound(app, result.value)
-        navigation.replace('Processing', { soundId: result.value })
+        replaceScreen(navigation, 'Processing', { soundId: result.value })
       } else {
         setErrorCode(result.errorCode)
       }

@@ -8,6 +8,10 @@ const { pick, removePath } = vi.hoisted(() => ({
 }))
 
 vi.mock('./fileSystem', () => ({ fileSystem: { removePath } }))
+vi.mock('./sharedInbox', () => ({
+  removeAbandonedCopies: async () => {},
+  watchSharedInbox: () => {},
+}))
 vi.mock('@react-native-documents/picker', () => ({
   pick,
   types: {},
