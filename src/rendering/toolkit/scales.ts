@@ -36,3 +36,13 @@ export function formatTime(timeMs: number, texts: SceneTexts): string {
   const seconds = Math.round(timeMs / 1000)
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
 }
+
+/** Like `getTimeStepMs`, but no finer than `formatTime` resolves at `endMs`. */
+export function getLabelStepMs(
+  spanMs: number,
+  maxStepCount: number,
+  endMs: number
+): number {
+  const resolutionMs = endMs < 60_000 ? 100 : 1_000
+  return Math.max(resolutionMs, getTimeStepMs(spanMs, maxStepCount))
+}

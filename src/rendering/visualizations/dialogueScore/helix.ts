@@ -1,4 +1,4 @@
-import { clamp, lerp, smoothstep, TAU, type Vector3 } from '../../math'
+import { clamp, TAU, type Vector3 } from '../../math'
 import { integrateTrack, sampleTrack } from '../../toolkit/tracks'
 import type { BuildContext } from '../../visualization'
 
@@ -13,7 +13,10 @@ export const PLATE_HELIX_HEIGHT = 3.1
 /** Starts at the left edge and ends at the front right, where the scales are. */
 const PLATE_TURN_COUNT = 2.43
 const PLATE_START_ANGLE = -TAU / 4
-const STAFF_START_ANGLE = -3
+/** Starts at the back and ends at the front right, so neither end is edge-on. */
+const STAFF_TURN_COUNTS = { short: 1.6, long: 2.58 }
+const STAFF_START_ANGLE = -2.9
+const SHORT_SOUND_MS = 6_000
 const RIPPLE_COUNT = 17
 
 function createHelix(
@@ -35,12 +38,14 @@ function createHelix(
   }
 }
 
-/** Longer sounds wind more turns, and the widest turn is near the climax. */
+/** The widest turn is near the climax. */
 export function createStaffHelix({ sound }: BuildContext): Helix {
-  const logSeconds = Math.log10(sound.durationMs / 1000)
-  const turnCount = lerp(1.4, 3.2, smoothstep(-0.4, 2.8, logSeconds))
-  const height = 1.45 + 0.8 * turnCount
-  const widestProgress = clamp(sound.climaxMs / sound.durationMs, 0.32, 0.68)
+  const turnCount =
+    sound.durationMs < SHORT_SOUND_MS
+      ? STAFF_TURN_COUNTS.short
+      : STAFF_TURN_COUNTS.long
+  const height = 1.3 + 0.88 * turnCount
+  const widestProgress = clamp(sound.climaxMs / sound.durationMs, 0.4, 0.62)
   const skew = Math.log(0.5) / Math.log(widestProgress)
   return createHelix(
     (progress) => STAFF_START_ANGLE + TAU * turnCount * progress,

@@ -7,6 +7,7 @@ import type { Sculpture } from '../../scene'
 import { mergeGeometry } from '../../toolkit/geometry'
 import { createPath } from '../../toolkit/points'
 import type { BuildContext, Visualization } from '../../visualization'
+import { createFans } from './fan'
 import { createPlateHelix, createStaffHelix } from './helix'
 import { LANE_COUNT } from './lanes'
 import { createPlates } from './plates'
@@ -18,9 +19,13 @@ const PATH_POINT_COUNT = 400
 
 function buildGlowSculpture(context: BuildContext): Sculpture {
   const helix = createStaffHelix(context)
+  const playheadPath = createPath(PATH_POINT_COUNT, helix.getPosition)
   return {
     ...mergeGeometry(
-      { ribbons: [createStaff(context, helix)] },
+      {
+        ribbons: [createStaff(context, helix)],
+        planes: createFans(context, playheadPath),
+      },
       createPlumes(context, createStems(context, helix))
     ),
     view: {
@@ -29,9 +34,9 @@ function buildGlowSculpture(context: BuildContext): Sculpture {
       roll: 0,
       landscapeRoll: 1.25,
       distance: 8,
-      startZoom: 1.7,
+      startZoom: 1.25,
     },
-    playheadPath: createPath(PATH_POINT_COUNT, helix.getPosition),
+    playheadPath,
     fog: 0.5,
     previewGain: 0.012,
   }
@@ -45,11 +50,20 @@ function buildInstrumentSculpture(context: BuildContext): Sculpture {
   )
   return {
     ...createPlates(context, helix),
-    view: { yaw: 0, pitch: 0.08, roll: 0, distance: 12 },
+    view: {
+      yaw: 0,
+      pitch: 0.08,
+      roll: 0,
+      landscapeRoll: Math.PI / 2,
+      distance: 12,
+    },
     playheadPath: createPath(PATH_POINT_COUNT, helix.getPosition),
     fog: 0.36,
     previewGain: 0.06,
-    summary: context.texts('dialogueScore.summary', { count: turns.length }),
+    summary:
+      turns.length > 1
+        ? context.texts('dialogueScore.summary', { turnCount: turns.length })
+        : undefined,
   }
 }
 

@@ -6,26 +6,24 @@ import {
   createScaleLabel,
   INSTRUMENT_COLORS,
 } from '../../toolkit/instrumentStyle'
-import { formatTime, getTicks, getTimeStepMs } from '../../toolkit/scales'
+import { createPitchScale, type PitchScale } from '../../toolkit/pitchScale'
+import { formatTime, getLabelStepMs, getTicks } from '../../toolkit/scales'
 import type { BuildContext } from '../../visualization'
 import type { Helix } from './helix'
 import { getLanes, LANE_DIRECTIONS } from './lanes'
 import { AXIS_EXTENT, PLATE_HEIGHT } from './plateShader'
 
 const LEVEL_RANGE_DB = 40
-const DEFAULT_PITCH_HZ = 200
-const OCTAVE_COUNTS = { speech: 2, music: 4 }
-const LABEL_MARGIN = 10
-/** The resolution of `formatTime`. */
-const MIN_LABEL_STEP_MS = 100
-const HOME_DIRECTION: Vector3 = [0, 0, 1]
+/** In scene units, so that it turns with the helix in a landscape frame. */
+const LABEL_MARGIN = 0.17
+/** Shortened, so that a label hides before an orbit moves it over a plate. */
+const HOME_DIRECTION: Vector3 = [0, 0, 0.3]
 
 export interface Scales {
   /** dBFS at the outer edge of both plates. */
   maxLevelDb: number
-  /** The pitch at the middle of each lane's plate. */
-  centerPitchesHz: number[]
-  octaveCount: number
+  /** Indexed by lane. */
+  pitchScales: PitchScale[]
 }
 
 export function createScales(context: BuildContext): Scales {
@@ -33,11 +31,9 @@ export function createScales(context: BuildContext): Scales {
   const peakDb = features.levelRangeDb[1] - sound.frames.levelGainDb
   return {
     maxLevelDb: Math.min(0, 2 * Math.ceil(peakDb / 2 + 1)),
-    centerPitchesHz: getLanes(context).map(({ speakerIndex }) => {
-      const { medianPitchHz } = sound.speakers[speakerIndex]
-      return 20 * Math.round((medianPitchHz ?? DEFAULT_PITCH_HZ) / 20)
-    }),
-    octaveCount: OCTAVE_COUNTS[sound.hasSpeech ? 'speech' : 'music'],
+    pitchScales: getLanes(context).map(({ speakerIndex }) =>
+      createPitchScale(sound, speakerIndex)
+    ),
   }
 }
 
@@ -46,38 +42,36 @@ export function getLevelFraction(scales: Scales, levelDb: number): number {
   return clamp(1 + (levelDb - scales.maxLevelDb) / LEVEL_RANGE_DB)
 }
 
-/** The y of a pitch relative to the time axis, or 0 if it is off the plate. */
-export function getPitchY(
-  { centerPitchesHz, octaveCount }: Scales,
-  laneIndex: number,
-  pitchHz: number
-): number {
-  const offset = Math.log2(pitchHz / centerPitchesHz[laneIndex]) / octaveCount
-  if (Math.abs(offset) > 0.5) return 0
+/** The y, relative to the time axis, of `fraction` of a lane's pitch scale. */
+export function getPitchY(laneIndex: number, fraction: number): number {
   const centerY = LANE_DIRECTIONS[laneIndex] * (AXIS_EXTENT + PLATE_HEIGHT / 2)
-  return centerY + offset * PLATE_HEIGHT
+  return centerY + (fraction - 0.5) * PLATE_HEIGHT
 }
 
 function createPitchLabels(
-  { sound, texts }: BuildContext,
+  { sound, texts, budgetShare }: BuildContext,
   [x, y, z]: Vector3,
-  scales: Scales
+  { pitchScales }: Scales
 ): Label[] {
-  const pitchesHz = scales.centerPitchesHz.slice(0, sound.speakers.length)
-  return pitchesHz.flatMap((centerHz, laneIndex) =>
-    [-0.5, 0, 0.5].map((offset) => {
-      const value = centerHz * 2 ** (offset * scales.octaveCount)
-      return createScaleLabel(
-        texts('units.hertz', { value }),
-        [x, y + getPitchY(scales, laneIndex, value), z],
-        { align: 'right', offset: [-LABEL_MARGIN, 0], normal: HOME_DIRECTION }
+  return pitchScales
+    .slice(0, sound.speakers.length)
+    .flatMap((scale, laneIndex) =>
+      [1, 0, 0.5].map((fraction) =>
+        createScaleLabel(
+          texts('units.hertz', { value: scale.getPitchHz(fraction) }),
+          [
+            x - LABEL_MARGIN / budgetShare,
+            y + getPitchY(laneIndex, fraction),
+            z,
+          ],
+          { normal: HOME_DIRECTION }
+        )
       )
-    })
-  )
+    )
 }
 
 function createLevelLabels(
-  { texts }: BuildContext,
+  { texts, budgetShare }: BuildContext,
   [x, y, z]: Vector3,
   { maxLevelDb }: Scales
 ): Label[] {
@@ -86,8 +80,12 @@ function createLevelLabels(
       const value = maxLevelDb - (1 - fraction) * LEVEL_RANGE_DB
       return createScaleLabel(
         texts('units.decibels', { value }).replace('-', '−'),
-        [x, y + direction * (AXIS_EXTENT + fraction * PLATE_HEIGHT), z],
-        { align: 'left', offset: [LABEL_MARGIN, 0], normal: HOME_DIRECTION }
+        [
+          x + LABEL_MARGIN / budgetShare,
+          y + direction * (AXIS_EXTENT + fraction * PLATE_HEIGHT),
+          z,
+        ],
+        { normal: HOME_DIRECTION }
       )
     })
   )
@@ -105,10 +103,7 @@ export function createScaleLabels(
     ...createLevelLabels(context, helix.getPosition(1), scales),
   ]
   const maxCount = LABEL_BUDGET * budgetShare - valueLabels.length
-  const stepMs = Math.max(
-    MIN_LABEL_STEP_MS,
-    getTimeStepMs(sound.durationMs, maxCount)
-  )
+  const stepMs = getLabelStepMs(sound.durationMs, maxCount, sound.durationMs)
   const timeLabels = getTicks(stepMs, sound.durationMs - 1, stepMs).map(
     (timeMs) => {
       const progress = timeMs / sound.durationMs

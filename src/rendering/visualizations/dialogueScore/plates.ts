@@ -1,5 +1,5 @@
 /** The Instrument style: a helix of two opaque plates with true scales. */
-import { FRAME_HOP_MS, UNVOICED_PITCH_HZ } from '@/domain/frames'
+import { FRAME_HOP_MS } from '@/domain/frames'
 
 import { clamp, type Vector3 } from '../../math'
 import type { Geometry, Plane } from '../../primitives'
@@ -112,9 +112,9 @@ export function createPlates(context: BuildContext, helix: Helix): Geometry {
     const frame = Math.round(timeMs / FRAME_HOP_MS)
     const pitchHz = frames.pitchHz[Math.min(frame, frames.frameCount - 1)]
     const laneIndex = colors.getSpeakerIndex(timeMs)
-    return pitchHz === UNVOICED_PITCH_HZ || laneIndex >= LANE_COUNT
-      ? 0
-      : getPitchY(scales, laneIndex, pitchHz)
+    if (laneIndex >= LANE_COUNT) return 0
+    const fraction = scales.pitchScales[laneIndex].getFraction(pitchHz)
+    return fraction === null ? 0 : getPitchY(laneIndex, fraction)
   }
 
   function getBarLineX(facet: number): number {

@@ -1,4 +1,5 @@
 /** The geometry of the stems: filaments, tips, note heads and dust. */
+import { lerp } from '../../math'
 import type { Geometry } from '../../primitives'
 import {
   createRibbonBuilder,
@@ -22,20 +23,24 @@ const DUST_SPREAD = 0.13
 
 function addFilament(
   ribbons: RibbonBuilder,
-  { colors }: BuildContext,
+  { colors, budgetShare }: BuildContext,
   stem: Stem,
   isAccented: boolean
 ): void {
   const { lane, timeMs, hueShift, isNote } = stem
-  const gain = (isAccented || isNote ? 1.7 : 0.5) * (0.25 + stem.intensity)
+  // A layer halves the stem count, so each stem carries more light.
+  const gain =
+    ((isAccented || isNote ? 2 : 0.6) * (0.35 + stem.intensity)) / budgetShare
   const halfWidth = 0.75 + 0.65 * stem.size
+  const rootHueShift = lerp(lane.hueShift, hueShift, 0.6) - 1.3
+  const tipHueShift = hueShift + 0.95
   const fractions = isNote ? NOTE_FRACTIONS : STEM_FRACTIONS
   for (let i = 0; i < fractions.length; i++) {
     const fraction = Math.min(1, fractions[i])
     const point = getStemPoint(stem, fractions[i])
     const color = colors.getColor(
       lane.speakerIndex,
-      hueShift - 1.4 + 2.3 * fraction * fraction,
+      lerp(rootHueShift, tipHueShift, fraction * fraction),
       gain * (0.3 + 1.1 * fraction ** 3)
     )
     const birthMs = timeMs + GROWTH_MS * fractions[i]

@@ -49,7 +49,7 @@ function addLines(
           line === 0 ? 1.5 : 1.2,
           packColor(
             tint,
-            (line === 0 ? 1.9 : 0.62) * (0.2 + 0.8 * smoothstep(0, 1, spread))
+            (line === 0 ? 2.2 : 0.75) * (0.2 + 0.8 * smoothstep(0, 1, spread))
           ),
           ALWAYS_VISIBLE_MS
         )

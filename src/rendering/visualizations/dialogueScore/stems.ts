@@ -1,17 +1,17 @@
 /** Stems sample the sound at equal steps; a syllable becomes one plume. */
-import { smoothstep, type Vector3 } from '../../math'
-import { sampleTrack } from '../../toolkit/tracks'
+import { lerp, smoothstep, TAU, type Vector3 } from '../../math'
+import { createRandom } from '../../toolkit/random'
+import { getMean, sampleTrack, type Track } from '../../toolkit/tracks'
 import type { BuildContext } from '../../visualization'
 import type { Helix } from './helix'
-import { createLaneSelector, type Lane } from './lanes'
+import { getLanes, getLaneShares, type Lane } from './lanes'
 import { STAFF_GAP } from './staff'
 
-/** Candidates below `MIN_LOUDNESS` are dropped. */
-const CANDIDATE_COUNT = 2_000
-const MAX_STEM_COUNT = 1_150
-const MIN_LOUDNESS = 0.08
-const MAX_LENGTH = 0.5
-const DETAIL_SIGMA = 1 / 1300
+/** Times the squared turn count: a short helix is drawn larger, with fewer stems. */
+const STEP_DENSITY = 330
+const MAX_STEM_COUNT = 1_200
+const MIN_ENVELOPE = 0.1
+const MAX_LENGTH = 0.54
 /** A note is the longest stem among this many neighbors on each side. */
 const NOTE_RADIUS = 7
 
@@ -51,68 +51,102 @@ export function getStemPoint(stem: Stem, fraction: number): Vector3 {
 }
 
 function markNotes(stems: Stem[]): void {
-  const radius = NOTE_RADIUS
   stems.forEach((stem, index) => {
-    const last = Math.min(stems.length - 1, index + radius)
+    const last = Math.min(stems.length - 1, index + NOTE_RADIUS)
     let isLongest = stem.length > 0.3 * MAX_LENGTH
-    for (let i = Math.max(0, index - radius); isLongest && i <= last; i++) {
+    for (
+      let i = Math.max(0, index - NOTE_RADIUS);
+      isLongest && i <= last;
+      i++
+    ) {
       isLongest = i === index || stems[i].length < stem.length
     }
     stem.isNote = isLongest
   })
 }
 
-export function createStems(context: BuildContext, helix: Helix): Stem[] {
-  const { sound, features, budgetShare, getPropertyTrack } = context
-  const selectLane = createLaneSelector(context)
-  const loudness = features.getTrack('rmsDb', DETAIL_SIGMA)
-  const height = getPropertyTrack('height', DETAIL_SIGMA)
-  const size = getPropertyTrack('size', DETAIL_SIGMA)
-  const intensity = getPropertyTrack('intensity', DETAIL_SIGMA)
-  const hue = getPropertyTrack('hue', 1 / 300)
-  const turbulence = getPropertyTrack('turbulence', 1 / 300)
-  const twist = getPropertyTrack('twist', 1 / 220)
+/** In [0, 1]: how much of a stem's length the lane has at each time. */
+function getEnvelope(context: BuildContext, laneShare: Track): Track {
+  const loudness = context.features.getTrack('rmsDb', getDetailSigma(context))
+  return laneShare.map(
+    (share, i) =>
+      smoothstep(0.3, 0.58, share) * smoothstep(0.03, 0.3, loudness[i])
+  )
+}
 
-  function isAudible(progress: number): boolean {
-    return sampleTrack(loudness, progress) > MIN_LOUDNESS
-  }
+/** Long sounds are smoothed more, because their syllables are unresolved. */
+function getDetailSigma({ sound }: BuildContext): number {
+  return lerp(1 / 1300, 1 / 380, smoothstep(40_000, 200_000, sound.durationMs))
+}
 
-  function createStem(progress: number, lane: Lane): Stem {
+function createLaneStems(
+  context: BuildContext,
+  helix: Helix,
+  lane: Lane,
+  envelope: Track,
+  stepCount: number
+): Stem[] {
+  const { sound, getPropertyTrack } = context
+  const sigma = getDetailSigma(context)
+  const height = getPropertyTrack('height', sigma)
+  const size = getPropertyTrack('size', sigma)
+  const intensity = getPropertyTrack('intensity', sigma)
+  const hue = getPropertyTrack('hue', 8 * sigma)
+  const turbulence = getPropertyTrack('turbulence', 4 * sigma)
+  const twist = getPropertyTrack('twist', 8 * sigma)
+  const random = createRandom(context.seed)
+  // Uneven lengths keep the stems of a short or sustained sound apart.
+  const unevenness = lerp(0.4, 0.1, smoothstep(0, 12_000, sound.durationMs))
+
+  // The plumes of a sound that is loud throughout would fill the next turn.
+  const maxLength =
+    MAX_LENGTH * lerp(1, 0.76, smoothstep(0.45, 0.7, getMean(height)))
+
+  const stems: Stem[] = []
+  for (let step = 0; step < stepCount; step++) {
+    const progress = (step + 0.5) / stepCount
+    const share = sampleTrack(envelope, progress)
+    if (share < MIN_ENVELOPE) continue
     const angle = helix.getAngle(progress)
     const bend = sampleTrack(twist, progress) - 0.5
-    const gate = smoothstep(0, 0.3, sampleTrack(loudness, progress))
-    return {
+    const rise = 0.2 + 0.8 * sampleTrack(height, progress) ** 1.4
+    stems.push({
       lane,
       timeMs: progress * sound.durationMs,
       root: helix.getPosition(progress),
       sin: Math.sin(angle),
       cos: Math.cos(angle),
-      length:
-        MAX_LENGTH *
-        gate *
-        (0.12 + 0.88 * sampleTrack(height, progress) ** 1.4),
-      flare: 0.26 + 0.25 * bend,
-      sweep: 0.34 + 0.75 * bend,
+      length: maxLength * share * rise * (1 - unevenness * random() ** 2),
+      flare: 0.24 + 0.2 * bend,
+      sweep: 0.32 + 0.7 * bend,
       wave: 0.2 * sampleTrack(turbulence, progress),
       size: sampleTrack(size, progress),
       intensity: sampleTrack(intensity, progress),
-      hueShift: lane.hueShift + 0.9 * (sampleTrack(hue, progress) - 0.4),
+      hueShift: lane.hueShift + 2.5 * (sampleTrack(hue, progress) - 0.55),
       isNote: false,
-    }
-  }
-
-  const audibleShare =
-    loudness.filter((value) => value > MIN_LOUDNESS).length / loudness.length
-  const count = Math.floor(
-    budgetShare ** 1.15 *
-      Math.min(CANDIDATE_COUNT, MAX_STEM_COUNT / audibleShare)
-  )
-  const stems: Stem[] = []
-  for (let i = 0; i < count; i++) {
-    const progress = (i + 0.5) / count
-    const lane = selectLane(progress)
-    if (lane && isAudible(progress)) stems.push(createStem(progress, lane))
+    })
   }
   markNotes(stems)
   return stems
+}
+
+export function createStems(context: BuildContext, helix: Helix): Stem[] {
+  const lanes = getLanes(context)
+  const envelopes = getLaneShares(context).map((share) =>
+    getEnvelope(context, share)
+  )
+  const stemsPerStep = envelopes.reduce(
+    (sum, envelope) =>
+      sum + getMean(envelope.map((value) => Number(value >= MIN_ENVELOPE))),
+    0
+  )
+  const turnCount = (helix.getAngle(1) - helix.getAngle(0)) / TAU
+  // With a layer, the staff keeps more than half of its points.
+  const stepCount = Math.floor(
+    context.budgetShare ** 1.2 *
+      Math.min(STEP_DENSITY * turnCount ** 2, MAX_STEM_COUNT / stemsPerStep)
+  )
+  return lanes.flatMap((lane, i) =>
+    createLaneStems(context, helix, lane, envelopes[i], stepCount)
+  )
 }

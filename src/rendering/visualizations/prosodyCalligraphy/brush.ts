@@ -8,7 +8,7 @@ import type { RibbonBuilder, SpriteBuilder } from '../../toolkit/points'
 import type { BuildContext } from '../../visualization'
 
 /** Converts scene units to the nominal pixels of ribbon widths. */
-const PIXELS_PER_UNIT = 290
+const PIXELS_PER_UNIT = 255
 const HAIRLINE_HALF_WIDTH = 0.55
 const MAX_DROPLETS_PER_POINT = 6
 const SPATTER_DELAY_MS = 160
@@ -74,10 +74,10 @@ export function addStroke(
         HAIRLINE_HALF_WIDTH + spacing * fill,
         colors.getColor(
           point.speakerIndex,
-          point.hueShift + 0.7 - 1.55 * dryness + 0.55 * offset,
+          point.hueShift + 0.55 - 1.5 * dryness + 0.55 * offset,
           point.intensity *
             overlap *
-            (0.4 + 1.75 * (1 - dryness) ** 2) *
+            (0.52 + 1.3 * (1 - dryness) ** 2) *
             (1 + 0.3 * wander)
         ),
         point.timeMs
@@ -115,7 +115,7 @@ export function addSpatter(
           5 * flight * (point.y - before.y) +
           scatter * (random() - random()),
         point.z + scatter * (random() - random()),
-        1.2 + (1 + 45 * nibLength) * random() ** 6,
+        1.2 + (1 + 25 * nibLength) * random() ** 6,
         colors.getColor(
           point.speakerIndex,
           point.hueShift + 0.7,

@@ -4,7 +4,7 @@ import {
   createSpeakerClocks,
   type SpeakerClock,
 } from '../../toolkit/speakerClocks'
-import { sampleTrack, type Track } from '../../toolkit/tracks'
+import { TRACK_LENGTH } from '../../toolkit/tracks'
 import type { BuildContext } from '../../visualization'
 
 export const SPEAKER_LIMIT = 2
@@ -21,6 +21,8 @@ export interface Slot {
   tier: number
   /** -1 left of the center, 1 right of it, and 0 for the center. */
   side: number
+  /** Relative to the speaker's other columns: its share of their time. */
+  weight: number
 }
 
 export interface Column extends Slot {
@@ -32,16 +34,16 @@ export interface Column extends Slot {
 
 /** In writing order. */
 const SCROLL_SLOTS: Slot[] = [
-  { tier: 0, side: 0 },
-  { tier: 1, side: 1 },
-  { tier: 1, side: -1 },
-  { tier: 2, side: -1 },
-  { tier: 2, side: 1 },
+  { tier: 0, side: 0, weight: 4 },
+  { tier: 1, side: 1, weight: 3 },
+  { tier: 1, side: -1, weight: 3 },
+  { tier: 2, side: -1, weight: 1 },
+  { tier: 2, side: 1, weight: 1 },
 ]
 
 const PANEL_SLOTS: Slot[] = [
-  { tier: 0, side: -1 },
-  { tier: 1, side: 1 },
+  { tier: 0, side: -1, weight: 1 },
+  { tier: 1, side: 1, weight: 1 },
 ]
 
 function getSlots({ sound, style }: BuildContext, clockCount: number): Slot[] {
@@ -49,6 +51,16 @@ function getSlots({ sound, style }: BuildContext, clockCount: number): Slot[] {
   if (sound.durationMs >= FIVE_COLUMNS_MS) return SCROLL_SLOTS
   const isBrief = sound.durationMs < THREE_COLUMNS_MS && clockCount === 1
   return SCROLL_SLOTS.slice(0, isBrief ? 1 : 3)
+}
+
+function divideClock(clock: SpeakerClock, slots: Slot[]): Column[] {
+  const totalWeight = slots.reduce((sum, slot) => sum + slot.weight, 0)
+  let usedWeight = 0
+  return slots.map((slot) => {
+    const start = usedWeight / totalWeight
+    usedWeight += slot.weight
+    return { ...slot, clock, start, end: usedWeight / totalWeight }
+  })
 }
 
 /** Neighboring tiers alternate between the speakers. */
@@ -60,30 +72,25 @@ export function createColumns(context: BuildContext): Column[] {
   if (clocks[0].share < MIN_CENTER_SHARE * (clocks[1]?.share ?? 0)) {
     clocks.reverse()
   }
+  const slots = getSlots(context, clocks.length)
   return clocks.flatMap((clock, clockIndex) =>
-    getSlots(context, clocks.length)
-      .filter(({ tier }) => tier % clocks.length === clockIndex)
-      .map((slot, i, { length }) => ({
-        ...slot,
-        clock,
-        start: i / length,
-        end: (i + 1) / length,
-      }))
+    divideClock(
+      clock,
+      slots.filter(({ tier }) => tier % clocks.length === clockIndex)
+    )
   )
 }
 
 /** The time in the sound at `fraction` of the way down a column. */
 export function getColumnTimeMs(column: Column, fraction: number): number {
-  return column.clock.getTimeMs(lerp(column.start, column.end, fraction))
+  // Between two entries, the clock would interpolate across another's turn.
+  const lastIndex = TRACK_LENGTH - 1
+  const index = Math.round(lastIndex * lerp(column.start, column.end, fraction))
+  return column.clock.getTimeMs(index / lastIndex)
 }
 
 /** The inverse of `getColumnTimeMs`; outside [0, 1] for another column's time. */
 export function getColumnFraction(column: Column, timeMs: number): number {
   const { clock, start, end } = column
   return (clock.getProgress(timeMs) - start) / (end - start)
-}
-
-/** Samples a track of the whole sound at each of `progresses`. */
-export function selectValues(track: Track, progresses: Track): Track {
-  return progresses.map((progress) => sampleTrack(track, progress))
 }

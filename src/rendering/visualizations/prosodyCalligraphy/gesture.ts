@@ -15,9 +15,9 @@ interface Band {
 }
 
 const BANDS: Band[] = [
-  { frequency: 0.45, gain: 0.46, rotation: -0.5 },
+  { frequency: 0.45, gain: 0.44, rotation: -0.25 },
   { frequency: 1, gain: 0.74, rotation: 1 },
-  { frequency: 1.9, gain: 0.13, rotation: -1 },
+  { frequency: 1.9, gain: 0.1, rotation: 1 },
 ]
 /** The demodulation window of a band, in periods. */
 const WINDOW_PERIODS = 0.42

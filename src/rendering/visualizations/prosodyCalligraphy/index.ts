@@ -15,12 +15,14 @@ import {
 import { createRandom } from '../../toolkit/random'
 import type { BuildContext, Visualization } from '../../visualization'
 import { addBristles, addSpatter, addStroke } from './brush'
+import { createBrushTips } from './brushTip'
 import { createColumns, getColumnFraction, SPEAKER_LIMIT } from './columns'
+import { getHandwriting } from './handwriting'
 import { getPanelLayout, getScrollLayout } from './layout'
 import { createPanel } from './panels'
 import { createScript, type Script } from './script'
 
-const DROPLET_COUNTS = { glow: 1_500, instrument: 300 }
+const DROPLETS_PER_COLUMN = { glow: 300, instrument: 60 }
 const STREAKS_PER_LOOP = 3
 const PATH_POINT_COUNT = 3_000
 
@@ -32,9 +34,15 @@ const VIEWS: Record<'glow' | 'instrument', HomeView> = {
     roll: 0,
     landscapeRoll: Math.PI / 2,
     distance: 9,
-    startZoom: 1.15,
+    startZoom: 1.1,
   },
-  instrument: { yaw: 0, pitch: 0.06, roll: 0, distance: 14 },
+  instrument: {
+    yaw: 0,
+    pitch: 0.06,
+    roll: 0,
+    landscapeRoll: Math.PI / 2,
+    distance: 14,
+  },
 }
 
 function createInk(context: BuildContext, scripts: Script[]): Geometry {
@@ -42,7 +50,7 @@ function createInk(context: BuildContext, scripts: Script[]): Geometry {
   const random = createRandom(context.seed)
   const ribbons = createRibbonBuilder()
   const sprites = createSpriteBuilder()
-  const dropletCount = (DROPLET_COUNTS[style] * budgetShare) / 5
+  const dropletCount = DROPLETS_PER_COLUMN[style] * budgetShare
   let loopCount = 0
   for (const { layout, points } of scripts) {
     addStroke(ribbons, context, points, layout.tuftCount, random)
@@ -91,26 +99,32 @@ function createBrushPath(
 
 function buildSculpture(context: BuildContext): Sculpture {
   const isGlow = context.style === 'glow'
+  const handwriting = getHandwriting(context)
   const columns = createColumns(context)
   const scripts = columns.map((column) =>
     createScript(
       context,
+      handwriting,
       column,
       isGlow
-        ? getScrollLayout(context, column, columns.length)
-        : getPanelLayout(context, column)
+        ? getScrollLayout(context, handwriting, column, columns.length)
+        : getPanelLayout(context, handwriting, column)
     )
   )
-  const panels = isGlow
-    ? []
+  const playheadPath = createBrushPath(context, scripts)
+  const styleParts = isGlow
+    ? [{ planes: createBrushTips(context, playheadPath) }]
     : columns.map((column) => createPanel(context, column))
-  const count = scripts.reduce((sum, script) => sum + script.strokeCount, 0)
+  const strokeCount = scripts.reduce(
+    (sum, script) => sum + script.strokeCount,
+    0
+  )
   return {
-    ...mergeGeometry(createInk(context, scripts), ...panels),
+    ...mergeGeometry(createInk(context, scripts), ...styleParts),
     view: VIEWS[context.style],
-    playheadPath: createBrushPath(context, scripts),
-    previewGain: 0.016,
-    summary: context.texts('prosodyCalligraphy.summary', { count }),
+    playheadPath,
+    previewGain: 0.022,
+    summary: context.texts('prosodyCalligraphy.summary', { strokeCount }),
   }
 }
 

@@ -1,10 +1,10 @@
-/** The size and position of each column, and the handwriting of the sound. */
-import { estimatePercentiles } from '@/analysis/statistics'
-
-import { lerp, smoothstep, type Vector3 } from '../../math'
+/** The size and position of each column. */
+import type { Vector3 } from '../../math'
 import type { PlateLayout } from '../../toolkit/instrument'
+import { sampleTrack } from '../../toolkit/tracks'
 import type { BuildContext } from '../../visualization'
 import type { Column } from './columns'
+import type { Handwriting } from './handwriting'
 
 export interface ColumnLayout {
   /** The center line of the script, from 0 at the top to 1 at the bottom. */
@@ -13,8 +13,6 @@ export interface ColumnLayout {
   reach: number
   /** The half-width of the brush at full pressure. */
   brushWidth: number
-  /** The rise of a stroke per unit of its travel to the right. */
-  slant: number
   loopCount: number
   tuftCount: number
   pointCount: number
@@ -24,49 +22,35 @@ export interface ColumnLayout {
 /** Indexed by tier. The position is the right column's; the left one mirrors it. */
 // prettier-ignore
 const TIERS = [
-  { x: 0,    y: 0,     z: 0,    height: 3.8, bow: 0,    reach: 0.42,  brushWidth: 0.125, loopCount: 7,   tuftCount: 10, pointCount: 440 },
-  { x: 0.66, y: 0.42,  z: -0.7, height: 2.4, bow: 0.18, reach: 0.22,  brushWidth: 0.07,  loopCount: 7.5, tuftCount: 6,  pointCount: 400 },
-  { x: 0.72, y: -1.36, z: 0.6,  height: 0.9, bow: 0.04, reach: 0.125, brushWidth: 0.036, loopCount: 5,   tuftCount: 4,  pointCount: 240 },
+  { x: 0,    y: 0,     z: 0.15, height: 4.2, bow: 0,    reach: 0.42,  brushWidth: 0.14,  loopCount: 7,   tuftCount: 10, pointCount: 440 },
+  { x: 0.74, y: 0.52,  z: -0.3, height: 2.6, bow: 0.18, reach: 0.22,  brushWidth: 0.08,  loopCount: 7.5, tuftCount: 6,  pointCount: 400 },
+  { x: 0.74, y: -1.5 , z: 0.7,  height: 0.9, bow: 0.04, reach: 0.125, brushWidth: 0.036, loopCount: 5,   tuftCount: 4,  pointCount: 240 },
 ]
 /** Indexed by tier. One speaker's columns need more contrast than two speakers'. */
-const HUE_SHIFTS = { solo: [0, -1.1, 0.3], dialogue: [-0.1, 0.65, -0.45] }
-/** The amplitude of the S-curve that all columns follow. */
+const HUE_SHIFTS = { solo: [0.15, -0.85, 0.2], dialogue: [0.1, 0.65, -0.45] }
+/** The amplitude of `Handwriting.sway`. */
 const SWAY = 0.1
 /** Enlarges a column that has no neighbors. */
 const LONE_SCALE = 1.6
 
 export const PANEL_HEIGHT = 3.6
 const PANEL_WIDTH = 1.02
-const PANEL_GAP = 0.3
+const PANEL_GAP = 0.32
 const PANEL_FOLD = 0.24
 /** The share of a panel's width behind the script; the rest plots the pitch. */
 export const SCRIPT_SHARE = 0.66
 
-/** Higher voices slant more, and faster sounds write more loops. */
-function getHandwriting({ sound, features }: BuildContext): {
-  slant: number
-  density: number
-} {
-  const [median] = estimatePercentiles(features.getLogPitchTrack(), [0.5])
-  const onsetsPerSecond = (1000 * sound.onsetsMs.length) / sound.durationMs
-  return {
-    slant: lerp(0.2, 0.6, smoothstep(6.5, 8.3, median)),
-    density: lerp(0.8, 1.15, smoothstep(1, 6, onsetsPerSecond)),
-  }
-}
-
 /** The Glow style: a large center column, with smaller ones staggered around it. */
 export function getScrollLayout(
   context: BuildContext,
+  { density, stagger, sway }: Handwriting,
   { tier, side }: Column,
   columnCount: number
 ): ColumnLayout {
   const { x, y, z, height, bow, ...script } = TIERS[tier]
-  const { slant, density } = getHandwriting(context)
   const scale = columnCount === 1 ? LONE_SCALE : 1
   const isSolo = context.sound.speakers.length === 1
   return {
-    slant,
     reach: scale * script.reach,
     brushWidth: scale * script.brushWidth,
     loopCount: (density * script.loopCount) / scale,
@@ -76,9 +60,10 @@ export function getScrollLayout(
     pointCount: Math.floor(script.pointCount * context.budgetShare ** 0.5),
     hueShift: HUE_SHIFTS[isSolo ? 'solo' : 'dialogue'][tier],
     getSpinePoint(fraction) {
-      const spineY = side * y + height * (0.5 - fraction)
+      const spineY = stagger * side * y + height * (0.5 - fraction)
       const spineX = side * (x + bow * Math.sin(Math.PI * fraction))
-      return [spineX - SWAY * Math.sin(1.7 * spineY), spineY, side * z]
+      const drift = SWAY * sampleTrack(sway, 0.5 - spineY / TIERS[0].height)
+      return [spineX + drift, spineY, z]
     },
   }
 }
@@ -104,19 +89,18 @@ export function getPanel({ side }: Column): PlateLayout {
 /** The script hangs in front of its panel, level with the panel's time scale. */
 export function getPanelLayout(
   context: BuildContext,
+  { density }: Handwriting,
   column: Column
 ): ColumnLayout {
   const { origin, xAxis } = getPanel(column)
-  const { slant, density } = getHandwriting(context)
   const x = (SCRIPT_SHARE * PANEL_WIDTH) / 2
   return {
-    slant,
-    reach: 0.25,
+    reach: 0.215,
     brushWidth: 0.062,
     loopCount: 12 * density,
     tuftCount: Math.floor(7 * context.budgetShare ** 0.5),
     pointCount: Math.floor(640 * context.budgetShare ** 0.5),
-    hueShift: 0,
+    hueShift: 0.2,
     getSpinePoint: (fraction) => [
       origin[0] + x * xAxis[0],
       origin[1] - fraction * PANEL_HEIGHT,

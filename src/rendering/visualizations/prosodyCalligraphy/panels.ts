@@ -1,7 +1,6 @@
 /** The plate behind a column, with the speaker's times and measured pitch. */
-import { FRAME_HOP_MS, UNVOICED_PITCH_HZ } from '@/domain/frames'
+import { FRAME_HOP_MS } from '@/domain/frames'
 
-import { clamp } from '../../math'
 import type { Geometry, Label, Plane, Sprites } from '../../primitives'
 import { getPlatePoint, type PlateLayout } from '../../toolkit/instrument'
 import {
@@ -9,8 +8,9 @@ import {
   INSTRUMENT_COLORS,
   INSTRUMENT_PAINTS,
 } from '../../toolkit/instrumentStyle'
+import { createPitchScale, type PitchScale } from '../../toolkit/pitchScale'
 import { createSpriteBuilder } from '../../toolkit/points'
-import { formatTime, getTicks, getTimeStepMs } from '../../toolkit/scales'
+import { formatTime, getLabelStepMs, getTicks } from '../../toolkit/scales'
 import {
   createRectangle,
   createStroke,
@@ -21,11 +21,9 @@ import { getColumnFraction, getColumnTimeMs, type Column } from './columns'
 import { getPanel, SCRIPT_SHARE } from './layout'
 
 const PITCH_DOT_COUNT = 1_100
-const DEFAULT_PITCH_HZ = 200
-const OCTAVE_COUNTS = { speech: 2, music: 4 }
 const MAX_TIME_LABEL_COUNT = 12
-/** The resolution of `formatTime`. */
-const MIN_LABEL_STEP_MS = 100
+/** Fractions of the panel, so that they turn with it in a landscape frame. */
+const LABEL_MARGINS = { time: 0.12, pitch: 0.027, title: 0.066 }
 /** Across the pitch scale. */
 const PITCH_TICKS = [0, 0.5, 1]
 
@@ -33,11 +31,6 @@ interface TimeTick {
   timeMs: number
   /** From 0 at the top of the column to 1 at the bottom. */
   fraction: number
-}
-
-interface PitchScale {
-  centerHz: number
-  octaveCount: number
 }
 
 /** Round times within the column, which skips the other speakers' turns. */
@@ -97,7 +90,7 @@ function createPlate(
 function createPitchDots(
   { sound, colors, budgetShare }: BuildContext,
   column: Column,
-  { centerHz, octaveCount }: PitchScale
+  scale: PitchScale
 ): Sprites {
   const panel = getPanel(column)
   const dots = createSpriteBuilder()
@@ -106,9 +99,8 @@ function createPitchDots(
   for (let i = 0; i < count; i++) {
     const timeMs = getColumnTimeMs(column, i / count)
     const pitchHz = sound.frames.pitchHz[Math.floor(timeMs / FRAME_HOP_MS)]
-    if (pitchHz === UNVOICED_PITCH_HZ) continue
-    const fraction = 0.5 + Math.log2(pitchHz / centerHz) / octaveCount
-    if (fraction !== clamp(fraction)) continue
+    const fraction = scale.getFraction(pitchHz)
+    if (fraction === null) continue
     const point = getPlatePoint(panel, getAcross(fraction), i / count)
     dots.addPoint(point[0], point[1], point[2], 2, color, timeMs)
   }
@@ -116,21 +108,25 @@ function createPitchDots(
 }
 
 function createPitchLabels(
-  { texts }: BuildContext,
+  { texts, budgetShare }: BuildContext,
   panel: PlateLayout,
-  { centerHz, octaveCount }: PitchScale
+  scale: PitchScale
 ): Label[] {
   return [
     createScaleLabel(
       texts('plates.pitch'),
-      getPlatePoint(panel, getAcross(0.5), 0),
-      { offset: [0, -40], color: INSTRUMENT_COLORS.title }
+      getPlatePoint(panel, getAcross(0.5), -LABEL_MARGINS.title / budgetShare),
+      { color: INSTRUMENT_COLORS.title }
     ),
     ...PITCH_TICKS.map((fraction) =>
       createScaleLabel(
-        String(centerHz * 2 ** ((fraction - 0.5) * octaveCount)),
-        getPlatePoint(panel, getAcross(fraction), 0),
-        { offset: [0, -16], size: 13 }
+        String(scale.getPitchHz(fraction)),
+        getPlatePoint(
+          panel,
+          getAcross(fraction),
+          -LABEL_MARGINS.pitch / budgetShare
+        ),
+        { size: 13 }
       )
     ),
   ]
@@ -139,15 +135,11 @@ function createPitchLabels(
 export function createPanel(context: BuildContext, column: Column): Geometry {
   const { sound, texts, budgetShare } = context
   const panel = getPanel(column)
-  const { medianPitchHz } = sound.speakers[column.clock.speakerIndex]
-  const scale = {
-    centerHz: 20 * Math.round((medianPitchHz ?? DEFAULT_PITCH_HZ) / 20),
-    octaveCount: OCTAVE_COUNTS[sound.hasSpeech ? 'speech' : 'music'],
-  }
+  const scale = createPitchScale(sound, column.clock.speakerIndex)
   const labelCount = MAX_TIME_LABEL_COUNT * budgetShare
   const ownMs =
     sound.durationMs * column.clock.share * (column.end - column.start)
-  const stepMs = Math.max(MIN_LABEL_STEP_MS, getTimeStepMs(ownMs, labelCount))
+  const stepMs = getLabelStepMs(ownMs, labelCount, sound.durationMs)
   const ticks = getTimeTicks(context, column, stepMs)
   const stride = Math.ceil(ticks.length / labelCount)
   const timeLabels = ticks
@@ -155,8 +147,12 @@ export function createPanel(context: BuildContext, column: Column): Geometry {
     .map(({ timeMs, fraction }) =>
       createScaleLabel(
         formatTime(timeMs, texts),
-        getPlatePoint(panel, 0, fraction),
-        { align: 'right', offset: [-7, 0], size: 13 }
+        getPlatePoint(
+          panel,
+          -LABEL_MARGINS.time / budgetShare ** 0.5,
+          fraction
+        ),
+        { size: 13 }
       )
     )
   return {

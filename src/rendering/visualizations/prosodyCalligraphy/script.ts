@@ -1,16 +1,15 @@
 /** The path and pressure of the brush down one column. */
 import { clamp, lerp, smoothstep } from '../../math'
-import { smoothTrack, type Track } from '../../toolkit/tracks'
+import { sampleTrack, smoothTrack, type Track } from '../../toolkit/tracks'
 import type { BuildContext } from '../../visualization'
 import type { BrushPoint } from './brush'
-import { getColumnTimeMs, selectValues, type Column } from './columns'
+import { getColumnTimeMs, type Column } from './columns'
 import { createGesture } from './gesture'
+import type { Handwriting } from './handwriting'
 import type { ColumnLayout } from './layout'
 
 /** Radians from the x axis, before twist. */
 const NIB_ANGLE = -0.75
-/** The vertical extent of a loop, relative to its horizontal extent. */
-const LOOP_ASPECT = 0.62
 const PROPERTY_SIGMA = 1 / 1000
 
 export interface Script {
@@ -44,6 +43,7 @@ function createDryness(bounds: number[], pointCount: number): Track {
 
 export function createScript(
   { sound, features, getPropertyTrack }: BuildContext,
+  { slant, roundness }: Handwriting,
   column: Column,
   layout: ColumnLayout
 ): Script {
@@ -54,7 +54,8 @@ export function createScript(
 
   /** `sigma` is in loops. */
   function selectSmoothed(track: Track, sigma: number): Track {
-    return smoothTrack(selectValues(track, progresses), sigma / loopCount)
+    const values = progresses.map((progress) => sampleTrack(track, progress))
+    return smoothTrack(values, sigma / loopCount)
   }
 
   const loudness = selectSmoothed(features.getTrack('rmsDb'), 0.04)
@@ -104,7 +105,7 @@ export function createScript(
     const nibLength = layout.brushWidth * pressure[i] * taper
     return {
       x: spine[0] + swing,
-      y: spine[1] + layout.slant * swing + LOOP_ASPECT * lift,
+      y: spine[1] + slant * swing + roundness * lift,
       z: spine[2] + 0.8 * lift,
       nibX: nibLength * Math.cos(nibAngle),
       nibY: nibLength * Math.sin(nibAngle),
