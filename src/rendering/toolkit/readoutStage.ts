@@ -27,10 +27,10 @@ export const READOUT_VIEW: HomeView = {
 
 /** Lengths are relative to the radius of the floor dial. */
 const PLATE_WIDTH = 0.46
-const READOUT_WIDTH = 0.88
-const PLATE_HEIGHT = 0.8
-const PLATE_GAP = 0.1
-const PLATE_DROP = 0.62
+const READOUT_WIDTH = 0.94
+const PLATE_HEIGHT = 0.95
+const PLATE_GAP = 0.07
+const PLATE_DROP = 0.68
 const BAR_INSET = 0.05
 const MIN_ROW_COUNT = 3
 /** More would be closer than a pixel on the short plate. */

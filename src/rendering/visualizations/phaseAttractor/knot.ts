@@ -78,7 +78,7 @@ export function createKnot(
     for (let i = 0; i < pointCount; i++) {
       const angle = phase + step * i
       if (frequency === order) {
-        points[3 * i + 2] = (0.25 + radius) * Math.cos(angle)
+        points[3 * i + 2] = (0.34 + radius) * Math.cos(angle)
       } else {
         points[3 * i] += radius * Math.sin(angle)
         points[3 * i + 1] += radius * Math.cos(angle)

@@ -12,7 +12,7 @@ import {
   setMeshPoint,
 } from '../../toolkit/points'
 import type { SpeakerClock } from '../../toolkit/speakerClocks'
-import { integrateTrack, sampleTrack } from '../../toolkit/tracks'
+import { sampleTrack } from '../../toolkit/tracks'
 import type { BuildContext } from '../../visualization'
 import { createKnot, findTip, type Form } from './knot'
 import type { Harmonic } from './waveform'
@@ -103,21 +103,20 @@ function createLoopLayout(
     getPropertyTrack('twist', sigma),
     getPropertyTrack('turbulence', sigma),
   ].map(clock.selectTrack)
-  const growth = integrateTrack(size.map((value) => 0.1 + value))
-  const turn = integrateTrack(twist.map((value) => 4 * value - 1))
+
   // The newest loops of all shells have one size and evenly spaced petals.
   const tip = findTip(createKnot(form, harmonics, 1, COLUMN_COUNT))
   const finalScale = (isInner ? INNER_SIZE : 1) / tip.radius
   const finalAngle = tip.angle + (TAU * index) / (form.order * shellCount)
 
   return (progress) => {
-    const extent = sampleTrack(growth, progress) / sampleTrack(growth, 1)
-    const remainingTurn = sampleTrack(turn, 1) - sampleTrack(turn, progress)
+    const swell = 0.6 + 0.8 * sampleTrack(size, progress)
+    const turn = progress - 1 + 0.9 * (sampleTrack(twist, progress) - 0.5)
     return {
-      scale: finalScale * lerp(FIRST_SCALE, 1, extent),
-      angle: finalAngle - form.turn * remainingTurn,
-      lift: 0.35 * (sampleTrack(height, progress) - 0.5),
-      depth: 0.35 * (extent - 0.4),
+      scale: finalScale * swell * lerp(FIRST_SCALE, 1, progress),
+      angle: finalAngle + form.turn * turn,
+      lift: 0.8 * (sampleTrack(height, progress) - 0.5),
+      depth: 0.35 * (progress - 0.4),
       ripple: 0.06 * sampleTrack(turbulence, progress),
     }
   }
@@ -128,9 +127,9 @@ function createLoopShading(
   { colors, style, getPropertyTrack }: BuildContext,
   { clock, shellCount, isInner }: Voice
 ): (progress: number) => PackedColor {
-  const hue = clock.selectTrack(getPropertyTrack('hue', clock.share / 20))
+  const hue = clock.selectTrack(getPropertyTrack('hue', clock.share / 30))
   const intensity = clock.selectTrack(
-    getPropertyTrack('intensity', clock.share / 50)
+    getPropertyTrack('intensity', clock.share / 35)
   )
   const exposure = EXPOSURES[style] / Math.sqrt(shellCount)
   return (progress) => {
@@ -138,12 +137,12 @@ function createLoopShading(
     const hueShift =
       (isInner ? INNER_HUE_SHIFT : 0) +
       1.9 * progress +
-      2 * sampleTrack(hue, progress) -
-      2.6
+      4 * sampleTrack(hue, progress) -
+      3.6
     return colors.getColor(
       clock.speakerIndex,
       HUE_RANGES[style] * hueShift,
-      exposure * (0.4 + 1.1 * level * level)
+      exposure * (0.25 + 1.7 * level * level)
     )
   }
 }

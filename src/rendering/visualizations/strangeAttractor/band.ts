@@ -17,7 +17,7 @@ const MATERIALS: Record<'glow' | 'instrument', MeshMaterial> = {
     lighting: 'flat',
     isolinesPerStrip: 8,
     isolineShare: 0.8,
-    sheen: 0.8,
+    sheen: 0.95,
     spine: 6,
   },
   instrument: {
@@ -28,8 +28,9 @@ const MATERIALS: Record<'glow' | 'instrument', MeshMaterial> = {
     spine: 8,
   },
 }
-const HALF_WIDTHS = { glow: 0.043, instrument: 0.018 }
-const EXPOSURES = { glow: 0.034, instrument: 0.03 }
+const HALF_WIDTHS = { glow: 0.038, instrument: 0.018 }
+const EXPOSURES = { glow: 0.032, instrument: 0.03 }
+const REFERENCE_POINT_COUNT = 7_500
 /** Scales the hue shift; the Instrument style keeps nearly pure colors. */
 const HUE_RANGES = { glow: 1, instrument: 0.3 }
 /** Each end of a strand fades over this many points. */
@@ -59,7 +60,10 @@ function getBendSigma({ strandCount, clock }: Voice): number {
   return Math.max(0.012 * strandCount * clock.share, 0.004)
 }
 
-/** Applies the sound's size, twist and turbulence, then the placement. */
+/**
+ * Applies the sound's height, size, twist and turbulence, then the placement.
+ * `crossings` point across the band.
+ */
 function bendOrbit(
   { getPropertyTrack }: BuildContext,
   voice: Voice,
@@ -67,7 +71,8 @@ function bendOrbit(
 ): { positions: Float32Array; crossings: Float32Array } {
   const { scale, stretch, center, yaw, roll, swirl } = voice.placement
   const sigma = getBendSigma(voice)
-  const [size, twist, turbulence] = [
+  const [height, size, twist, turbulence] = [
+    getPropertyTrack('height', 2 * sigma),
     getPropertyTrack('size', sigma),
     getPropertyTrack('twist', sigma),
     getPropertyTrack('turbulence', sigma),
@@ -82,23 +87,26 @@ function bendOrbit(
     const ripple = RIPPLE_AMPLITUDE * sampleTrack(turbulence, progress[point])
     const u = source[i] + ripple * sin(RIPPLE_FREQUENCY * source[i + 1])
     const y = source[i + 1] + ripple * sin(RIPPLE_FREQUENCY * source[i])
-    const turn = yaw + 0.6 * y * (sampleTrack(twist, progress[point]) - 0.4)
+    const twisting = sampleTrack(twist, progress[point]) - 0.5
+    const turn = yaw + 1.1 * y * twisting
     const turnCos = cos(turn)
     const turnSin = sin(turn)
     const x = u * turnCos + source[i + 2] * turnSin
     const z = source[i + 2] * turnCos - u * turnSin
-    const curl = roll + swirl * (Math.tanh(x * x + y * y) - 0.45)
-    const swell = scale * (0.86 + 0.2 * sampleTrack(size, progress[point]))
+    const curl =
+      roll + (swirl + 0.8 * twisting) * (Math.tanh(x * x + y * y) - 0.45)
+    const swell = scale * (0.8 + 0.3 * sampleTrack(size, progress[point]))
+    const rise = stretch * (0.88 + 0.24 * sampleTrack(height, progress[point]))
     const curlCos = swell * cos(curl)
     const curlSin = swell * sin(curl)
     positions[i] = center[0] + x * curlCos - y * curlSin
-    positions[i + 1] = center[1] + stretch * (x * curlSin + y * curlCos)
+    positions[i + 1] = center[1] + rise * (x * curlSin + y * curlCos)
     positions[i + 2] = center[2] + swell * z
 
     const dx = divergences[i] * turnCos + divergences[i + 2] * turnSin
     const dy = divergences[i + 1]
     crossings[i] = dx * curlCos - dy * curlSin
-    crossings[i + 1] = stretch * (dx * curlSin + dy * curlCos)
+    crossings[i + 1] = rise * (dx * curlSin + dy * curlCos)
     crossings[i + 2] =
       swell * (divergences[i + 2] * turnCos - divergences[i] * turnSin)
   }
@@ -113,12 +121,14 @@ function shadeOrbit(
 ): { pointColors: Uint32Array; halfWidths: Float32Array } {
   const { clock, samples, strandCount } = voice
   const sigma = getBendSigma(voice)
-  const hue = clock.selectTrack(getPropertyTrack('hue', sigma / 3))
-  const intensity = clock.selectTrack(getPropertyTrack('intensity', sigma / 8))
-  // Equalizes sounds that are loud throughout and sounds with rare peaks.
-  const exposure =
-    EXPOSURES[style] / (0.25 + getMean(intensity.map((level) => level ** 3)))
+  const hue = clock.selectTrack(getPropertyTrack('hue', sigma))
+  const intensity = clock.selectTrack(getPropertyTrack('intensity', sigma / 5))
   const pointCount = progress.length
+  // Equalizes long and short orbits, and sounds with many and few peaks.
+  const exposure =
+    (EXPOSURES[style] * (REFERENCE_POINT_COUNT / pointCount) ** 0.5) /
+    (0.25 + getMean(intensity.map((level) => level ** 3)))
+
   const taper = Math.min(
     MAX_TAPER,
     (TAPER_POINT_COUNT * strandCount) / pointCount
@@ -137,14 +147,14 @@ function shadeOrbit(
     )
     const hueShift =
       1.15 * Math.tanh(2 * (speed - 1)) +
-      1.1 * sampleTrack(hue, position) -
-      1.45
+      2.2 * sampleTrack(hue, position) -
+      2.15
     pointColors[point] = colors.getColor(
       clock.speakerIndex,
       HUE_RANGES[style] * hueShift,
       fade *
         exposure *
-        (0.2 + 1.4 * level * level * level) *
+        (0.14 + 1.6 * level * level * level) *
         (0.3 + 0.7 * speed)
     )
     halfWidths[point] = HALF_WIDTHS[style] * (0.5 + 0.7 * level)

@@ -55,7 +55,7 @@ function createAttractor(
   index: number,
   clocks: SpeakerClock[]
 ): Attractor {
-  const { sound, style, budgetShare, seed, getPropertyTrack } = context
+  const { sound, budgetShare, seed, getPropertyTrack } = context
   const speaker = sound.speakers[clock.speakerIndex]
   const system = SYSTEMS[speaker.archetype]
   const share = budgetShare / clocks.length
@@ -79,7 +79,7 @@ function createAttractor(
     clock,
     strandCount,
     samples,
-    placement: getPlacement(style, speaker, index, clocks.length),
+    placement: getPlacement(context, speaker, index, clocks.length),
   })
   const leadPointCount = samples.progress.filter(
     (value) => value * strandCount < 1
@@ -102,23 +102,18 @@ function getLeadPosition(
   return samplePath(positions, (next - 1 + weight) / (positions.length / 3 - 1))
 }
 
-/** Each system with the parameter values that its voice reaches. */
+/** Each system with its median parameter; the bar spans the values reached. */
 function createReadout(
   { texts }: BuildContext,
   attractors: Attractor[]
 ): Readout {
   const rows = attractors.map(({ system, pitch, clock }) => {
-    const [start, end] = estimatePercentiles(pitch, [0, 1])
-    const [low, high] = [start, end]
-      .map((weight) => lerp(...system.parameterRange, weight))
-      .sort((a, b) => a - b)
-      .map((value) => value.toPrecision(3))
+    const [start, median, end] = estimatePercentiles(pitch, [0, 0.5, 1])
     return {
       text: texts('strangeAttractor.parameter', {
         system: system.name,
         symbol: system.parameterSymbol,
-        low,
-        high,
+        value: lerp(...system.parameterRange, median).toPrecision(3),
       }),
       bars: [{ start, end, speakerIndex: clock.speakerIndex }],
     }
@@ -149,7 +144,7 @@ function buildSculpture(context: BuildContext): Sculpture {
         timeMs
       )
     }),
-    fog: 1,
+    fog: 1.3,
     previewGain: 0.035,
 
     summary: texts('strangeAttractor.summary', {

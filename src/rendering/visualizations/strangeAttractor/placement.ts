@@ -1,7 +1,7 @@
 import type { Speaker } from '@/domain/speaker'
-import type { SceneStyle } from '@/domain/viewState'
 
 import { clamp, type Vector3 } from '../../math'
+import type { BuildContext } from '../../visualization'
 
 const REFERENCE_PITCH_HZ = 170
 const STRETCHES = { glow: 1.35, instrument: 1 }
@@ -32,10 +32,10 @@ export interface Placement {
 
 /**
  * Several attractors form a zigzag chain in which neighbors overlap. The
- * voice's traits pose each one, so that voices of one archetype differ.
+ * voice's traits and the climax pose each one, so that voices of one archetype differ.
  */
 export function getPlacement(
-  style: SceneStyle,
+  { style, sound }: BuildContext,
   { medianPitchHz, range, rhythm, contour }: Speaker,
   index: number,
   count: number
@@ -54,7 +54,7 @@ export function getPlacement(
     scale: SCALES[count - 1],
     stretch: STRETCHES[style] ** (1 / count),
     yaw: 0.7 * (range - 0.5),
-    roll: 0.9 * (rhythm - contour),
+    roll: 0.7 * (rhythm - contour) + sound.climaxMs / sound.durationMs - 0.5,
     swirl: clamp(1.3 * octaves, -1.1, 1.5),
   }
 }

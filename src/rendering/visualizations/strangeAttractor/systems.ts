@@ -78,7 +78,7 @@ export const SYSTEMS: Record<Archetype, ChaoticSystem> = {
   tide: {
     name: 'Lorenz',
     parameterSymbol: 'ρ',
-    parameterRange: [27, 34],
+    parameterRange: [29, 34],
     initialState: [-6, 4, 30],
     timeSpan: 62,
     loopCount: 80,
@@ -93,7 +93,7 @@ export const SYSTEMS: Record<Archetype, ChaoticSystem> = {
   ember: {
     name: 'Burke–Shaw',
     parameterSymbol: 'v',
-    parameterRange: [4, 5.2],
+    parameterRange: [4.5, 5.4],
     timeSpan: 52,
     loopCount: 75,
     up: [-0.5, 1, 0.35],
@@ -121,7 +121,7 @@ export const SYSTEMS: Record<Archetype, ChaoticSystem> = {
   crystal: {
     name: 'Thomas',
     parameterSymbol: 'b',
-    parameterRange: [0.196, 0.18],
+    parameterRange: [0.196, 0.182],
     timeSpan: 1300,
     loopCount: 85,
     up: [0.3, 1, 0],

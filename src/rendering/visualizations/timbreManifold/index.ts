@@ -23,7 +23,7 @@ import {
 
 const TRACE_COUNT = 8
 const GLOW_VIEW: HomeView = {
-  yaw: 0,
+  yaw: 0.25,
   pitch: 0.15,
   roll: -0.2,
   landscapeRoll: -1.4,

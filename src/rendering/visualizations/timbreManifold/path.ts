@@ -42,7 +42,7 @@ function getSlope(track: Track): Track {
   return standardizeTrack(smoothTrack(differences, 0.6 * FINE_SIGMA), 1e-9)
 }
 
-/** The fast part of `axes`, as loops of similar size. */
+/** The fast changes within each voice, as loops of similar size. */
 function createLoops(axes: TimbreAxis[]): Track[] {
   const [first, second, third] = axes.map(({ residual }) => {
     const trend = smoothTrack(residual, TREND_SIGMA)
@@ -118,7 +118,7 @@ function createFinePath(
 
   const path: Path = [size.slice(), size.slice(), size.slice()]
   for (let i = 0; i < size.length; i++) {
-    const radius = PETAL_RADIUS * (0.4 + 1.2 * size[i])
+    const radius = PETAL_RADIUS * (0.2 + 1.6 * size[i])
     // Petals lean away from the vertical axis, like leaves on a stem.
     const lean =
       MAX_LEAN * Math.tanh(1.5 * trendX[i]) * Math.tanh(trendY[i] + 1.2)

@@ -1,3 +1,5 @@
+import type { SceneStyle } from '@/domain/viewState'
+
 import { lerp, smoothstep } from '../../math'
 import type { GridMesh, MeshMaterial, Ribbons } from '../../primitives'
 import {
@@ -10,18 +12,42 @@ import type { BuildContext } from '../../visualization'
 import { FINE_SIGMA, type Path } from './path'
 
 const COLUMN_COUNT = 1_450
-const MATERIALS: Record<'glow' | 'instrument', MeshMaterial> = {
+const RIPPLE_AMPLITUDE = 0.06
+const RIPPLE_FREQUENCY = 7
+
+interface Look {
+  material: MeshMaterial
+  meshGain: number
+  edgeIntensity: number
+  edgeHalfWidth: number
+  /** Scales the hue shift. */
+  hueRange: number
+}
+
+const LOOKS: Record<SceneStyle, Look> = {
   glow: {
-    lighting: 'fold',
-    isolinesPerStrip: 5,
-    isolineShare: 0.7,
-    sheen: 0.45,
+    material: {
+      lighting: 'fold',
+      isolinesPerStrip: 5,
+      isolineShare: 0.74,
+      sheen: 0.5,
+    },
+    meshGain: 1.1,
+    edgeIntensity: 2.1,
+    edgeHalfWidth: 1.8,
+    hueRange: 1,
   },
   instrument: {
-    lighting: 'flat',
-    isolinesPerStrip: 2,
-    isolineShare: 1,
-    sheen: 0,
+    material: {
+      lighting: 'flat',
+      isolinesPerStrip: 2,
+      isolineShare: 1,
+      sheen: 0,
+    },
+    meshGain: 0.55,
+    edgeIntensity: 1.2,
+    edgeHalfWidth: 1.3,
+    hueRange: 0.2,
   },
 }
 
@@ -60,54 +86,53 @@ function getColumnSpeakers(
   return { indexes, fades }
 }
 
-/** The surface between the traces `rows`, and a line along the first. */
+/** The surface between `traces`, and a line along the first. */
 export function createPetals(
   context: BuildContext,
-  rows: Path[]
+  traces: Path[]
 ): { mesh: GridMesh; edge: Ribbons } {
   const { sound, colors, style, budgetShare, getPropertyTrack } = context
-  const isGlow = style === 'glow'
+  const { material, meshGain, edgeIntensity, edgeHalfWidth, hueRange } =
+    LOOKS[style]
   const columnCount = Math.floor(COLUMN_COUNT * budgetShare)
-  const intensity = getPropertyTrack('intensity', FINE_SIGMA)
-  const hue = getPropertyTrack('hue', FINE_SIGMA)
+  const intensity = getPropertyTrack('intensity', 1.5 * FINE_SIGMA)
+  const hue = getPropertyTrack('hue', 2 * FINE_SIGMA)
   const turbulence = getPropertyTrack('turbulence', 3 * FINE_SIGMA)
-  const exposure = getExposure(rows[0])
+  const exposure = meshGain * getExposure(traces[0])
   const speakers = getColumnSpeakers(context, columnCount)
-  const mesh = createGridMesh(rows.length, columnCount, MATERIALS[style])
+  const mesh = createGridMesh(traces.length, columnCount, material)
   const edge = createRibbonBuilder()
 
   for (let column = 0; column < columnCount; column++) {
     const progress = column / (columnCount - 1)
     const birthMs = progress * sound.durationMs
     const speakerIndex = speakers.indexes[column]
-    const level = 0.35 + 1.1 * sampleTrack(intensity, progress)
-    const hueShift = 2.1 * sampleTrack(hue, progress) - 0.95
-    const ripple = 0.045 * sampleTrack(turbulence, progress)
-    const fade = speakers.fades[column]
-    for (let row = 0; row < rows.length; row++) {
-      const depth = row / (rows.length - 1)
-      const path = rows[row]
-      const y = sampleTrack(path[1], progress)
-      const x =
-        sampleTrack(path[0], progress) + ripple * Math.sin(7 * y + 3 * depth)
-      const z =
-        sampleTrack(path[2], progress) + ripple * Math.cos(7 * y + 3 * depth)
-      const falloff = fade * level * (1 - depth) * Math.sqrt(1 - depth)
-      const color = isGlow
-        ? colors.getColor(
-            speakerIndex,
-            hueShift - 2 * depth,
-            exposure * falloff
-          )
-        : colors.getColor(speakerIndex, 0.3 * hueShift, 0.07 * falloff)
+    const level =
+      speakers.fades[column] *
+      (0.3 + 1.6 * sampleTrack(intensity, progress) ** 2)
+    const hueShift = 2.5 * sampleTrack(hue, progress) - 1.2
+    const ripple = RIPPLE_AMPLITUDE * sampleTrack(turbulence, progress)
+    for (let row = 0; row < traces.length; row++) {
+      // A petal darkens and deepens in hue from its edge inward.
+      const depth = row / (traces.length - 1)
+      const color = colors.getColor(
+        speakerIndex,
+        hueRange * (hueShift - 2 * depth),
+        exposure * level * (1 - depth) * Math.sqrt(1 - depth)
+      )
+      const trace = traces[row]
+      const y = sampleTrack(trace[1], progress)
+      const ripplePhase = RIPPLE_FREQUENCY * y + 3 * depth
+      const x = sampleTrack(trace[0], progress) + ripple * Math.sin(ripplePhase)
+      const z = sampleTrack(trace[2], progress) + ripple * Math.cos(ripplePhase)
       setMeshPoint(mesh, row * columnCount + column, x, y, z, color, birthMs)
       if (row > 0) continue
       const edgeColor = colors.getColor(
         speakerIndex,
-        isGlow ? hueShift + 0.2 : 0,
-        (isGlow ? 1.9 : 1) * falloff
+        hueRange * (hueShift + 0.2),
+        edgeIntensity * level
       )
-      edge.addPoint(x, y, z, isGlow ? 1.8 : 1.3, edgeColor, birthMs)
+      edge.addPoint(x, y, z, edgeHalfWidth, edgeColor, birthMs)
     }
   }
   return { mesh, edge: edge.buildRibbons() }

@@ -18,7 +18,7 @@ export const COEFFICIENT_COUNT = MFCC_COUNT - 1
 const OBSERVATION_COUNT = 192
 const ANALYSIS_SIGMA = 1 / 64
 /** Cycles of the figure that a sound with constant timbre falls back to. */
-const IDLE_CYCLE_COUNTS = [5, 8, 13]
+const IDLE_CYCLE_COUNTS = [19, 23, 14]
 const IDLE_AMPLITUDE = 0.004
 
 export interface TimbreAxis {
