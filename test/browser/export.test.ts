@@ -69,15 +69,16 @@ test('a section trimmed with the handles is saved as an MP4', async () => {
 async function runRenderCommand(trim: string) {
   const filePath = await generateToneFile('tone.flac', 2)
   const outputPath = join(await createTemporaryDirectory(), 'tone.mp4')
-  const { exitCode, stdout } = await execa({
+  const { exitCode, stdout, stderr } = await execa({
     reject: false,
   })`npm run -s render -- ${filePath}
     --output ${outputPath} --aspect 1:1 --resolution 720 --trim-ms ${trim}`
-  return { exitCode, stdout, outputPath }
+  return { exitCode, stdout, stderr, outputPath }
 }
 
 test('the render command writes the trimmed section with its audio', async () => {
-  const { outputPath } = await runRenderCommand('500:1500')
+  const { exitCode, stderr, outputPath } = await runRenderCommand('500:1500')
+  expect(exitCode, stderr).toBe(0)
   expect(await probeStreams(outputPath)).toMatchObject([
     { width: 720, height: 720, nb_frames: '30' },
     { codec_name: 'aac' },
