@@ -70,7 +70,8 @@ export function createShells(
       random,
       height: heightRanks[i] + jitter * (random() - 0.5),
       size: sizeRanks[i],
-      density: lerp(0.6, 1.3, intensityRanks[i]) / Math.sqrt(budgetShare),
+      density:
+        lerp(0.4, 1.9, intensityRanks[i] ** 1.6) / Math.sqrt(budgetShare),
       turbulence: turbulences[i],
       twist: twists[i],
       pigment: createPigment(context, source, hues[i]),

@@ -99,16 +99,16 @@ export function createPetalShell(parameters: ShellParameters): Shell {
     Math.sin(lean) * outward[2],
   ]
   const length = stretch * scale * lerp(0.7, 2, height)
-  const width = Math.sqrt(scale) * lerp(0.12, 0.3, size)
+  const width = Math.sqrt(scale) * lerp(0.07, 0.33, size)
   const surface = createPetal({
     length,
     width,
     bend: direction * (0.24 * outward[0] + 0.22 * (random() - 0.5)),
-    twist: lerp(0.5, 6, twist),
+    twist: lerp(0, 7, twist),
     phase: TAU * random(),
   })
   applyFlow(surface.points, {
-    amplitude: lerp(0.045, 0.105, turbulence),
+    amplitude: lerp(0.035, 0.135, turbulence),
     frequency: 4.8,
     offsetX: direction * root[0] + 0.5 * root[2],
     offsetY: 0.3 * random(),

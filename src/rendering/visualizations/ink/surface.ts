@@ -23,7 +23,7 @@ float getStreak(float position) {
 half4 main(float2 point) {
   float facing = abs(point.x);
   // Triangles on a fold are thinner than a pixel, and would stipple.
-  float density = smoothstep(0.02, 0.36, facing) * pow(0.32 / (facing + 0.08), foldContrast);
+  float density = smoothstep(0.02, 0.36, facing) * pow(max(0.0, 0.32 / (facing + 0.08)), foldContrast);
   float streak = getStreak(point.y) + 0.6 * getStreak(2.7 * point.y) - 0.8;
   // Periods of 8 and 12 streaks, so that the variation closes around a ring.
   float thickness = 1.0 + 0.4 * sin(0.7854 * point.y) + 0.35 * sin(0.5236 * point.y);

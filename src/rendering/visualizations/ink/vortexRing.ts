@@ -71,7 +71,7 @@ export function createRingShell(parameters: ShellParameters): Shell {
   const { direction, scale } = source
   const root = getPondPoint(progress, lerp(0.3, 0.72, random()))
   const depth = scale * (0.32 + 1.85 * height ** 1.8)
-  const radius = (0.14 + 0.075 * depth) * lerp(0.8, 1.35, size)
+  const radius = (0.14 + 0.075 * depth) * lerp(0.65, 1.42, size)
   // Deep rings drift toward the axis, so the cloud ends in a point.
   const drift = 0.22 - 0.25 * depth * depth
   const [offsetX, offsetZ] = [root[0], root[2]].map(
@@ -82,12 +82,12 @@ export function createRingShell(parameters: ShellParameters): Shell {
   const surface = createVortexRing({
     radius,
     tilt: direction * POND_PITCH + 0.5 * (random() - 0.5),
-    roll: 1.3 * (twist - 0.5),
+    roll: 1.8 * (twist - 0.5),
     lobeCount: 3 + Math.floor(3 * random()),
     phase: TAU * random(),
   })
   applyFlow(surface.points, {
-    amplitude: radius * lerp(0.09, 0.19, turbulence),
+    amplitude: radius * lerp(0.06, 0.22, turbulence),
     frequency: 3.1 / radius,
     offsetX: 9 * random(),
     offsetY: 9 * random(),
