@@ -8,7 +8,7 @@ const STEP_COUNT = 14
 /** Refinement lets a block slide along an obstacle instead of jumping. */
 const BISECTION_COUNT = 4
 /** The most that a block may reach into a circle when no position is free. */
-const MAX_OVERLAP = 45
+const MAX_OVERLAP = 28
 
 export interface Circle {
   x: number

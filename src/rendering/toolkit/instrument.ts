@@ -27,7 +27,7 @@ const PITCH_OCTAVES_HZ = [25, 50, 100, 200, 400, 800, 1600, 3200]
 export interface PlateLayout extends PlanePose {
   width: number
   height: number
-  /** Lays the labels out for a time axis that points right. */
+  /** Labels suit a time axis that points right, and follow a landscape roll. */
   isHorizontal?: boolean
 }
 
@@ -57,25 +57,22 @@ function createValueLabels(
   title: string,
   ticks: ScaleTick[]
 ): Label[] {
-  const { isHorizontal, xAxis } = layout
-  const titlePoint = isHorizontal
-    ? getPlatePoint(layout, xAxis[1] > 0 ? 1 : 0, 0)
-    : getPlatePoint(layout, 0.5, 1)
+  const { isHorizontal } = layout
   return [
-    createScaleLabel(title, titlePoint, {
-      ...(isHorizontal
-        ? { align: 'left', offset: [0, -17] }
-        : { offset: [0, -42] }),
-      color: INSTRUMENT_COLORS.title,
-    }),
+    createScaleLabel(
+      title,
+      getPlatePoint(layout, 0.5, isHorizontal ? 1.13 : 1),
+      {
+        offset: [0, isHorizontal ? 0 : -42],
+        color: INSTRUMENT_COLORS.title,
+      }
+    ),
     ...ticks.map(({ fraction, text }) =>
       createScaleLabel(
         text,
-        getPlatePoint(layout, fraction, isHorizontal ? 0 : 1),
+        getPlatePoint(layout, fraction, isHorizontal ? -0.045 : 1),
         {
-          ...(isHorizontal
-            ? { align: 'right', offset: [-6, 0] }
-            : { offset: [0, -16] }),
+          offset: [0, isHorizontal ? 0 : -16],
           size: 13,
         }
       )
@@ -165,10 +162,12 @@ export function createLevelPlate(
   const labels = getTicks(0, durationMs, stepMs).map((timeMs) =>
     createScaleLabel(
       formatTime(timeMs, texts),
-      getPlatePoint(layout, layout.isHorizontal ? 1 : 0, timeMs / durationMs),
-      layout.isHorizontal
-        ? { offset: [0, 13] }
-        : { align: 'right', offset: [-7, 0] }
+      getPlatePoint(
+        layout,
+        layout.isHorizontal ? 1.35 : 0,
+        timeMs / durationMs
+      ),
+      layout.isHorizontal ? {} : { align: 'right', offset: [-7, 0] }
     )
   )
   return mergeGeometry(

@@ -9,7 +9,7 @@ import type { Accent, InkSource } from './sources'
 export interface Shell {
   shape: PlaneShape
   /** See `Plane.outline`. */
-  outline?: Float32Array
+  outline: Float32Array
   birthMs: number
   pigment: Pigment
   /** The point of release on the pond. */

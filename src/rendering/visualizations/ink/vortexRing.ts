@@ -9,6 +9,8 @@ const ROW_COUNT = 27
 const COLUMN_COUNT = 55
 const TURN_COUNT = 1.3
 const FOLD_CONTRAST = 1.3
+/** The extremes of a ring with radius 1, for framing. */
+const OUTLINE = new Float32Array([-1.3, 0, 1.3, 0, 0, -1.1, 0, 1.1])
 
 interface RingForm {
   radius: number
@@ -114,6 +116,7 @@ export function createRingShell(parameters: ShellParameters): Shell {
             smoothstep(1, 0.85, along)
         )
     ),
+    outline: OUTLINE.map((value) => value * radius),
     birthMs,
     pigment,
     root,

@@ -29,7 +29,13 @@ const VIEWS: Record<'glow' | 'instrument', HomeView> = {
     distance: 9,
     startZoom: 1.45,
   },
-  instrument: { yaw: 0, pitch: 0.04, roll: 0, distance: 20 },
+  instrument: {
+    yaw: 0,
+    pitch: 0.04,
+    roll: 0,
+    landscapeRoll: Math.PI / 2,
+    distance: 20,
+  },
 }
 
 function createCores({ colors }: BuildContext, nodes: MapNode[]): Geometry {
@@ -70,7 +76,12 @@ function buildSculpture(context: BuildContext): Sculpture {
       routes
     ),
     previewGain: 0.05,
-    summary: texts('semanticMap.summary', { passageCount: nodes.length }),
+    summary: texts(
+      sound.transcript.lines.length > 0
+        ? 'semanticMap.meaningSummary'
+        : 'semanticMap.timbreSummary',
+      { passageCount: nodes.length }
+    ),
   }
 }
 

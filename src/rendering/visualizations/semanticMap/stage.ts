@@ -8,7 +8,6 @@ import {
   type PlateLayout,
 } from '../../toolkit/instrument'
 import {
-  createScaleLabel,
   INSTRUMENT_COLORS,
   INSTRUMENT_PAINTS,
 } from '../../toolkit/instrumentStyle'
@@ -30,8 +29,10 @@ const TICK_LENGTH = 0.035
 const SIDE_MARGIN = 0.55
 const END_MARGIN = 0.36
 /** Relative to the half-width of the grid. */
-const PLATE_THICKNESS = 0.24
-const PLATE_GAP = 0.15
+const PLATE_START = -0.88
+const PLATE_LENGTH = 1.5
+const PLATE_THICKNESS = 0.3
+const PLATE_GAP = 0.1
 
 function createGrid(halfWidth: number, halfHeight: number, z: number): Plane {
   const { plate, edge } = INSTRUMENT_PAINTS
@@ -84,7 +85,6 @@ function createGrid(halfWidth: number, halfHeight: number, z: number): Plane {
 }
 
 export function createStage(context: BuildContext, nodes: MapNode[]): Geometry {
-  const { sound, texts } = context
   const [extentX, extentY, extentZ] = [0, 1, 2].map((axis) =>
     Math.max(
       ...nodes.map(({ center, radius }) => Math.abs(center[axis]) + radius)
@@ -101,26 +101,17 @@ export function createStage(context: BuildContext, nodes: MapNode[]): Geometry {
       -halfHeight -
       (PLATE_GAP + row * (PLATE_GAP + PLATE_THICKNESS)) * halfWidth
     return {
-      origin: [-halfWidth, direction > 0 ? top - width : top, z],
+      origin: [PLATE_START * halfWidth, direction > 0 ? top - width : top, z],
       xAxis: [0, direction, 0],
       yAxis: [1, 0, 0],
       width,
-      height: 2 * halfWidth,
+      height: PLATE_LENGTH * halfWidth,
       isHorizontal: true,
     }
   }
 
-  const title = createScaleLabel(
-    texts(
-      sound.transcript.lines.length > 0
-        ? 'semanticMap.byMeaning'
-        : 'semanticMap.byTimbre'
-    ),
-    [0, halfHeight, z],
-    { offset: [0, -16], color: INSTRUMENT_COLORS.title }
-  )
   return mergeGeometry(
-    { planes: [createGrid(halfWidth, halfHeight, z)], labels: [title] },
+    { planes: [createGrid(halfWidth, halfHeight, z)] },
     createPitchPlate(context, createLayout(0, 1)),
     createLevelPlate(context, createLayout(1, -1))
   )
