@@ -3,12 +3,11 @@ import { open } from 'node:fs/promises'
 import { execa } from 'execa'
 
 import { createFailure, createSuccess, type Result } from '@/domain/result'
-import { parseWavHeader, WAV_HEADER_READ_BYTE_COUNT } from '@/domain/wav'
 
+import { buildModuleExecutable } from './cmakeBuild'
 import { createInputArguments, FFMPEG_LOG_ARGUMENTS } from './ffmpeg'
 
-/** Programs that stream a WAV file declare at least this size, to mean "unknown". */
-const UNKNOWN_WAV_DATA_BYTE_COUNT = 0x7fff0000
+const SIGNATURE_BYTE_COUNT = 12
 const MEDIA_SIGNATURE_PATTERN =
   /^(RIFF....WAVE|RF64|FORM|fLaC|OggS|ID3|caff|#!AMR|.Eß£|....ftyp(?!hei|mif|avif))/s
 
@@ -30,49 +29,43 @@ export interface MediaProbe {
   declaredDurationMs: number
 }
 
-async function readFileStart(
-  path: string
-): Promise<{ bytes: Buffer; fileByteCount: number }> {
+async function inspectFile(
+  path: string,
+  executable: string
+): Promise<{ signature: string; isTruncated: boolean }> {
   const file = await open(path)
   try {
     const { buffer, bytesRead } = await file.read(
-      Buffer.alloc(WAV_HEADER_READ_BYTE_COUNT)
+      Buffer.alloc(SIGNATURE_BYTE_COUNT)
     )
+    // execa's types list only single-digit descriptors.
+    const { stdout } = await execa({
+      stdin: file.fd as 3,
+    })`${executable} detect-truncation`
     return {
-      bytes: buffer.subarray(0, bytesRead),
-      fileByteCount: (await file.stat()).size,
+      signature: buffer.toString('latin1', 0, bytesRead),
+      isTruncated: stdout === 'true',
     }
   } finally {
     await file.close()
   }
 }
 
-/** ffmpeg reads a truncated WAV file without an error. */
-function isTruncatedWav(bytes: Uint8Array, fileByteCount: number): boolean {
-  const header = parseWavHeader(bytes)
-  return (
-    header !== null &&
-    header.dataByteCount < UNKNOWN_WAV_DATA_BYTE_COUNT &&
-    fileByteCount - header.dataOffset <
-      header.dataByteCount * MIN_COMPLETE_FRACTION
-  )
-}
-
 /** Describes the first audio track of `path`, or names why it has none to decode. */
 export async function probeMedia(path: string): Promise<Result<MediaProbe>> {
-  const start = await readFileStart(path).catch((error: Error) => error)
-  if (start instanceof Error)
-    return createFailure('unreadable_file', start.message)
-  if (start.fileByteCount === 0) return createFailure('empty_file')
-  if (isTruncatedWav(start.bytes, start.fileByteCount))
-    return createFailure('damaged_file')
+  const executable = await buildModuleExecutable('media')
+  const file = await inspectFile(path, executable).catch(
+    (error: Error) => error
+  )
+  if (file instanceof Error)
+    return createFailure('unreadable_file', file.message)
+  if (file.signature === '') return createFailure('empty_file')
+  if (file.isTruncated) return createFailure('damaged_file')
 
   const { failed, stdout, stderr } = await execa({
     reject: false,
   })`ffprobe ${FFMPEG_LOG_ARGUMENTS} ${createInputArguments(path)} -show_streams -show_format -of json`
-  const hasSignature = MEDIA_SIGNATURE_PATTERN.test(
-    start.bytes.toString('latin1')
-  )
+  const hasSignature = MEDIA_SIGNATURE_PATTERN.test(file.signature)
   const undecodableFailure = createFailure(
     hasSignature ? 'damaged_file' : 'unsupported_format',
     stderr

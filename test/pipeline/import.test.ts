@@ -128,19 +128,9 @@ test.each([
       createTemporaryFile('list.txt', 'ffconcat version 1.0\nfile other.wav\n'),
   ],
   [
-    'a truncated M4A file',
-    'damaged_file',
-    () => generateToneFile('tone.m4a', 4).then(truncateFile),
-  ],
-  [
-    'a truncated FLAC file',
+    'a truncated file',
     'damaged_file',
     () => generateToneFile('tone.flac', 4).then(truncateFile),
-  ],
-  [
-    'a truncated WAV file',
-    'damaged_file',
-    () => generateToneFile('tone.wav', 4).then(truncateFile),
   ],
   [
     'a video without audio',
@@ -166,3 +156,31 @@ test.each([
     expect(await listFiles(app.services.fileSystem)).toEqual([])
   }
 )
+
+describe.each([
+  ['WAV', 'tone.wav', ''],
+  ['AIFF', 'tone.aiff', ''],
+  ['FLAC', 'tone.flac', ''],
+  ['M4A with its index last', 'tone.m4a', ''],
+  ['M4A with its index first', 'tone.m4a', '-movflags faststart'],
+  ['constant bitrate MP3', 'tone.mp3', ''],
+  ['variable bitrate stereo MP3', 'tone.mp3', '-q:a 4 -ac 2'],
+  ['Ogg Vorbis', 'tone.ogg', ''],
+  ['Ogg Opus', 'tone.opus', ''],
+])('%s', (_description, name, outputArguments) => {
+  test('is imported whole', async () => {
+    const { durationMs } = await importItem(
+      await generateToneFile(name, 4, outputArguments)
+    )
+    expect(Math.abs(durationMs - 4000)).toBeLessThan(50)
+  })
+
+  test('is refused as damaged_file when truncated', async () => {
+    const path = await generateToneFile(name, 4, outputArguments).then(
+      truncateFile
+    )
+    expect((await importPath(path)).result).toMatchObject({
+      errorCode: 'damaged_file',
+    })
+  })
+})
