@@ -37,7 +37,7 @@ function buildGlowSculpture(context: BuildContext): Sculpture {
       startZoom: 1.25,
     },
     playheadPath,
-    fog: 0.5,
+    fog: 0.45,
     previewGain: 0.012,
   }
 }

@@ -42,11 +42,11 @@ float getBars(float2 point, float2 pixels) {
   for (int i = 0; i < ${BARS_PER_FACET}; i++) {
     if (position >= float(i)) level = point.y > 0.0 ? levels[i] : levels[i + ${BARS_PER_FACET}];
   }
-  float pitch = pixels.x / BAR_COUNT;
-  float across = saturate((0.5 * barWidth - abs(fract(position) - 0.5)) * pitch + 0.5);
+  float spacing = pixels.x / BAR_COUNT;
+  float across = saturate((0.5 * barWidth - abs(fract(position) - 0.5)) * spacing + 0.5);
   float along = saturate((AXIS + level * HEIGHT - abs(point.y)) * pixels.y);
   // Bars less than two pixels apart would alias, so they merge.
-  return along * mix(barWidth, across, smoothstep(1.4, 2.6, pitch));
+  return along * mix(barWidth, across, smoothstep(1.4, 2.6, spacing));
 }
 
 float getPitchLine(float2 point) {
@@ -64,7 +64,7 @@ float getPitchLine(float2 point) {
 
 half4 main(float2 point) {
   float area = jacobian[1].x * jacobian[0].y - jacobian[0].x * jacobian[1].y;
-  float2 pixels = abs(area) / float2(length(jacobian[1]), length(jacobian[0]) + 1e-4);
+  float2 pixels = abs(area) / (float2(length(jacobian[1]), length(jacobian[0])) + 1e-4);
   float pointMs = centerMs + point.x * spanMs;
   float y = abs(point.y) - AXIS;
   float onPlate = saturate(y * pixels.y + 0.5);
@@ -82,8 +82,8 @@ half4 main(float2 point) {
   float3 data = 0.36 * onPlate * getBars(point, pixels) * tint + getPitchLine(point) * mix(tint, float3(0.9), 0.55);
   float reveal = getRevealGain(pointMs);
   // The outer face is lit from the camera, and the inner face is in shade.
-  float facing = area / dot(jacobian[1], jacobian[1]) / chordLength;
-  float shade = 0.0035 + 0.013 * pow(saturate(facing), 3.0);
+  float facing = saturate(area / (chordLength * dot(jacobian[1], jacobian[1]) + 1e-4));
+  float shade = 0.0035 + 0.013 * facing * facing * facing;
   float3 color = GREY * (coverage * mix(0.0015, shade, onPlate) + 0.8 * lines) + data * reveal;
   return half4(saturate(color * min(gain * gain, 1.15)), coverage);
 }`

@@ -12,7 +12,7 @@ import type { BuildContext } from '../../visualization'
 import { getStemPoint, type Stem } from './stems'
 
 /** Denser toward the tip, where a stem bends most. */
-const STEM_FRACTIONS = [0, 0.25, 0.45, 0.62, 0.77, 0.9, 1]
+const STEM_FRACTIONS = [0, 0.26, 0.48, 0.67, 0.84, 1]
 const NOTE_FRACTION = 1.22
 const NOTE_FRACTIONS = [...STEM_FRACTIONS, 1.11, NOTE_FRACTION]
 /** Every this many stems, one is brighter, which keeps a plume filamentous. */
@@ -30,8 +30,9 @@ function addFilament(
   const { lane, timeMs, hueShift, isNote } = stem
   // A layer halves the stem count, so each stem carries more light.
   const gain =
-    ((isAccented || isNote ? 2 : 0.6) * (0.35 + stem.intensity)) / budgetShare
-  const halfWidth = 0.75 + 0.65 * stem.size
+    ((isAccented || isNote ? 2 : 0.6) * (0.16 + 1.75 * stem.intensity ** 1.7)) /
+    budgetShare
+  const halfWidth = 0.65 + 0.95 * stem.size
   const rootHueShift = lerp(lane.hueShift, hueShift, 0.6) - 1.3
   const tipHueShift = hueShift + 0.95
   const fractions = isNote ? NOTE_FRACTIONS : STEM_FRACTIONS
@@ -74,11 +75,11 @@ function addTip(
   }
 
   if (!isNote) return addDisc(1.4 + 1.3 * size, 1.4, 2)
-  const radius = 2.5 + 4.5 * size * size
+  const radius = 2.2 + 5.8 * size * size
   addDisc(radius, 1.4, 6)
   addDisc(0.8 * radius, 1.4, 6)
   addDisc(2.2 * radius, 0.5, 0.16)
-  addDisc(6 * radius, 0, 0.03)
+  addDisc(6 * radius, 0, 0.045)
 }
 
 function addDust(

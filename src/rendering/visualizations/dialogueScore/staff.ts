@@ -10,7 +10,7 @@ import { getLanes, LANE_COUNT } from './lanes'
 export const STAFF_GAP = 0.02
 const LINE_COUNT = 5
 const LINE_SPACING = 0.027
-const LINE_POINT_COUNT = 230
+const LINE_POINT_COUNT = 210
 const MAX_BAR_LINE_COUNT = 24
 const BAR_LINE_COLOR = packColor([1, 0.92, 0.9], 0.7)
 

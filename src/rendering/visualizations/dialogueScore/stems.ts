@@ -8,8 +8,8 @@ import { getLanes, getLaneShares, type Lane } from './lanes'
 import { STAFF_GAP } from './staff'
 
 /** Times the squared turn count: a short helix is drawn larger, with fewer stems. */
-const STEP_DENSITY = 330
-const MAX_STEM_COUNT = 1_200
+const STEP_DENSITY = 370
+const MAX_STEM_COUNT = 1_260
 const MIN_ENVELOPE = 0.1
 const MAX_LENGTH = 0.54
 /** A note is the longest stem among this many neighbors on each side. */
@@ -118,8 +118,8 @@ function createLaneStems(
       cos: Math.cos(angle),
       length: maxLength * share * rise * (1 - unevenness * random() ** 2),
       flare: 0.24 + 0.2 * bend,
-      sweep: 0.32 + 0.7 * bend,
-      wave: 0.2 * sampleTrack(turbulence, progress),
+      sweep: 0.32 + 0.95 * bend,
+      wave: 0.3 * sampleTrack(turbulence, progress),
       size: sampleTrack(size, progress),
       intensity: sampleTrack(intensity, progress),
       hueShift: lane.hueShift + 2.5 * (sampleTrack(hue, progress) - 0.55),

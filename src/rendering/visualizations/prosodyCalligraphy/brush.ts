@@ -146,7 +146,7 @@ float getCoverage(float birthMs, float offset, float polylineIndex) {
   float along = birthMs / ${2 ** Math.round(Math.log2(streakMs))}.0;
   float streak = getValueNoise(float2(2.4 * offset + 7.3 * polylineIndex, along + 0.37 * polylineIndex));
   float grain = getValueNoise(float2(5.0 * offset + 3.1 * polylineIndex, 7.0 * along));
-  return smoothstep(1.0, 0.35, abs(offset)) * mix(0.1, 1.0, smoothstep(0.2, 0.68, 0.75 * streak + 0.3 * grain));
+  return (1.0 - smoothstep(0.35, 1.0, abs(offset))) * mix(0.1, 1.0, smoothstep(0.2, 0.68, 0.75 * streak + 0.3 * grain));
 }`
   return { ...ribbons, coverageShader }
 }

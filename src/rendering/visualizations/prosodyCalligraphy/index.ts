@@ -22,7 +22,7 @@ import { getPanelLayout, getScrollLayout } from './layout'
 import { createPanel } from './panels'
 import { createScript, type Script } from './script'
 
-const DROPLETS_PER_COLUMN = { glow: 300, instrument: 60 }
+const DROPLETS_PER_TUFT = { glow: 46, instrument: 9 }
 const STREAKS_PER_LOOP = 3
 const PATH_POINT_COUNT = 3_000
 
@@ -50,9 +50,10 @@ function createInk(context: BuildContext, scripts: Script[]): Geometry {
   const random = createRandom(context.seed)
   const ribbons = createRibbonBuilder()
   const sprites = createSpriteBuilder()
-  const dropletCount = DROPLETS_PER_COLUMN[style] * budgetShare
   let loopCount = 0
   for (const { layout, points } of scripts) {
+    const dropletCount =
+      DROPLETS_PER_TUFT[style] * layout.tuftCount * budgetShare
     addStroke(ribbons, context, points, layout.tuftCount, random)
     addSpatter(sprites, context, points, dropletCount, random)
     loopCount += layout.loopCount

@@ -24,7 +24,7 @@ export interface ColumnLayout {
 const TIERS = [
   { x: 0,    y: 0,     z: 0.15, height: 4.2, bow: 0,    reach: 0.42,  brushWidth: 0.14,  loopCount: 7,   tuftCount: 10, pointCount: 440 },
   { x: 0.74, y: 0.52,  z: -0.3, height: 2.6, bow: 0.18, reach: 0.22,  brushWidth: 0.08,  loopCount: 7.5, tuftCount: 6,  pointCount: 400 },
-  { x: 0.74, y: -1.5 , z: 0.7,  height: 0.9, bow: 0.04, reach: 0.125, brushWidth: 0.036, loopCount: 5,   tuftCount: 4,  pointCount: 240 },
+  { x: 0.74, y: -1.5 , z: 0.7,  height: 0.9, bow: 0.04, reach: 0.125, brushWidth: 0.036, loopCount: 4,   tuftCount: 4,  pointCount: 240 },
 ]
 /** Indexed by tier. One speaker's columns need more contrast than two speakers'. */
 const HUE_SHIFTS = { solo: [0.15, -0.85, 0.2], dialogue: [0.1, 0.65, -0.45] }

@@ -66,7 +66,7 @@ export function createScript(
     0.1
   )
   const hue = selectSmoothed(getPropertyTrack('hue', PROPERTY_SIGMA), 0.1)
-  const twist = selectSmoothed(getPropertyTrack('twist', PROPERTY_SIGMA), 0.3)
+  const twist = selectSmoothed(getPropertyTrack('twist', PROPERTY_SIGMA), 0.35)
   const turbulence = selectSmoothed(
     getPropertyTrack('turbulence', PROPERTY_SIGMA),
     0.03
@@ -101,11 +101,11 @@ export function createScript(
     const spine = layout.getSpinePoint(fraction)
     const swing = reach * real[i]
     const lift = reach * imaginary[i]
-    const nibAngle = NIB_ANGLE + 1.6 * (twist[i] - 0.5)
+    const nibAngle = NIB_ANGLE + 2.2 * (twist[i] - 0.5)
     const nibLength = layout.brushWidth * pressure[i] * taper
     return {
       x: spine[0] + swing,
-      y: spine[1] + slant * swing + roundness * lift,
+      y: spine[1] + (slant + 0.6 * (twist[i] - 0.5)) * swing + roundness * lift,
       z: spine[2] + 0.8 * lift,
       nibX: nibLength * Math.cos(nibAngle),
       nibY: nibLength * Math.sin(nibAngle),
@@ -113,8 +113,8 @@ export function createScript(
       dryness: dryness[i],
       turbulence: clamp(1.9 * turbulence[i]),
       speakerIndex: column.clock.speakerIndex,
-      hueShift: layout.hueShift + 2 * (hue[i] - 0.5),
-      intensity: 0.25 + 4.4 * gain[i] ** 2,
+      hueShift: layout.hueShift + 3 * (hue[i] - 0.5),
+      intensity: 0.15 + 9.6 * gain[i] ** 3,
       timeMs: progresses[i] * sound.durationMs,
     }
   })
