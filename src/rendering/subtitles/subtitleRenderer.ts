@@ -1,4 +1,5 @@
 import type {
+  BlendMode,
   SkCanvas,
   SkParagraph,
   SkTextStyle,
@@ -8,12 +9,13 @@ import type {
 
 import { FONT_FAMILIES, type SceneFonts } from '../draw/fonts'
 import type { Viewport } from '../draw/renderer'
-import { TILE_CLAMP, type SkiaApi } from '../draw/skia'
+import { BLEND_SOURCE_OVER, TILE_CLAMP, type SkiaApi } from '../draw/skia'
 import { countUntil, smoothstep } from '../math'
 import type { Scene } from '../scene'
 import { findNearestCue, type SubtitleCue } from './cues'
 import { getSubtitleArea, type SubtitleArea } from './safeArea'
 
+const BLEND_DARKEN: BlendMode.Darken = 16
 const ALIGN_CENTER: TextAlign.Center = 2
 const RIGHT_TO_LEFT: TextDirection.RTL = 0
 const LEFT_TO_RIGHT: TextDirection.LTR = 1
@@ -143,6 +145,10 @@ export function createSubtitleRenderer(
       TILE_CLAMP
     )
     scrimPaint.setShader(gradient)
+    // Darkening leaves the empty background alone, so the scrim has no edge.
+    scrimPaint.setBlendMode(
+      hasPaperBackground ? BLEND_SOURCE_OVER : BLEND_DARKEN
+    )
     scrimPaint.setAlphaf(
       strength * SCRIM_OPACITY[hasPaperBackground ? 'paper' : style]
     )
