@@ -2,7 +2,6 @@ import {
   CachesDirectoryPath,
   DocumentDirectoryPath,
   exists,
-  getFSInfo,
   mkdir,
   moveFile,
   readDir,
@@ -10,6 +9,7 @@ import {
   unlink,
 } from '@dr.pogodin/react-native-fs'
 import { File, type FileHandle, FileMode } from 'expo-file-system'
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy'
 import { Platform } from 'react-native'
 
 import type { FileSystem } from '../storage'
@@ -73,5 +73,6 @@ export const fileSystem: FileSystem = {
     await moveFile(sourcePath, destinationPath)
   },
   removePath,
-  getFreeByteCount: async () => (await getFSInfo()).freeSpace,
+  // Only this API counts what iOS purges on demand, as its Settings app does.
+  getFreeByteCount: getFreeDiskStorageAsync,
 }

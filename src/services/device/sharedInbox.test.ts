@@ -12,7 +12,7 @@ import { removeAbandonedCopies, watchSharedInbox } from './sharedInbox'
 const device = vi.hoisted(() => ({
   root: '',
   fileSystem: {},
-  setForeground: (_isInForeground: boolean) => {},
+  setForeground: vi.fn<(isInForeground: boolean) => void>(),
 }))
 
 vi.mock('@dr.pogodin/react-native-fs', () => ({

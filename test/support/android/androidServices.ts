@@ -37,6 +37,9 @@ vi.mock('react-native-localize', () => ({
   getLocales: () => [{ languageTag: 'en-US' }],
   uses24HourClock: () => false,
 }))
+vi.mock('expo-file-system/legacy', () => ({
+  getFreeDiskStorageAsync: async () => phone.controls.freeByteCount,
+}))
 vi.mock('expo-keep-awake', () => ({
   async activateKeepAwakeAsync(tag: string) {
     phone.controls.calls.wakeLockCount = phone.wakeLockTags.add(tag).size
