@@ -1,6 +1,7 @@
 /**
  * SkSL sources. A geometry shader returns a gain that multiplies the vertex
- * color. Gains stay near or below 1, because `Screen` inverts above 1.
+ * color. Gains stay near or below 1, because `Screen` inverts above 1. Clamp the
+ * base of `pow`: on a phone a negative one gives NaN, which bloom spreads.
  */
 
 /** A triangle around the unit circle. */
@@ -75,11 +76,11 @@ const MESH_LIGHTING = {
   fold: `float facing = abs(normal.z);
   return mix(0.1, 1.0, smoothstep(0.0, 0.25, facing)) / (facing + 0.14);`,
   glass: `float3 front = normal * sign(normal.z);
-  float diffuse = max(0.0, dot(front, float3(-0.58, 0.5, 0.64)));
-  float specular = max(0.0, dot(front, float3(-0.36, 0.3, 0.883)));
-  float fill = max(0.0, dot(front, float3(0.86, -0.1, 0.5)));
-  float rim = pow(1.0 - front.z, 3.0) * smoothstep(0.0, 0.2, front.z);
-  float light = 0.09 + 0.45 * pow(diffuse, 4.0) + 9.0 * pow(specular, 44.0) + 14.0 * pow(specular, 220.0) + 3.0 * pow(fill, 18.0) + 1.3 * rim;
+  float diffuse = dot(front, float3(-0.58, 0.5, 0.64));
+  float specular = dot(front, float3(-0.36, 0.3, 0.883));
+  float fill = dot(front, float3(0.86, -0.1, 0.5));
+  float rim = pow(max(0.0, 1.0 - front.z), 3.0) * smoothstep(0.0, 0.2, front.z);
+  float light = 0.09 + 0.45 * pow(saturate(diffuse), 4.0) + 9.0 * pow(saturate(specular), 44.0) + 14.0 * pow(saturate(specular), 220.0) + 3.0 * pow(saturate(fill), 18.0) + 1.3 * rim;
   return light * mix(0.2, 1.0, smoothstep(-0.1, 0.1, normal.z));`,
   ink: 'return 0.55 / pow(abs(normal.z) + 0.2, 1.5);',
 }
@@ -146,7 +147,7 @@ half4 main(float2 point) {
   }
 
   if (trailExponent > 0.0) {
-    coverage *= mix(0.05, 1.0, pow(min(1.0, (point.y + 0.01) / (newestRow + 0.01)), trailExponent));
+    coverage *= mix(0.05, 1.0, pow(saturate((point.y + 0.01) / (newestRow + 0.01)), trailExponent));
   }
 
   float alignment = dot(tangent, float3(-0.55, 0.7, 0.455));

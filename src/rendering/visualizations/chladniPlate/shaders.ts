@@ -26,10 +26,10 @@ half4 main(float2 point) {
   float edge = getEdgePixels(point) / getLineScale();
   float opacity = saturate(edge) * smoothstep(0.0, 0.3, gain);
   float spotlight = getSpotlight(point);
-  float rim = exp(-(edge - 1.0) * (edge - 1.0) / 0.5) * spotlight;
+  float rim = exp(-(edge - 1.0) * (edge - 1.0) / 0.6) * (0.5 + 0.5 * spotlight);
   float2 cell = abs(fract(point * 4.0 + 0.5) - 0.5) / 4.0;
   float grid = min(cell.x * getPixelScale(float2(1.0, 0.0)), cell.y * getPixelScale(float2(0.0, 1.0)));
-  float light = sheen * spotlight * spotlight + 0.6 * rim + tickStrength * exp(-grid * grid / 0.4);
+  float light = sheen * spotlight * spotlight + 0.85 * rim + tickStrength * exp(-grid * grid / 0.4);
   return half4(half3(gain * light), 0.985) * opacity;
 }`
 
@@ -84,7 +84,7 @@ half4 main(float2 point) {
   float sand = mix(0.6 * line + 0.1 * dust, grains + 0.35 * line * line, smoothstep(30.0, 200.0, size));
   float light = exposure * gain * gain * getSpotlight(point) * (sand + 0.012 * dust);
   // Each channel saturates separately, so dense sand turns pale.
-  half3 response = (1.0 - exp(-light * tint)) / tint;
+  float3 response = (1.0 - exp(-light * tint)) / tint;
   return half4(response, 1.0 - exp(-light)) * saturate(getEdgePixels(point));
 }`
 
@@ -101,11 +101,11 @@ half4 main(float2 point) {
   float across = (fract(position) - 0.5) * size / (55.0 * getLineScale());
   float profile = exp(-across * across / 0.5);
   float fall = max(0.0, 1.0 - point.y / reach);
-  float streak = fall * fall * (0.06 + 0.5 * pow(getHash(float2(seed, lane)), 3.0));
+  float streak = fall * fall * (0.06 + 0.5 * pow(max(0.0, getHash(float2(seed, lane))), 3.0));
 
   float drop = fract(getHash(float2(lane + 3.0, seed + 9.0)) + timeMs / (1400.0 + 1500.0 * chance));
   float along = (point.y - drop * drop * min(1.0, 1.5 * reach)) * length(jacobian[1]) / getLineScale();
   float grain = exp(-along * along / 1.2) * (1.0 - drop * drop) * step(0.45, fract(chance * 37.0));
-  float haze = 0.05 * pow(1.0 - point.y, 5.0) * smoothstep(1.0, 0.85, abs(point.x));
+  float haze = 0.05 * pow(max(0.0, 1.0 - point.y), 5.0) * (1.0 - smoothstep(0.85, 1.0, abs(point.x)));
   return half4(gain * (haze + getLineGain() * profile * min(1.0, streak + grain)));
 }`

@@ -4,8 +4,8 @@ import { createFill } from '../../toolkit/shapes'
 import type { BuildContext } from '../../visualization'
 import type { Surface } from './surface'
 
-const FLOOR_RADIUS = 0.74
-const CORNER_COUNT = 16
+const FLOOR_RADIUS = 0.76
+const CORNER_COUNT = 12
 const RIPPLE_SPACING = 0.032
 
 /** Ripples that repeat the ribs of the foot; `signals.x` is the loudness. */
@@ -15,7 +15,7 @@ uniform float footRadius;
 half4 main(float2 point) {
   float radius = length(point);
   float extent = saturate((radius - footRadius) / (${FLOOR_RADIUS} - footRadius));
-  float angle = atan(point.y, point.x);
+  float angle = atan(point.y, point.x + 1e-6);
   float wave = radius * (1.0 - 0.022 * cos(ribCount * (angle + 1.3 * extent)));
   float phase = wave / ${RIPPLE_SPACING} - timeMs / 700.0;
   float2 direction = point / (radius + 1e-4);
@@ -23,7 +23,7 @@ half4 main(float2 point) {
   float spacing = ${RIPPLE_SPACING} * area / length(jacobian * float2(-direction.y, direction.x));
   float offset = (fract(phase) - 0.5) * spacing / getLineScale();
   float line = mix(0.35, exp(-offset * offset / 0.8), smoothstep(1.8, 3.2, spacing));
-  float falloff = pow(1.0 - extent, 2.6 - 0.6 * signals.x) * smoothstep(0.7, 1.1, radius / footRadius);
+  float falloff = pow(max(0.0, 1.0 - extent), 2.6 - 0.6 * signals.x) * smoothstep(0.7, 1.1, radius / footRadius);
   return half4(gain * getLineGain() * falloff * (0.08 + line));
 }`
 
@@ -49,6 +49,7 @@ export function createFloor(
   return {
     ...pose,
     shapes: [disc],
+    outline: new Float32Array(points),
     getPose: ({ timeMs }) => ({
       ...pose,
       signals: [features.getEnvelope(timeMs) ** 2, 0],
