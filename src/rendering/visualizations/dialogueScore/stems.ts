@@ -118,7 +118,7 @@ function createLaneStems(
       cos: Math.cos(angle),
       length: maxLength * share * rise * (1 - unevenness * random() ** 2),
       flare: 0.24 + 0.2 * bend,
-      sweep: 0.32 + 0.95 * bend,
+      sweep: 0.48 + 0.7 * bend,
       wave: 0.3 * sampleTrack(turbulence, progress),
       size: sampleTrack(size, progress),
       intensity: sampleTrack(intensity, progress),
