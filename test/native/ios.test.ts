@@ -32,6 +32,34 @@ test('Skia is built from its patched source, never precompiled', async () => {
   )
 })
 
+describe('the libvosk that PhonolithAnalysis.podspec copies', () => {
+  const [directory] = findCaptures(
+    readText('modules/analysis/PhonolithAnalysis.podspec'),
+    /"\.\.\/\.\.\/(.+)\/libvosk\.xcframework"/g
+  )
+
+  test('has an arm64 library for devices and one for the simulator', () => {
+    const slice = { SupportedArchitectures: expect.arrayContaining(['arm64']) }
+    expect(
+      parse(readText(`${directory}/libvosk.xcframework/Info.plist`))
+    ).toMatchObject({
+      AvailableLibraries: [
+        slice,
+        { ...slice, SupportedPlatformVariant: 'simulator' },
+      ],
+    })
+  })
+
+  test('declares every function that the core calls', () => {
+    const [declaredNames, calledNames] = [
+      `${directory}/Vosk-API.h`,
+      'modules/analysis/cpp/speech/VoskApi.hpp',
+    ].map((path) => findCaptures(readText(path), /(vosk_\w+)\(/g))
+    expect(calledNames).toContain('vosk_model_new')
+    expect(declaredNames).toEqual(expect.arrayContaining(calledNames))
+  })
+})
+
 describe('the share extension', () => {
   test('is built with the app', () => {
     expect(project).toMatch(
