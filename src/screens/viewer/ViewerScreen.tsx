@@ -62,7 +62,8 @@ function SoundLoader({
       <Screen>
         {header}
         <ActivityIndicator
-          aria-label={t('loading')}
+          accessible
+          accessibilityLabel={t('loading')}
           color={colors.textMuted}
           style={styles.spinner}
         />

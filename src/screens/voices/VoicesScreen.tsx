@@ -27,7 +27,8 @@ export function VoicesScreen({
       <Screen>
         {header}
         <ActivityIndicator
-          aria-label={t('loading')}
+          accessible
+          accessibilityLabel={t('loading')}
           color={colors.accent}
           style={styles.spinner}
         />
