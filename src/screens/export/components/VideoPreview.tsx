@@ -48,7 +48,14 @@ export function VideoPreview({
           pressed && styles.pressed,
         ]}
       >
-        <View style={styles.badge}>
+        <View
+          style={[
+            styles.badge,
+            options.aspect === '9:16'
+              ? styles.belowSubtitles
+              : styles.aboveSubtitles,
+          ]}
+        >
           <Icon
             name={isPlaying ? 'pause' : 'play'}
             size={15}
@@ -64,7 +71,6 @@ const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
     left: 8,
-    bottom: 8,
     width: BADGE_SIZE,
     height: BADGE_SIZE,
     borderRadius: BADGE_SIZE / 2,
@@ -74,5 +80,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  belowSubtitles: { bottom: 8 },
+  aboveSubtitles: { top: 8 },
   pressed: { opacity: PRESSED_OPACITY },
 })
