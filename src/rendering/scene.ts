@@ -25,6 +25,8 @@ export interface HomeView {
   distance: number
   /** Replaces `roll` in a landscape frame, to lay a tall form on its side. */
   landscapeRoll?: number
+  /** Switches to the landscape view at once, for plates that must not lean. */
+  snapsToLandscape?: boolean
   /** Replace `yaw` and `pitch` in a landscape frame, for a form that must stay upright. */
   landscapeYaw?: number
   landscapePitch?: number

@@ -17,6 +17,7 @@ export interface Rectangle {
 /** The frame in which widths and sizes are specified. */
 export const REFERENCE_WIDTH = 720
 const REFERENCE_FRAME = { width: REFERENCE_WIDTH, height: 1280 }
+const SNAP_ASPECT_RATIO = 1.15
 const FILL_WIDTH = 0.86
 const FILL_HEIGHT = 0.82
 /** How far an orbited sculpture may exceed its fitted size. */
@@ -136,13 +137,17 @@ function getFitScale(
 }
 
 /** 0 for a portrait or square rectangle, 1 at 16:9, continuous between. */
-function getLandscapeWeight({ width, height }: Rectangle): number {
+function getLandscapeWeight(
+  { width, height }: Rectangle,
+  { snapsToLandscape }: HomeView
+): number {
+  if (snapsToLandscape) return width / height > SNAP_ASPECT_RATIO ? 1 : 0
   return smoothstep(1, 1.75, width / height)
 }
 
 function getOrientedView(view: HomeView, subject: Rectangle): HomeView {
   const { yaw, pitch, roll } = view
-  const weight = getLandscapeWeight(subject)
+  const weight = getLandscapeWeight(subject, view)
   if (weight === 0) return view
   return {
     ...view,

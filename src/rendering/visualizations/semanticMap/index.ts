@@ -34,6 +34,7 @@ const VIEWS: Record<'glow' | 'instrument', HomeView> = {
     pitch: 0.04,
     roll: 0,
     landscapeRoll: Math.PI / 2,
+    snapsToLandscape: true,
     distance: 20,
   },
 }
