@@ -98,7 +98,7 @@ function createReadoutPlate(
       createScaleLabel(text, getPoint(getX(0), top), {
         align: 'left',
         offset: [0, -10],
-        size: 13,
+        size: 12,
         normal: [0, 0, 1],
       })
     )

@@ -122,7 +122,7 @@ function buildSculpture(context: BuildContext): Sculpture {
         phase
       )
     }),
-    fog: 0.55,
+    fog: style === 'glow' ? 0.55 : 0,
     previewGain: 0.012,
     summary: texts('phaseAttractor.summary', { order: form.order }),
   }

@@ -2,10 +2,9 @@
  * The loop that is being drawn, as an oscilloscope would show it. Its size
  * follows the level of each 10 ms frame, also in a long sound.
  */
-import { FRAME_HOP_MS } from '@/domain/frames'
 
-import { clamp, smoothstep } from '../../math'
-import type { Plane, PlanePose } from '../../primitives'
+import { smoothstep } from '../../math'
+import { HIDDEN_POSE, type Plane, type PlanePose } from '../../primitives'
 import { createStroke } from '../../toolkit/shapes'
 import type { BuildContext } from '../../visualization'
 import type { Shell } from './shell'
@@ -28,26 +27,19 @@ export function createLiveTrace(
   shell: Shell
 ): Plane[] {
   const { clock, mesh, shellCount } = shell
-  const [floorDb, ceilingDb] = features.levelRangeDb
+
   const keyframeCount = Math.floor(
     (MAX_KEYFRAME_COUNT * budgetShare) / shellCount
   )
   const color = colors.getColor(clock.speakerIndex, 0.3, 2)
-  const restPose: PlanePose = {
-    origin: [0, 0, 0],
-    xAxis: [1, 0, 0],
-    yAxis: [0, 1, 0],
-    gain: 0,
-  }
 
   function getPose(keyframe: number, echo: number, timeMs: number): PlanePose {
     const position = clock.getProgress(timeMs) * keyframeCount
-    if (Math.floor(position) !== keyframe) return restPose
+    if (Math.floor(position) !== keyframe) return HIDDEN_POSE
     const echoMs = timeMs - echo * ECHO_DELAY_MS
-    if (colors.getSpeakerIndex(echoMs) !== clock.speakerIndex) return restPose
-    const levelDb =
-      sound.frames.rmsDb[Math.round(echoMs / FRAME_HOP_MS)] ?? floorDb
-    const loudness = clamp((levelDb - floorDb) / (ceilingDb - floorDb))
+    if (colors.getSpeakerIndex(echoMs) !== clock.speakerIndex)
+      return HIDDEN_POSE
+    const loudness = features.getEnvelope(echoMs)
     const scale = 0.88 + 0.3 * loudness * loudness
     return {
       origin: [0, 0, 0],
@@ -70,7 +62,7 @@ export function createLiveTrace(
       }),
     ]
     return ECHO_GAINS.map((_, echo): Plane => ({
-      ...restPose,
+      ...HIDDEN_POSE,
       shapes,
       getPose: ({ timeMs }) => getPose(keyframe, echo, timeMs),
     }))

@@ -29,7 +29,7 @@ const MATERIALS: Record<'glow' | 'instrument', MeshMaterial> = {
   },
 }
 const HALF_WIDTHS = { glow: 0.038, instrument: 0.018 }
-const EXPOSURES = { glow: 0.032, instrument: 0.03 }
+const EXPOSURES = { glow: 0.032, instrument: 0.024 }
 const REFERENCE_POINT_COUNT = 7_500
 /** Scales the hue shift; the Instrument style keeps nearly pure colors. */
 const HUE_RANGES = { glow: 1, instrument: 0.3 }

@@ -7,6 +7,7 @@ import { estimatePercentiles } from '@/analysis/statistics'
 import { clamp, countUntil, lerp, type Vector3 } from '../../math'
 import type { HomeView, Sculpture } from '../../scene'
 import { mergeGeometry } from '../../toolkit/geometry'
+import { createPlayheadRings } from '../../toolkit/playheadRings'
 import { createPath, samplePath } from '../../toolkit/points'
 import { createRandom } from '../../toolkit/random'
 import {
@@ -29,6 +30,9 @@ import { SYSTEMS, type ChaoticSystem } from './systems'
 const SAMPLE_COUNT = 7_500
 /** A faster playhead could not be followed by eye. */
 const MAX_LOOPS_PER_SECOND = 0.55
+const SLOW_PLAYHEAD_DURATION_MS = 120_000
+const POSE_TRAITS = ['range', 'rhythm', 'contour'] as const
+const MAX_READOUT_ROW_COUNT = 4
 const PLAYHEAD_POINT_COUNT = 3_000
 const GLOW_VIEW: HomeView = {
   yaw: 0,
@@ -102,9 +106,12 @@ function getLeadPosition(
   return samplePath(positions, (next - 1 + weight) / (positions.length / 3 - 1))
 }
 
-/** Each system with its median parameter; the bar spans the values reached. */
+/**
+ * Each system with its median parameter and a bar across the values that pitch
+ * selects, then the traits that pose it if they fit.
+ */
 function createReadout(
-  { texts }: BuildContext,
+  { sound, texts }: BuildContext,
   attractors: Attractor[]
 ): Readout {
   const rows = attractors.map(({ system, pitch, clock }) => {
@@ -118,7 +125,19 @@ function createReadout(
       bars: [{ start, end, speakerIndex: clock.speakerIndex }],
     }
   })
-  return { title: texts('strangeAttractor.readout'), rows }
+  const traitRows = POSE_TRAITS.map((trait) => ({
+    text: texts(`traits.${trait}`, { ns: 'voices' }),
+    bars: attractors.map(({ clock: { speakerIndex } }) => ({
+      start: 0,
+      end: sound.speakers[speakerIndex][trait],
+      speakerIndex,
+    })),
+  }))
+  const allRows = [...rows, ...traitRows]
+  return {
+    title: texts('strangeAttractor.readout'),
+    rows: allRows.length > MAX_READOUT_ROW_COUNT ? rows : allRows,
+  }
 }
 
 function buildSculpture(context: BuildContext): Sculpture {
@@ -134,17 +153,19 @@ function buildSculpture(context: BuildContext): Sculpture {
       ? createReadoutStage(context, meshes, createReadout(context, attractors))
       : {}
 
+  const playheadPath = createPath(PLAYHEAD_POINT_COUNT, (progress) => {
+    const timeMs = progress * sound.durationMs
+    return getLeadPosition(findActiveVoice(attractors, context, timeMs), timeMs)
+  })
+  // A playhead that crosses the frame in a second needs no further mark.
+  const isSlow = sound.durationMs > SLOW_PLAYHEAD_DURATION_MS
+  const planes = isSlow ? createPlayheadRings(context, playheadPath) : []
+
   return {
-    ...mergeGeometry({ meshes }, stage),
+    ...mergeGeometry({ meshes, planes }, stage),
     view: style === 'glow' ? GLOW_VIEW : READOUT_VIEW,
-    playheadPath: createPath(PLAYHEAD_POINT_COUNT, (progress) => {
-      const timeMs = progress * sound.durationMs
-      return getLeadPosition(
-        findActiveVoice(attractors, context, timeMs),
-        timeMs
-      )
-    }),
-    fog: 1.3,
+    playheadPath,
+    fog: style === 'glow' ? 1.3 : 0,
     previewGain: 0.035,
 
     summary: texts('strangeAttractor.summary', {

@@ -10,6 +10,9 @@ export const STEP_COUNT = 20_000
 const TRANSIENT_STEP_COUNT = 1_500
 const DEFAULT_INITIAL_STATE = [0.3, 0.1, 0.5]
 const PARAMETER_STRIDE = 8
+/** Keeps a steady pitch from holding the system in a periodic window. */
+const DITHER_AMPLITUDE = 0.15
+const DITHER_FREQUENCY = 40
 /** The distance of the neighboring orbit, in state space. */
 const NEIGHBOR_DISTANCE = 1e-5
 /** Rare excursions are compressed to this many standard deviations. */
@@ -70,7 +73,9 @@ export function integrateOrbit(
 
   for (let step = -TRANSIENT_STEP_COUNT; step < stepCount; step++) {
     if (step > 0 && step % PARAMETER_STRIDE === 0) {
-      parameter = lerp(low, high, getPitch(step / stepCount))
+      const progress = step / stepCount
+      const dither = DITHER_AMPLITUDE * Math.sin(DITHER_FREQUENCY * progress)
+      parameter = lerp(low, high, getPitch(progress) + dither)
     }
     advanceState(system, neighbor, parameter, timeStep, velocity)
     advanceState(system, state, parameter, timeStep, velocity)

@@ -78,10 +78,10 @@ export const SYSTEMS: Record<Archetype, ChaoticSystem> = {
   tide: {
     name: 'Lorenz',
     parameterSymbol: 'ρ',
-    parameterRange: [29, 34],
+    parameterRange: [28, 34],
     initialState: [-6, 4, 30],
-    timeSpan: 62,
-    loopCount: 80,
+    timeSpan: 68,
+    loopCount: 90,
     up: [0.7, 0.6, 0.36],
     towardCamera: [0.62, -1, 0.05],
     getVelocity(x, y, z, rho, velocity) {

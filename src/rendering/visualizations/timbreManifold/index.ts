@@ -6,6 +6,7 @@
 
 import type { HomeView, Sculpture } from '../../scene'
 import { mergeGeometry } from '../../toolkit/geometry'
+import { createPlayheadRings } from '../../toolkit/playheadRings'
 import {
   createReadoutStage,
   READOUT_VIEW,
@@ -23,7 +24,7 @@ import {
 
 const TRACE_COUNT = 8
 const GLOW_VIEW: HomeView = {
-  yaw: 0.25,
+  yaw: 0,
   pitch: 0.15,
   roll: -0.2,
   landscapeRoll: -1.4,
@@ -54,10 +55,17 @@ function buildSculpture(context: BuildContext): Sculpture {
       ? { sprites: [createSparks(context, edge.positions)] }
       : createReadoutStage(context, [mesh], createReadout(context, axes))
   return {
-    ...mergeGeometry({ meshes: [mesh], ribbons: [edge] }, decoration),
+    ...mergeGeometry(
+      {
+        meshes: [mesh],
+        ribbons: [edge],
+        planes: createPlayheadRings(context, edge.positions),
+      },
+      decoration
+    ),
     view: style === 'glow' ? GLOW_VIEW : READOUT_VIEW,
     playheadPath: edge.positions,
-    fog: 0.6,
+    fog: style === 'glow' ? 0.6 : 0,
     previewGain: 0.035,
     summary: texts('timbreManifold.summary', {
       coefficientCount: COEFFICIENT_COUNT,
