@@ -43,8 +43,12 @@ export function createBuildContext(
   return contexts[0]
 }
 
-function getPoses(object: SceneObject, timeMs: number): PlanePose[] {
-  const projection = createProjection(object, HOME_CAMERA, IMAGE_AREA, timeMs)
+export function getPoses(
+  object: SceneObject,
+  timeMs: number,
+  camera = HOME_CAMERA
+): PlanePose[] {
+  const projection = createProjection(object, camera, IMAGE_AREA, timeMs)
   return object.planes.map(
     (plane) => plane.getPose?.({ ...projection, timeMs }) ?? plane
   )

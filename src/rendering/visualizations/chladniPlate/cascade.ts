@@ -6,9 +6,13 @@ import { countUntil, lerp, smoothstep, type Vector3 } from '../../math'
 import type { Figure } from './figures'
 import type { Placement } from './plateShapes'
 
+/** More plates than this need the disc. */
 const MAX_STAIR_COUNT = 16
 const STAIR_COUNT_ABOVE_DISC = 5
+/** The ratio by which a plate approaches MIN_HALF_SIZE on each step. */
 const SHRINKAGE = 0.69
+const MIN_HALF_SIZE = 0.13
+const STEP_TURN = 0.26
 const DISC_RADIUS = 1.25
 const GOLDEN_ANGLE = 2.399963
 const ARRIVAL_MS = 650
@@ -28,13 +32,13 @@ function createSteps(count: number): Placement[] {
   let x = 0
   let descent = 0
   return Array.from({ length: count + 1 }, (_, age) => {
-    const halfSize = 0.87 * SHRINKAGE ** age + 0.13
+    const halfSize = lerp(MIN_HALF_SIZE, 1, SHRINKAGE ** age)
     const center: Vector3 = [x, -0.8 * descent, 0.55 * descent]
     // Measured from straight down; the swing grows toward the small plates.
     const heading = (0.3 + 0.11 * age) * Math.cos(0.58 * age + 0.5)
     x += 1.9 * halfSize * Math.sin(heading) * smoothstep(-3, 5, age)
     descent += halfSize * (0.25 + 0.72 * Math.cos(heading)) * (1 + 0.04 * age)
-    return { center, halfSize, turn: 0.62 + 0.26 * age }
+    return { center, halfSize, turn: 0.62 + STEP_TURN * age }
   })
 }
 
@@ -93,7 +97,7 @@ export function createCascade(figures: Figure[]): Cascade {
   const entrance: Placement = {
     center: [steps[0].center[0], ARRIVAL_HEIGHT, 0],
     halfSize: 1.08 * steps[0].halfSize,
-    turn: steps[0].turn - 0.26,
+    turn: steps[0].turn - STEP_TURN,
   }
 
   function getTopIndex(timeMs: number): number {

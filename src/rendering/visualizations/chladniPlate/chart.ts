@@ -2,7 +2,8 @@
 import { countUntil, type Vector3 } from '../../math'
 import type { Geometry, Label, Plane, PlanePose } from '../../primitives'
 import { LABEL_BUDGET } from '../../scene'
-import { createInstrumentStage } from '../../toolkit/instrument'
+import { mergeGeometry } from '../../toolkit/geometry'
+import { createSidePlates } from '../../toolkit/instrument'
 import { createScaleLabel } from '../../toolkit/instrumentStyle'
 import type { BuildContext } from '../../visualization'
 import type { Figure } from './figures'
@@ -12,10 +13,11 @@ import {
   type Placement,
 } from './plateShapes'
 
-const CHART_HEIGHT = 6.2
-const CHART_RADIUS = 1.25
+const CHART_HEIGHT = 6.6
+const CHART_RADIUS = 1.35
 /** The share of a column's width that a plate covers. */
 const COLUMN_FILL = 0.84
+const COLUMN_DEPTH = 0.45
 const UNPLAYED_GAIN = 0.3
 
 export interface Chart extends Geometry {
@@ -25,16 +27,14 @@ export interface Chart extends Geometry {
 /** Consecutive plates take consecutive columns, so that they do not overlap. */
 function getPlacements(figures: Figure[], durationMs: number): Placement[] {
   const aspectRatio = (2 * CHART_RADIUS) / CHART_HEIGHT
-  const columnCount = Math.ceil(Math.sqrt(1.5 * aspectRatio * figures.length))
+  const columnCount = Math.ceil(Math.sqrt(1.2 * aspectRatio * figures.length))
   const columnWidth = (2 * CHART_RADIUS) / columnCount
   return figures.map(({ startMs, endMs, properties }, index) => {
     const column = index % columnCount
     const x = (column + 0.5) * columnWidth - CHART_RADIUS
     const y = (CHART_HEIGHT * (startMs + endMs)) / (2 * durationMs)
-    const z =
-      0.7 *
-      (CHART_RADIUS - columnWidth / 2) *
-      Math.sin(2.1 * (column - (columnCount - 1) / 2))
+    // Alternating depths keep the columns apart in a view from the side.
+    const z = (columnCount > 1 ? COLUMN_DEPTH : 0) * (column % 2 === 0 ? 1 : -1)
     const halfSize = (COLUMN_FILL * columnWidth) / 2
     return {
       center: [x, y + halfSize * (properties.height - 0.5), z],
@@ -85,20 +85,13 @@ function createPlate(
 
 function createModeLabel(
   { texts }: BuildContext,
-  { m, n, pitchHz, startMs }: Figure,
+  { m, n, startMs }: Figure,
   { center: [x, y, z], halfSize }: Placement
 ): Label {
-  const text =
-    pitchHz === null
-      ? texts('chladniPlate.mode', { m, n })
-      : texts('chladniPlate.modeAndPitch', {
-          m,
-          n,
-          pitchHz: Math.round(pitchHz),
-        })
+  const text = texts('chladniPlate.mode', { m, n })
   return createScaleLabel(text, [x, y - halfSize, z], {
     offset: [0, 13],
-    size: 13,
+    size: 14,
     birthMs: startMs,
   })
 }
@@ -108,22 +101,18 @@ export function createChart(context: BuildContext, figures: Figure[]): Chart {
   const plates = figures.map((figure, index) =>
     createPlate(context, figure, placements[index])
   )
-  const stage = createInstrumentStage(context, {
+  const scales = createSidePlates(context, {
     bottom: 0,
     top: CHART_HEIGHT,
     radius: CHART_RADIUS,
   })
-  // The dial's degrees, which have a normal, give their budget to the modes.
-  const scaleLabels = stage.labels.filter((label) => !label.normal)
   const hasModeLabels =
-    scaleLabels.length + figures.length <= LABEL_BUDGET * context.budgetShare
+    scales.labels.length + figures.length <= LABEL_BUDGET * context.budgetShare
   const modeLabels = (hasModeLabels ? figures : []).map((figure, index) =>
     createModeLabel(context, figure, placements[index])
   )
   return {
-    ...stage,
-    planes: [...stage.planes, ...plates],
-    labels: [...scaleLabels, ...modeLabels],
+    ...mergeGeometry(scales, { planes: plates, labels: modeLabels }),
     getPlayheadPosition(timeMs) {
       const count = countUntil(figures, timeMs, (figure) => figure.startMs)
       const { center, halfSize } = placements[Math.max(0, count - 1)]

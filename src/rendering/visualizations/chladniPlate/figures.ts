@@ -8,13 +8,12 @@ import { getMean, scaleTrack, type Track } from '../../toolkit/tracks'
 import type { BuildContext } from '../../visualization'
 
 const MAX_FIGURE_COUNT = 240
+const UNVOICED_PHRASE_PITCH_HZ = 150
 const MIN_MODE = 3
 const MAX_MODE = 7
 
 /** The standing wave of one phrase. */
 export interface Figure extends SpeakerRange {
-  /** The median over voiced frames, or null if there are none. */
-  pitchHz: number | null
   /** The mode numbers, with m > n. A higher pitch gives a larger m. */
   m: number
   n: number
@@ -45,11 +44,13 @@ function selectPhrases(
 function getMedianPitchHz(
   pitchHz: Float32Array,
   { startMs, endMs }: SpeakerRange
-): number | null {
+): number {
   const voiced = pitchHz
     .subarray(startMs / FRAME_HOP_MS, endMs / FRAME_HOP_MS)
     .filter((value) => value !== UNVOICED_PITCH_HZ)
-  return voiced.length > 0 ? estimatePercentiles(voiced, [0.5])[0] : null
+  return voiced.length > 0
+    ? estimatePercentiles(voiced, [0.5])[0]
+    : UNVOICED_PHRASE_PITCH_HZ
 }
 
 /** The mean of `track` in each phrase, stretched to [0, 1] across phrases. */
@@ -78,12 +79,11 @@ export function createFigures(context: BuildContext): Figure[] {
       VISUAL_PROPERTIES.map((name, i) => [name, propertyValues[i][index]])
     ) as Figure['properties']
     const pitchHz = getMedianPitchHz(sound.frames.pitchHz, phrase)
-    const octave = Math.log2((pitchHz ?? 150) / 100)
+    const octave = Math.log2(pitchHz / 100)
     const m = clamp(Math.round(3.3 + 1.5 * octave), MIN_MODE, MAX_MODE)
     const n = Math.round(lerp(1, m - 1, properties.turbulence))
     return {
       ...phrase,
-      pitchHz,
       m,
       n,
       symmetry: (phrases.length - index) % 3 === 2 ? -1 : 1,

@@ -20,7 +20,7 @@ import {
 import { SPILL_SHADER } from './shaders'
 
 /** The gain of the oldest plates. */
-const MIN_GAIN = 0.55
+const MIN_GAIN = 0.53
 
 /** Sand that falls from the nearer of the two edges along `axis` of `plate`. */
 function getSpillPose(
@@ -57,7 +57,7 @@ export function createGlowPlanes(
     const age = topIndex - index
     if (age <= -1) return HIDDEN_POSE
     const pose = getPlatePose(getPlacement(index, topIndex))
-    pose.gain = age < 0 ? 1 + age : MIN_GAIN + (1 - MIN_GAIN) * 0.45 ** age
+    pose.gain = age < 0 ? 1 + age : MIN_GAIN + (1 - MIN_GAIN) * 0.22 ** age
     pose.signals = getSandSignals(context, figure, timeMs)
     pose.sortDepth = getSortDepth(pose.origin[1], towardCamera)
     return pose

@@ -43,7 +43,7 @@ function buildGlow(context: BuildContext, figures: Figure[]): Sculpture {
       yaw: 0,
       pitch: 0.72,
       roll: 0,
-      landscapeYaw: 1.25,
+      landscapeYaw: -1.3,
       landscapePitch: 0.62,
       distance: 18,
       startZoom: 1.06,
@@ -59,9 +59,11 @@ function buildInstrument(context: BuildContext, figures: Figure[]): Sculpture {
   const { getPlayheadPosition, ...geometry } = createChart(context, figures)
   return {
     ...geometry,
-    view: { yaw: 0, pitch: 0.14, roll: 0, distance: 30 },
+    view: { yaw: 0, pitch: 0.08, roll: 0, distance: 30 },
     playheadPath: createPlayheadPath(context, getPlayheadPosition),
-    summary: context.texts('chladniPlate.summary', { count: figures.length }),
+    summary: context.texts('chladniPlate.summary', {
+      figureCount: figures.length,
+    }),
   }
 }
 

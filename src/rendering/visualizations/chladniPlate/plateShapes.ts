@@ -46,7 +46,7 @@ export function createPlateShapes(
   const hueShift = getHueShift(figure)
   const tint = getTint(colors.getLinearColor(speakerIndex, hueShift - 0.6))
   const looseness = lerp(0.3, 2.5, properties.turbulence)
-  const exposure = (isGlow ? 1 : 0.35) * lerp(3.2, 7.5, properties.intensity)
+  const exposure = (isGlow ? 1 : 0.5) * lerp(4, 8, properties.intensity)
   return [
     createRectangle(UNIT_SQUARE, isGlow ? packOpaqueColor(tint) : GREY_METAL, {
       isOpaque: true,
@@ -62,10 +62,12 @@ export function createPlateShapes(
 
 /** The `signals` of `SAND_SHADER`. */
 export function getSandSignals(
-  { features }: BuildContext,
+  { sound, features }: BuildContext,
   { startMs, endMs }: Figure,
   timeMs: number
 ): [settling: number, vibration: number] {
+  // Nothing moves the sand of a silent sound.
+  if (sound.phrases.length === 0) return [0, 0]
   const settlingMs = Math.min(SETTLING_MS, 0.6 * (endMs - startMs))
   const isSounding = timeMs >= startMs && timeMs < endMs
   return [

@@ -5,7 +5,7 @@
 import { clamp, lerp, smoothstep, type Vector3 } from '../../math'
 import { HIDDEN_POSE, type FrameContext, type Plane } from '../../primitives'
 import type { BuildContext } from '../../visualization'
-import { createProfileShapes } from './profileShapes'
+import { createProfileShapes, getOutline, type Profile } from './profileShapes'
 import type { Shading } from './shading'
 import { getDepth, getSlide, type Terrain } from './terrain'
 
@@ -13,14 +13,41 @@ const X_AXIS: Vector3 = [1, 0, 0]
 const Y_AXIS: Vector3 = [0, 1, 0]
 const Z_AXIS: Vector3 = [0, 0, 1]
 const SLICE_COUNT = 64
+const RIDGE_MARGINS = { glow: 0.017, instrument: 0.03 }
+/** The side view is smaller in a portrait frame, and has fewer lines. */
+const SLICE_MARGIN = 0.036
+const SLICE_WIDENING = 0.3
+const MAX_APPARENT_PITCH = 0.95
 /** The number of ridges that are rising ahead of the playhead. */
 const RISING_COUNT = 4
 /** How far full loudness lifts the newest ridges, relative to their height. */
 const SWELL = 0.3
 
-/** 1 where the ridges face the camera, 0 where the slices do. */
-function getRidgeWeight({ right }: FrameContext): number {
-  return smoothstep(0.5, 0.56, Math.abs(right[0]))
+/** What the poses of all cuts share in one frame. */
+interface CutView {
+  /** 1 where the ridges face the camera, 0 where the slices do. */
+  ridgeWeight: number
+  /** Leans back under a steep camera, which would see the cuts edge-on. */
+  yAxis: Vector3
+  /** 0 from below, where the skirts would hide everything. */
+  opacity: number
+}
+
+function getCutView({ right, up, towardCamera }: FrameContext): CutView {
+  const cos = Math.cos(MAX_APPARENT_PITCH)
+  const sin = Math.sin(MAX_APPARENT_PITCH)
+  const isSteep = towardCamera[1] > 0 && up[1] < cos
+  return {
+    ridgeWeight: smoothstep(0.6, 0.63, Math.abs(right[0])),
+    yAxis: isSteep
+      ? [
+          cos * up[0] + sin * towardCamera[0],
+          cos * up[1] + sin * towardCamera[1],
+          cos * up[2] + sin * towardCamera[2],
+        ]
+      : Y_AXIS,
+    opacity: smoothstep(-0.15, 0, towardCamera[1]),
+  }
 }
 
 export function createRidges(
@@ -32,39 +59,41 @@ export function createRidges(
   const stepMs = durationMs / (rowCount - 1)
   return Array.from({ length: rowCount }, (_, row): Plane => {
     const range = [row * columnCount, (row + 1) * columnCount]
+    const profile: Profile = {
+      xs: xs.subarray(...range),
+      heights: heights.subarray(...range),
+      colors: colors.subarray(...range),
+      slopeColors: slopeColors.subarray(...range),
+      glows: glows.subarray(...range),
+      birthsMs: new Float32Array(columnCount).fill(
+        (row - RISING_COUNT) * stepMs
+      ),
+    }
     const z = getDepth(row / (rowCount - 1))
     return {
       origin: [0, 0, z],
+      outline: getOutline(profile),
       xAxis: X_AXIS,
       yAxis: Y_AXIS,
-      shapes: createProfileShapes({
-        xs: xs.subarray(...range),
-        heights: heights.subarray(...range),
-        colors: colors.subarray(...range),
-        slopeColors: slopeColors.subarray(...range),
-        glows: glows.subarray(...range),
-        birthsMs: new Float32Array(columnCount).fill(
-          (row - RISING_COUNT) * stepMs
-        ),
-      }),
+      shapes: createProfileShapes(profile, RIDGE_MARGINS[context.style]),
       getPose(frame) {
-        const age = frame.timeMs / stepMs - row
-        if (age <= -RISING_COUNT) return HIDDEN_POSE
-        const gain = getRidgeWeight(frame)
-        const origin: Vector3 = [0, 0, z + getSlide(context, frame.timeMs)]
-        if (age >= RISING_COUNT || frame.timeMs >= durationMs) {
-          return { origin, xAxis: X_AXIS, yAxis: Y_AXIS, gain }
-        }
+        const { timeMs, right } = frame
+        const age = timeMs / stepMs - row
+        const { ridgeWeight, yAxis, opacity } = getCutView(frame)
+        if (age <= -RISING_COUNT || ridgeWeight === 0) return HIDDEN_POSE
+        const isNew = age < RISING_COUNT && timeMs < durationMs
+        const energy = isNew ? context.features.getEnvelope(timeMs) ** 3 : 0
         const rise = smoothstep(-RISING_COUNT, 0, age)
-        const energy = context.features.getEnvelope(frame.timeMs) ** 3
         const swell = SWELL * energy * smoothstep(RISING_COUNT, 0, age)
-        const flare = smoothstep(1.5, 0, Math.abs(age))
+        const scale = (0.15 + 0.85 * rise) * (1 + swell)
+        const flare = isNew ? smoothstep(1.5, 0, Math.abs(age)) : 0
         return {
-          origin,
+          origin: [0, 0, z + getSlide(context, timeMs)],
           xAxis: X_AXIS,
-          yAxis: [0, (0.15 + 0.85 * rise) * (1 + swell), 0],
-          gain: gain * rise,
-          signals: [flare * (0.6 + 1.2 * energy), 0],
+          yAxis: [scale * yAxis[0], scale * yAxis[1], scale * yAxis[2]],
+          gain: ridgeWeight * rise,
+          signals: [flare * (0.6 + 1.2 * energy), opacity],
+          sortDepth: z * right[0],
         }
       },
     }
@@ -105,25 +134,35 @@ export function createSlices(
     advanceIndexes(terrain, indexes, x)
     return {
       origin: [x, 0, 0],
+      outline: new Float32Array(),
       xAxis: Z_AXIS,
       yAxis: Y_AXIS,
-      shapes: createProfileShapes({
-        xs: depths,
-        heights: indexes.map((i) => {
-          const weight = clamp((x - xs[i]) / (xs[i + 1] - xs[i]))
-          return lerp(heights[i], heights[i + 1], weight)
-        }),
-        colors: indexes.map((i) => colors[i]),
-        slopeColors: indexes.map((i) => slopeColors[i]),
-        glows: indexes.map((i) => glows[i]),
-        birthsMs,
-      }),
-      getPose: (frame) => ({
-        origin: [x, 0, getSlide(context, frame.timeMs)],
-        xAxis: Z_AXIS,
-        yAxis: Y_AXIS,
-        gain: 1 - getRidgeWeight(frame),
-      }),
+      shapes: createProfileShapes(
+        {
+          xs: depths,
+          heights: indexes.map((i) => {
+            const weight = clamp((x - xs[i]) / (xs[i + 1] - xs[i]))
+            return lerp(heights[i], heights[i + 1], weight)
+          }),
+          colors: indexes.map((i) => colors[i]),
+          slopeColors: indexes.map((i) => slopeColors[i]),
+          glows: indexes.map((i) => glows[i]),
+          birthsMs,
+        },
+        SLICE_MARGIN
+      ),
+      getPose(frame) {
+        const { ridgeWeight, yAxis, opacity } = getCutView(frame)
+        if (ridgeWeight === 1) return HIDDEN_POSE
+        return {
+          origin: [x, 0, getSlide(context, frame.timeMs)],
+          xAxis: Z_AXIS,
+          yAxis,
+          gain: 1 - ridgeWeight,
+          signals: [SLICE_WIDENING, opacity],
+          sortDepth: -x * frame.right[2],
+        }
+      },
     }
   })
 }

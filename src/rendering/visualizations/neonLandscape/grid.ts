@@ -2,6 +2,7 @@
 import { smoothstep } from '../../math'
 import {
   BEHIND_ALL_DEPTH,
+  HIDDEN_POSE,
   type FrameContext,
   type Plane,
   type PlanePose,
@@ -59,12 +60,10 @@ export function createGrid(context: BuildContext, speakerIndex: number): Plane {
     }
   }
 
-  // Framing reads the static pose, which has no size so that it ignores the grid.
   return {
-    origin: [0, 0, 0],
-    xAxis: [0, 0, 0],
-    yAxis: [0, 0, 0],
+    ...HIDDEN_POSE,
     shapes: [shape],
+    outline: new Float32Array(),
     getPose,
   }
 }

@@ -22,7 +22,7 @@ const VIEWS: Record<BuildContext['style'], HomeView> = {
     yaw: 0.1,
     pitch: 0.7,
     roll: 0,
-    landscapeYaw: 0.45,
+    landscapeYaw: 0.4,
     landscapePitch: 0.36,
     distance: 11,
     startZoom: 1.55,

@@ -3,12 +3,12 @@ import { STROKE_COVERAGE } from '../../draw/shaders'
 import { ALWAYS_VISIBLE_MS, type PlaneShape } from '../../primitives'
 
 const CREST_HALF_WIDTH = 1.3
-const CREST_MARGIN = 0.013
+const OUTLINE_INSET = 0.05
 
-/** Texture coordinates: birth time, and the glow of the slope. */
+/** Texture coordinates: birth time, and the glow of the slope; `signals.y` is the opacity. */
 const SKIRT_SHADER = `
 half4 main(float2 point) {
-  float opacity = gain * step(point.x, timeMs);
+  float opacity = gain * signals.y * step(point.x, timeMs);
   return half4(half3(opacity * 0.19 * point.y * (0.3 + point.y)), opacity);
 }`
 
@@ -62,11 +62,11 @@ function createSkirt(profile: Profile): PlaneShape {
   return shape
 }
 
-function createCrest(profile: Profile): PlaneShape {
+function createCrest(profile: Profile, margin: number): PlaneShape {
   const { xs, heights, birthsMs } = profile
   const shape = allocateStrip(xs.length, {
     shader: CREST_SHADER,
-    uniforms: [CREST_HALF_WIDTH, CREST_MARGIN],
+    uniforms: [CREST_HALF_WIDTH, margin],
     isOpaque: false,
   })
   const { positions, textureCoordinates, colors } = shape
@@ -76,7 +76,7 @@ function createCrest(profile: Profile): PlaneShape {
     const after = i < last ? i + 1 : i
     const dx = xs[after] - xs[before]
     const dy = heights[after] - heights[before]
-    const scale = CREST_MARGIN / Math.sqrt(dx * dx + dy * dy)
+    const scale = margin / Math.sqrt(dx * dx + dy * dy)
     positions[j] = xs[i] - dy * scale
     positions[j + 1] = heights[i] + dx * scale
     positions[j + 2] = xs[i] + dy * scale
@@ -89,6 +89,21 @@ function createCrest(profile: Profile): PlaneShape {
   return shape
 }
 
-export function createProfileShapes(profile: Profile): PlaneShape[] {
-  return [createSkirt(profile), createCrest(profile)]
+/** `margin` is the half-width of the crest's strip, as in `createStroke`. */
+export function createProfileShapes(
+  profile: Profile,
+  margin: number
+): PlaneShape[] {
+  return [createSkirt(profile), createCrest(profile, margin)]
+}
+
+/** The summit and both ends, without the parts that have faded out. */
+export function getOutline({ xs, heights }: Profile): Float32Array {
+  let summit = 0
+  for (let i = 1; i < heights.length; i++) {
+    if (heights[i] > heights[summit]) summit = i
+  }
+  const inset = Math.round(OUTLINE_INSET * xs.length)
+  const indexes = [inset, summit, xs.length - 1 - inset]
+  return new Float32Array(indexes.flatMap((i) => [xs[i], heights[i]]))
 }

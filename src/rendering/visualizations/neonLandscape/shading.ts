@@ -41,7 +41,7 @@ export function shadeTerrain(
     const speakerIndex = colors.getDominantSpeakerIndex(
       progress * sound.durationMs
     )
-    const hueShift = 1.1 * sampleTrack(hue, progress) - 2
+    const hueShift = 1.4 * sampleTrack(hue, progress) - 2.2
     const brightness =
       (0.35 + 0.95 * sampleTrack(intensity, progress)) *
       smoothstep(1.01, 0.92, progress)

@@ -1,3 +1,4 @@
+import { estimatePercentiles } from '@/analysis/statistics'
 import { MFCC_COUNT } from '@/domain/frames'
 
 import { clamp, lerp, smoothstep } from '../../math'
@@ -7,9 +8,10 @@ import type { BuildContext } from '../../visualization'
 
 export const TERRAIN_LENGTH = 5.6
 export const TERRAIN_HALF_WIDTH = 1.2
-const PEAK_HEIGHT = 1.2
+const SUMMIT_HEIGHT = 1
+const MAX_HEIGHT = 1.9
 /** Keeps the terrain of a nearly silent sound low. */
-const MIN_PEAK = 0.3
+const MIN_SUMMIT = 0.2
 const ROW_COUNT = 200
 const COLUMN_COUNT = 128
 const SMOOTHING = 1 / 100
@@ -19,6 +21,8 @@ const MEAN_SPECTRUM_SHARE = 0.85
 const SPECTRAL_CONTRAST = 2.3
 /** The spectrum and the noise are evaluated on every this many rows. */
 const KEY_ROW_STRIDE = 4
+/** Rounds the creases of the noise, where a crest's strip would fold over. */
+const CREASE_RADIUS = 0.09
 
 /** A height field with a row for each time step and a column for each band. */
 export interface Terrain {
@@ -92,11 +96,27 @@ function createCrags(
   return progresses.map((progress) =>
     new Float32Array(columnCount).map((_, column) => {
       const x = column / columnCount
-      const coarse = Math.abs(getNoise(5.5 * x, 9 * progress, 0))
-      const fine = Math.abs(getNoise(14 * x, 15 * progress, 5))
+      const coarse = Math.hypot(
+        getNoise(5.5 * x, 9 * progress, 0),
+        CREASE_RADIUS
+      )
+      const fine = Math.hypot(
+        getNoise(14 * x, 15 * progress, 5),
+        2 * CREASE_RADIUS
+      )
       return 1 - 1.9 * coarse - 0.7 * fine
     })
   )
+}
+
+/** Scales by a percentile and compresses the rest, so one spike flattens nothing. */
+function normalizeHeights(heights: Float32Array): void {
+  const [summit] = estimatePercentiles(heights, [0.99])
+  const scale = SUMMIT_HEIGHT / Math.max(summit, MIN_SUMMIT)
+  for (let i = 0; i < heights.length; i++) {
+    const height = scale * heights[i]
+    heights[i] = height / Math.sqrt(1 + (height / MAX_HEIGHT) ** 2)
+  }
 }
 
 export function createTerrain(context: BuildContext): Terrain {
@@ -118,7 +138,6 @@ export function createTerrain(context: BuildContext): Terrain {
 
   const xs = new Float32Array(rowCount * columnCount)
   const heights = new Float32Array(rowCount * columnCount)
-  let peak = MIN_PEAK
   for (let row = 0, i = 0; row < rowCount; row++) {
     const progress = row / (rowCount - 1)
     const key = Math.floor(row / KEY_ROW_STRIDE)
@@ -140,10 +159,8 @@ export function createTerrain(context: BuildContext): Terrain {
         lerp(profiles[key][column], profiles[key + 1][column], weight) *
         (1 + roughness * crag)
       xs[i] = halfWidth * (across + bend * (1 - across * across))
-      if (heights[i] > peak) peak = heights[i]
     }
   }
-  const scale = PEAK_HEIGHT / peak
-  for (let i = 0; i < heights.length; i++) heights[i] *= scale
+  normalizeHeights(heights)
   return { rowCount, columnCount, xs, heights }
 }

@@ -30,7 +30,7 @@ export function createGlassWall(
     const birthMs = progress * sound.durationMs
     const section = getSection(progress)
     const speakerIndex = colors.getDominantSpeakerIndex(birthMs)
-    const hueShift = 1.7 * sampleTrack(hue, progress) - 1.55
+    const hueShift = 1.55 * sampleTrack(hue, progress) - 1.55
     const brightness = 0.2 + 0.3 * sampleTrack(intensity, progress)
     for (let row = 0; row <= meridianCount; row++) {
       const angle = (TAU * row) / meridianCount

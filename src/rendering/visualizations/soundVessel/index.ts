@@ -11,7 +11,12 @@ import { createPath } from '../../toolkit/points'
 import type { BuildContext, Visualization } from '../../visualization'
 import { createFloor } from './floor'
 import { createGlassWall } from './glass'
-import { createContours, createGlassRings, createRims } from './rings'
+import {
+  CONTOUR_COUNT,
+  createContours,
+  createGlassRings,
+  createRims,
+} from './rings'
 import { createSurface, VESSEL_HEIGHT, type Surface } from './surface'
 
 const STAGE_RADIUS = 0.42
@@ -66,7 +71,7 @@ function buildSculpture(context: BuildContext): Sculpture {
     view: { yaw: 0, pitch: 0.36, roll: 0, distance: 16 },
     playheadPath,
     summary: context.texts('soundVessel.summary', {
-      ringCount: contours.length,
+      ringCount: CONTOUR_COUNT * context.budgetShare,
     }),
   }
 }

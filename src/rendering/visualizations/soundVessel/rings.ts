@@ -1,6 +1,6 @@
 /** Cross-sections of the vessel, drawn as lines on planes. */
 import { STROKE_COVERAGE } from '../../draw/shaders'
-import { smoothstep, TAU } from '../../math'
+import { smoothstep, TAU, type Vector3 } from '../../math'
 import {
   HIDDEN_POSE,
   type PackedColor,
@@ -13,7 +13,7 @@ import type { BuildContext } from '../../visualization'
 import type { Section, Surface } from './surface'
 
 const SEGMENT_COUNT = 120
-const CONTOUR_COUNT = 132
+export const CONTOUR_COUNT = 132
 const ONSET_RING_COUNT = 24
 const RIM_COUNT = 48
 /** How far full loudness widens the growing rim, in scene units. */
@@ -22,10 +22,11 @@ const RIM_SWELL = 0.09
 /** Dims the far half of a ring, which runs from left to right on the screen. */
 const CONTOUR_SHADER = `${STROKE_COVERAGE}
 half4 main(float2 point) {
-  float2 tangent = normalize(jacobian * float2(cos(point.x), sin(point.x)));
+  float2 tangent = jacobian * float2(cos(point.x), sin(point.x));
   float area = jacobian[0].x * jacobian[1].y - jacobian[0].y * jacobian[1].x;
-  float fromAbove = smoothstep(0.75, 0.95, abs(area) / dot(jacobian[0], jacobian[0]));
-  float facing = max(fromAbove, smoothstep(0.6, -0.3, tangent.x));
+  float size = dot(jacobian[0], jacobian[0]) + dot(jacobian[1], jacobian[1]);
+  float fromAbove = smoothstep(0.9, 1.0, 2.0 * abs(area) / size);
+  float facing = max(fromAbove, 1.0 - smoothstep(-0.3, 0.6, tangent.x / (length(tangent) + 1e-3)));
   return half4(gain * mix(0.045, 1.0, facing) * getStrokeCoverage(point));
 }`
 
@@ -55,8 +56,29 @@ function createRing(
   return {
     ...getSectionPose(section),
     shapes: [
-      createStroke([{ points, colors: color }], { margin: 0.02, ...options }),
+      createStroke([{ points, colors: color }], { margin: 0.026, ...options }),
     ],
+  }
+}
+
+/** A ring's plane vanishes edge-on, so its diameter is drawn in its place. */
+function createDiameter(
+  { y, radius }: Section,
+  color: PackedColor,
+  birthMs: number
+): Plane {
+  const origin: Vector3 = [0, y, 0]
+  const line = { points: [-radius, 0, radius, 0], colors: color }
+  return {
+    origin,
+    xAxis: [1, 0, 0],
+    yAxis: [0, 1, 0],
+    shapes: [createStroke([line], { birthMs })],
+    getPose({ right, up, towardCamera }) {
+      const gain = 0.7 * smoothstep(0.24, 0.04, Math.abs(towardCamera[1]))
+      if (gain === 0) return HIDDEN_POSE
+      return { origin, xAxis: right, yAxis: up, gain }
+    },
   }
 }
 
@@ -79,8 +101,8 @@ export function createContours(
     )
     const ring = createRing(surface, progress, color, { birthMs })
     if (index < count - 1) ring.shapes[0].shader = CONTOUR_SHADER
-    return ring
-  })
+    return [ring, createDiameter(surface.getSection(progress), color, birthMs)]
+  }).flat()
 }
 
 /** The foot, the lip, and a faint ring at a selection of onsets. */

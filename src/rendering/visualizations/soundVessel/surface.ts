@@ -11,7 +11,7 @@ import type { BuildContext } from '../../visualization'
 
 export const VESSEL_HEIGHT = 2.2
 /** The plates of the Instrument style need room on both sides. */
-const WIDTH_SCALES = { glow: 1, instrument: 0.72 }
+const MAX_BELLY_RADII = { glow: 0.64, instrument: 0.41 }
 const LOBE_DEPTH = 0.03
 const MAX_TILT = 0.5
 
@@ -53,7 +53,7 @@ export interface Surface {
   getPoint(section: Section, angle: number): Vector3
 }
 
-export function getForm({ sound, features }: BuildContext): Form {
+function getForm({ sound, features }: BuildContext): Form {
   const [low, median, high] = estimatePercentiles(
     features.getLogPitchTrack(),
     [0.1, 0.5, 0.9]
@@ -96,6 +96,10 @@ export function createSurface(context: BuildContext): Surface {
   const lobeTracks = [1, 2, 3].map((index) =>
     standardizeTrack(features.getMfccTrack(index, 1 / 14))
   )
+  const widthScale = Math.min(
+    1,
+    MAX_BELLY_RADII[style] / (form.neckRadius + form.bellyRadius)
+  )
   const totalRise = sampleTrack(rise, 1)
 
   function getSection(progress: number): Section {
@@ -108,7 +112,7 @@ export function createSurface(context: BuildContext): Surface {
     return {
       y: VESSEL_HEIGHT * level,
       radius:
-        WIDTH_SCALES[style] *
+        widthScale *
         getEnvelopeRadius(form, progress) *
         (0.76 + 0.32 * sampleTrack(size, progress)),
       turn: sampleTrack(turn, progress),
