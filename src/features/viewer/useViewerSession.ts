@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { useStore } from 'zustand'
 
 import type { Scene } from '@/rendering'
@@ -9,12 +9,14 @@ import { saveViewState } from '../library/soundEditing'
 import type { PlaybackStore } from '../playback/playbackStore'
 import { useIsScreenVisible, usePlayback } from '../playback/usePlayback'
 import { type CameraStore, createCameraStore } from '../scene/cameraStore'
-import { useScene } from '../scene/useScene'
+import { useDeferredScene } from '../scene/useScene'
 import { useLayer } from './useLayer'
 import { createViewStateStore, type ViewStateEditor } from './viewStateStore'
 
 export interface ViewerSession extends ViewStateEditor {
   scene: Scene
+  /** True from a change until `scene` follows it; the build blocks the JS thread. */
+  isBuildingScene: boolean
   playback: PlaybackStore
   camera: CameraStore
   /** Null without a layer, and if it failed to load. */
@@ -59,16 +61,16 @@ export function useViewerSession({
   )
   const playback = usePlayback(source, { shouldAutoplay: true })
 
-  // Deferring lets the pressed control repaint before the scene is built.
-  const scene = useScene({
+  const { scene, isBuildingScene } = useDeferredScene({
     sound: analysis,
     layer: layer?.analysis,
-    viewState: useDeferredValue(viewState),
+    viewState,
   })
 
   return {
     ...editor,
     scene,
+    isBuildingScene,
     playback,
     camera,
     layer,
