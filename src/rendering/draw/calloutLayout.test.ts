@@ -8,12 +8,14 @@ const AREA = { x: 0, y: 0, width: 720, height: 720 }
 const RIGHT = 0
 
 function layOut(obstacles: Partial<Obstacles> = {}, circle = CIRCLE) {
-  return layOutCallout(circle, SIZE, RIGHT, {
-    circles: [circle],
-    boxes: [],
-    area: AREA,
-    ...obstacles,
-  })
+  return (
+    layOutCallout(circle, SIZE, RIGHT, {
+      circles: [circle],
+      boxes: [],
+      area: AREA,
+      ...obstacles,
+    })?.box ?? null
+  )
 }
 
 describe('layOutCallout', () => {

@@ -1,5 +1,5 @@
 /** Finds a free position for a block of text around a circle, in 2D. */
-import { TAU } from '../math'
+import { clamp, TAU } from '../math'
 import type { Rectangle } from './projection'
 
 const GAP = 7
@@ -8,7 +8,7 @@ const STEP_COUNT = 14
 /** Refinement lets a block slide along an obstacle instead of jumping. */
 const BISECTION_COUNT = 4
 /** The most that a block may reach into a circle when no position is free. */
-const MAX_OVERLAP = 28
+const MAX_OVERLAP = 36
 
 export interface Circle {
   x: number
@@ -26,32 +26,40 @@ export interface Obstacles {
 
 type Size = Pick<Rectangle, 'width' | 'height'>
 
-/** The box that touches `circle` at `angle`, continuous in `angle`. */
-function getBox(circle: Circle, size: Size, angle: number): Rectangle {
+export interface Placement {
+  box: Rectangle
+  angle: number
+}
+
+/** The box that touches `circle` at `angle`, moved into `area`. */
+function getBox(
+  circle: Circle,
+  size: Size,
+  angle: number,
+  area: Rectangle
+): Rectangle {
   const { width, height } = size
   const cos = Math.cos(angle)
   const sin = Math.sin(angle)
   const distance = circle.radius + GAP
   const scale = 0.5 / Math.max(Math.abs(cos), Math.abs(sin))
+  const x = circle.x + cos * (distance + scale * width) - width / 2
+  const y = circle.y + sin * (distance + scale * height) - height / 2
   return {
-    x: circle.x + cos * (distance + scale * width) - width / 2,
-    y: circle.y + sin * (distance + scale * height) - height / 2,
+    x: clamp(x, area.x + MARGIN, area.x + area.width - MARGIN - width),
+    y: clamp(y, area.y + MARGIN, area.y + area.height - MARGIN - height),
     width,
     height,
   }
 }
 
-/** The total depth of `box` in the circles; infinite on text or off the area. */
+/** The total depth of `box` in the circles; infinite on other text. */
 function measureOverlap(
   { x, y, width, height }: Rectangle,
-  { circles, boxes, area }: Obstacles
+  { circles, boxes }: Obstacles
 ): number {
   const right = x + width
   const bottom = y + height
-  if (x < area.x + MARGIN || right > area.x + area.width - MARGIN)
-    return Infinity
-  if (y < area.y + MARGIN || bottom > area.y + area.height - MARGIN)
-    return Infinity
   for (let i = 0; i < boxes.length; i++) {
     const box = boxes[i]
     if (
@@ -76,38 +84,56 @@ function measureOverlap(
   return overlap
 }
 
+function isInside({ x, y }: Circle, area: Rectangle): boolean {
+  return (
+    x > area.x &&
+    x < area.x + area.width &&
+    y > area.y &&
+    y < area.y + area.height
+  )
+}
+
 /**
- * Returns the free box nearest to `preferredAngle` around `circle`, otherwise
- * the box that overlaps the circles least, or null if none is legible.
+ * Returns the placement nearest to `preferredAngle` that overlaps the circles by
+ * at most `tolerance`, otherwise the least overlap, or null if none is legible.
  */
 export function layOutCallout(
   circle: Circle,
   size: Size,
   preferredAngle: number,
-  obstacles: Obstacles
-): Rectangle | null {
-  function refineBox(blockedAngle: number, freeAngle: number): Rectangle {
-    for (let i = 0; i < BISECTION_COUNT; i++) {
-      const angle = (blockedAngle + freeAngle) / 2
-      const overlap = measureOverlap(getBox(circle, size, angle), obstacles)
-      if (overlap === 0) freeAngle = angle
-      else blockedAngle = angle
-    }
-    return getBox(circle, size, freeAngle)
+  obstacles: Obstacles,
+  tolerance = 0
+): Placement | null {
+  if (!isInside(circle, obstacles.area)) return null
+
+  function getPlacement(angle: number): Placement {
+    return { angle, box: getBox(circle, size, angle, obstacles.area) }
   }
 
-  let bestBox: Rectangle | null = null
+  function refinePlacement(blockedAngle: number, free: Placement): Placement {
+    for (let i = 0; i < BISECTION_COUNT; i++) {
+      const middle = getPlacement((blockedAngle + free.angle) / 2)
+      if (measureOverlap(middle.box, obstacles) <= tolerance) free = middle
+      else blockedAngle = middle.angle
+    }
+    return free
+  }
+
+  let best: Placement | null = null
   let bestOverlap = MAX_OVERLAP
   for (let i = 0; i < STEP_COUNT; i++) {
     const step = (i % 2 === 0 ? TAU : -TAU) / STEP_COUNT
-    const angle = preferredAngle + step * Math.ceil(i / 2)
-    const box = getBox(circle, size, angle)
-    const overlap = measureOverlap(box, obstacles)
-    if (overlap === 0) return i === 0 ? box : refineBox(angle - step, angle)
+    const placement = getPlacement(preferredAngle + step * Math.ceil(i / 2))
+    const overlap = measureOverlap(placement.box, obstacles)
+    if (overlap <= tolerance) {
+      return i === 0
+        ? placement
+        : refinePlacement(placement.angle - step, placement)
+    }
     if (overlap < bestOverlap) {
-      bestBox = box
+      best = placement
       bestOverlap = overlap
     }
   }
-  return bestBox
+  return best
 }

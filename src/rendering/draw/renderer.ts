@@ -5,7 +5,7 @@ import { getStrikeEnvelope } from '../cues'
 import { getCompletion } from '../director'
 import { clamp } from '../math'
 import type { Scene, SceneObject } from '../scene'
-import { retainCallouts, type RetainedCallouts } from './callouts'
+import { drawCallouts, retainCallouts, type RetainedCallout } from './callouts'
 import type { DrawContext, DrawFunction, RetainContext } from './context'
 import type { SceneFonts } from './fonts'
 import { retainLabels, type DrawLabels } from './labels'
@@ -66,7 +66,7 @@ export interface Renderer {
 interface RetainedObject {
   drawGeometry(context: DrawContext, stride: number): void
   drawLabels: DrawLabels
-  callouts: RetainedCallouts
+  callouts: RetainedCallout[]
 }
 
 interface RetainedScene {
@@ -194,16 +194,12 @@ export function createRenderer(skia: SkiaApi, fonts: SceneFonts): Renderer {
     contexts.forEach((context, i) =>
       retained.objects[i].drawLabels(context, textScale, labelBoxes)
     )
-    const obstacles = {
-      area: scaleRectangle(area, 1 / textScale),
-      boxes: labelBoxes,
-      circles: contexts.flatMap(({ projection }, i) =>
-        retained.objects[i].callouts.projectSpheres(projection, textScale)
-      ),
-    }
-    contexts.forEach((context, i) =>
-      retained.objects[i].callouts.draw(context, textScale, obstacles)
-    )
+    const calloutGroups = contexts.map((context, i) => ({
+      callouts: retained.objects[i].callouts,
+      context,
+      subject: areas[i],
+    }))
+    drawCallouts(calloutGroups, textScale, area, labelBoxes)
     retained.overlay?.draw(canvas, subjectArea, textScale)
     canvas.restore()
   }

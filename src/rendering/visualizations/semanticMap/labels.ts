@@ -14,19 +14,20 @@ const TITLE_WHITENESS = 0.72
 const DETAIL_WHITENESS = 0.18
 /** The wobble of a shell reaches beyond its radius. */
 const CLEARANCE = 1.05
+const DETAIL_SIZE = 16
 const FONTS = {
-  glow: { font: 'regular', titleSize: 24, detailSize: 16 },
-  instrument: { font: 'monospace', titleSize: 18, detailSize: 13 },
+  glow: { font: 'regular', titleSize: 24 },
+  instrument: { font: 'monospace', titleSize: 18 },
 } as const
 const TIME_SIZE = 13
 
-/** Each node's start time, its title word, and up to two more words. */
+/** Each node's start time, its title word, and in Glow up to two more words. */
 export function createNodeLabels(
   context: BuildContext,
   nodes: MapNode[]
 ): Label[] {
   const { sound, colors, style } = context
-  const { font, titleSize, detailSize } = FONTS[style]
+  const { font, titleSize } = FONTS[style]
   const wordLists =
     sound.transcript.lines.length > 0
       ? findKeywords(nodes.map((node) => node.words))
@@ -51,7 +52,7 @@ export function createNodeLabels(
     const detail: TextLine = {
       text: details.join(' · '),
       font,
-      size: detailSize,
+      size: DETAIL_SIZE,
       hasShadow: true,
       color: getTint(node, DETAIL_WHITENESS),
     }
@@ -67,7 +68,7 @@ export function createNodeLabels(
       callout: {
         radius: CLEARANCE * node.radius,
         linesAbove: title ? [time] : [],
-        linesBelow: details.length > 0 ? [detail] : [],
+        linesBelow: details.length > 0 && style === 'glow' ? [detail] : [],
       },
     }
   })

@@ -31,8 +31,8 @@ const END_MARGIN = 0.36
 /** Relative to the half-width of the grid. */
 const PLATE_START = -0.88
 const PLATE_LENGTH = 1.5
-const PLATE_THICKNESS = 0.3
-const PLATE_GAP = 0.1
+const PLATE_THICKNESS = 0.32
+const PLATE_GAP = 0.15
 
 function createGrid(halfWidth: number, halfHeight: number, z: number): Plane {
   const { plate, edge } = INSTRUMENT_PAINTS
