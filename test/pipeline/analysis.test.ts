@@ -1,3 +1,5 @@
+import { readFile, writeFile } from 'node:fs/promises'
+
 import { describe, expect, test } from 'vitest'
 
 import { TRAIT_NAMES } from '@/domain/speaker'
@@ -7,7 +9,13 @@ import { createRandom } from '../../dev/fakes/random'
 import { getValue } from '../../dev/fakes/resultValue'
 import { encodeWav } from '../../dev/fakes/wav'
 import { analyzeFile } from '../../dev/node/analyzeFile'
-import { createTemporaryFile, generateToneFile } from '../support/mediaFiles'
+import { getExampleAudioPath } from '../support/exampleAudio'
+import {
+  createTemporaryFile,
+  generateMediaFile,
+  generateToneFile,
+  probeStreams,
+} from '../support/mediaFiles'
 import { createTemporaryDirectory } from '../support/temporaryDirectory'
 
 const SAMPLE_RATE = 22_050
@@ -87,6 +95,54 @@ test.each([
     )
     expect(Math.abs(analysis.durationMs - 2000)).toBeLessThan(50)
     expect(getMedianPitchHz(analysis)).toBeCloseTo(220, 0)
+  }
+)
+
+test('HE-AAC, which decodes to twice the rate in its header, keeps its speed and pitch', async () => {
+  // ffmpeg encodes only the AAC-LC core. The last byte of its AudioSpecificConfig
+  // is replaced to signal spectral band replication to 48 kHz.
+  const path = await generateToneFile('tone.m4a', 2, '-ar 24000')
+  const bytes = await readFile(path)
+  bytes[bytes.indexOf('130856e500', 'hex') + 4] = 0x98
+  await writeFile(path, bytes)
+  expect(await probeStreams(path)).toMatchObject([{ sample_rate: '48000' }])
+
+  const analysis = await analyzePath(path)
+
+  expect(Math.abs(analysis.durationMs - 2000)).toBeLessThan(50)
+  expect(getMedianPitchHz(analysis)).toBeCloseTo(220, 0)
+})
+
+test.each([
+  [
+    'one voice looped for ten minutes',
+    1,
+    `-stream_loop -1 -i ${getExampleAudioPath('solo')} -t 600`,
+  ],
+  [
+    'two voices looped for five minutes',
+    2,
+    `-stream_loop -1 -i ${getExampleAudioPath('dialogue')} -t 300`,
+  ],
+  [
+    'two voices with echo',
+    2,
+    `-i ${getExampleAudioPath('dialogue')} -af aecho=0.6:0.8:37|83|140|230:0.5|0.4|0.3|0.2`,
+  ],
+  [
+    'two voices over music',
+    2,
+    `-i ${getExampleAudioPath('dialogue')} -i ${getExampleAudioPath('music')} -filter_complex [1]volume=-7dB[music];[0][music]amix=duration=shortest`,
+  ],
+])(
+  '%s has a speaker count of %i',
+  async (_description, speakerCount, argumentText) => {
+    const analysis = await analyzePath(
+      await generateMediaFile('voices.wav', argumentText)
+    )
+
+    expect(analysis.hasSpeech).toBe(true)
+    expect(analysis.speakers).toHaveLength(speakerCount)
   }
 )
 
