@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import { join } from 'node:path'
 
-import type { Page } from 'playwright-core'
+import type { Page, Request, WebSocket } from 'playwright-core'
 import { expect, inject, onTestFinished } from 'vitest'
 
 import { launchChromium } from '../../../dev/node/chromium'
 
 /** Small, because WebGL runs on the CPU. */
 const VIEWPORT = { width: 360, height: 640 }
+const DEVICE_SCALE_FACTOR = 0.5
 const ACTION_TIMEOUT_MS = 60_000
 
 export interface PreviewOptions {
@@ -26,8 +27,9 @@ export interface Preview {
 }
 
 /**
- * Opens the app on a new library. The test fails if the page throws or
- * requests another origin.
+ * Opens the app on a new library. It reports a screen reader, so that the
+ * Viewer's controls never hide. The test fails if the page throws or connects
+ * to another origin.
  */
 export async function openPreview({
   scenarios = [],
@@ -41,24 +43,30 @@ export async function openPreview({
       ? [`--use-file-for-fake-audio-capture=${microphoneWavPath}`]
       : []),
   ])
-  const page = await browser.newPage({ viewport: VIEWPORT, locale: 'en-US' })
+  const page = await browser.newPage({
+    viewport: VIEWPORT,
+    deviceScaleFactor: DEVICE_SCALE_FACTOR,
+    locale: 'en-US',
+  })
   page.setDefaultTimeout(ACTION_TIMEOUT_MS)
 
   const previewUrl = inject('previewUrl')
   const problems: string[] = []
   page.on('pageerror', (error) => problems.push(error.stack ?? error.message))
-  page.on('request', (request) => {
-    const { origin } = new URL(request.url())
+  function checkOrigin(connection: Request | WebSocket): void {
+    const { origin } = new URL(connection.url().replace(/^ws/, 'http'))
     if (![previewUrl, 'null'].includes(origin))
-      problems.push(`Request to ${request.url()}`)
-  })
+      problems.push(`Request to ${connection.url()}`)
+  }
+  page.on('request', checkOrigin)
+  page.on('websocket', checkOrigin)
   onTestFinished(async () => {
     await browser.close()
     expect(problems).toEqual([])
   })
 
   const library = randomUUID()
-  const appUrl = `${previewUrl}/app.html?library=${library}`
+  const appUrl = `${previewUrl}/app.html?screen-reader&library=${library}`
   await page.goto(
     scenarios.length > 0 ? `${appUrl}&scenario=${scenarios.join(',')}` : appUrl
   )
@@ -79,4 +87,12 @@ export async function pickFileToImport(
     page.getByRole('button', { name: 'Import' }).click(),
   ])
   await chooser.setFiles(filePath)
+}
+
+export async function pressControl(
+  page: Page,
+  name: string | RegExp,
+  role: 'button' | 'radio' | 'switch' = 'button'
+): Promise<void> {
+  await page.getByRole(role, { name, exact: true }).click()
 }
