@@ -64,7 +64,7 @@ function createAttractor(
   const system = SYSTEMS[speaker.archetype]
   const share = budgetShare / clocks.length
   // Smaller attractors need fewer points a loop.
-  const orbitShare = share ** 0.65
+  const orbitShare = budgetShare / clocks.length ** 0.65
   const stepCount = Math.round(STEP_COUNT * orbitShare)
   const loopCount = system.loopCount * orbitShare
   const seconds = (clock.share * sound.durationMs) / 1000
