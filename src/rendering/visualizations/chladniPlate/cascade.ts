@@ -64,7 +64,7 @@ function adjustStep(step: Placement, figure: Figure): Placement {
   const [x, y, z] = step.center
   const durationScale = smoothstep(0, 4_000, figure.endMs - figure.startMs)
   return {
-    center: [x, y + 0.6 * step.halfSize * (height - 0.5), z],
+    center: [x, y + 0.85 * step.halfSize * (height - 0.5), z],
     halfSize:
       step.halfSize * (0.92 + 0.08 * durationScale) * (0.7 + 0.6 * size),
     turn: step.turn + 1.3 * (twist - 0.5),

@@ -46,7 +46,7 @@ export function createPlateShapes(
   const hueShift = getHueShift(figure)
   const tint = getTint(colors.getLinearColor(speakerIndex, hueShift - 0.6))
   const looseness = lerp(0.3, 2.5, properties.turbulence)
-  const exposure = (isGlow ? 1 : 0.5) * lerp(4, 8, properties.intensity)
+  const exposure = (isGlow ? 1 : 0.5) * lerp(3.4, 10, properties.intensity)
   return [
     createRectangle(UNIT_SQUARE, isGlow ? packOpaqueColor(tint) : GREY_METAL, {
       isOpaque: true,

@@ -6,6 +6,8 @@ import type { Terrain } from './terrain'
 
 /** The share of a row's width over which each end fades out. */
 const EDGE_FADE = 0.16
+/** In columns; a shorter span would light each crag as a vertical streak. */
+const SLOPE_RADIUS = 4
 /** The mean height of typical speech. */
 const REFERENCE_HEIGHT = 0.16
 
@@ -43,7 +45,7 @@ export function shadeTerrain(
     )
     const hueShift = 1.4 * sampleTrack(hue, progress) - 2.2
     const brightness =
-      (0.35 + 0.95 * sampleTrack(intensity, progress)) *
+      (0.25 + 1.15 * sampleTrack(intensity, progress)) *
       smoothstep(1.01, 0.92, progress)
     slopeColors.fill(
       packOpaqueColor(
@@ -53,10 +55,16 @@ export function shadeTerrain(
       row * columnCount,
       (row + 1) * columnCount
     )
-    for (let column = 1; column < columnCount - 1; column++) {
+    for (
+      let column = SLOPE_RADIUS;
+      column < columnCount - SLOPE_RADIUS;
+      column++
+    ) {
       const i = row * columnCount + column
       const height = relief * heights[i]
-      const slope = (heights[i + 1] - heights[i - 1]) / (xs[i + 1] - xs[i - 1])
+      const left = i - SLOPE_RADIUS
+      const right = i + SLOPE_RADIUS
+      const slope = (heights[right] - heights[left]) / (xs[right] - xs[left])
       const light = 0.55 + (0.45 * slope) / Math.sqrt(0.6 + slope * slope)
       pointColors[i] = colors.getColor(
         speakerIndex,

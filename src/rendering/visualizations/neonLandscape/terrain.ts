@@ -145,7 +145,7 @@ export function createTerrain(context: BuildContext): Terrain {
     const level =
       (0.04 + sampleTrack(height, progress) ** 1.5) *
       smoothstep(1, 0.93, progress)
-    const roughness = 0.12 + 0.22 * sampleTrack(turbulence, progress)
+    const roughness = 0.09 + 0.32 * sampleTrack(turbulence, progress)
     const outline =
       style === 'glow' ? 0.5 + 0.5 * Math.sin(Math.PI * progress) ** 0.6 : 0.8
     const halfWidth =

@@ -92,7 +92,7 @@ export function createSurface(context: BuildContext): Surface {
   const turbulence = getPropertyTrack('turbulence', 1 / 12)
   const twist = getPropertyTrack('twist', 1 / 16)
   const rise = integrateTrack(height.map((value) => 0.4 + value))
-  const turn = integrateTrack(twist.map((value) => 2 + 6 * value))
+  const turn = integrateTrack(twist.map((value) => 0.8 + 8.5 * value))
   const lobeTracks = [1, 2, 3].map((index) =>
     standardizeTrack(features.getMfccTrack(index, 1 / 14))
   )
@@ -120,7 +120,7 @@ export function createSurface(context: BuildContext): Surface {
         MAX_TILT *
         (sampleTrack(height, progress) - 0.5) *
         smoothstep(0, 0.4, progress),
-      ribDepth: 0.026 + 0.034 * sampleTrack(turbulence, progress),
+      ribDepth: 0.022 + 0.046 * sampleTrack(turbulence, progress),
       lobes: [offset, oval, trefoil],
     }
   }
