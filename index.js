@@ -1,8 +1,9 @@
 import { registerRootComponent } from 'expo'
 
 import { App } from '@/App'
+import { createAppInstance } from '@/features/launch/appInstance'
 import { createDeviceServices } from '@/services/device/createDeviceServices'
 
-const services = createDeviceServices()
+const app = createAppInstance(createDeviceServices())
 
-registerRootComponent(() => <App services={services} />)
+registerRootComponent(() => <App app={app} />)

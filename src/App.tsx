@@ -7,20 +7,18 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 import {
   type AppInstance,
   AppInstanceContext,
-  createAppInstance,
 } from '@/features/launch/appInstance'
-import { launchApp } from '@/features/launch/launchApp'
+import { launchAppOnce } from '@/features/launch/launchApp'
 import { i18n } from '@/i18n'
 import { RootNavigator } from '@/navigation/RootNavigator'
 import { CrashScreen } from '@/screens/failure/CrashScreen'
 import { LaunchFailureScreen } from '@/screens/failure/LaunchFailureScreen'
-import type { Services } from '@/services/Services'
 import { ServicesContext } from '@/services/ServicesContext'
 
-export function App({ services }: { services: Services }): ReactElement {
-  const [app] = useState(() => createAppInstance(services))
+/** Android mounts this again for each new activity, while `app` keeps running. */
+export function App({ app }: { app: AppInstance }): ReactElement {
   return (
-    <ServicesContext value={services}>
+    <ServicesContext value={app.services}>
       <AppInstanceContext value={app}>
         <I18nextProvider i18n={i18n}>
           <GestureHandlerRootView>
@@ -42,7 +40,9 @@ function LaunchGate({ app }: { app: AppInstance }): ReactElement | null {
 
   useEffect(() => {
     if (status === 'pending') {
-      void launchApp(app).then(({ ok }) => setStatus(ok ? 'ready' : 'failed'))
+      void launchAppOnce(app).then(({ ok }) =>
+        setStatus(ok ? 'ready' : 'failed')
+      )
     } else {
       app.services.display.hideSplashScreen()
     }

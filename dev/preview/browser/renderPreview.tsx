@@ -1,6 +1,7 @@
 import { AccessibilityInfo, AppRegistry } from 'react-native'
 
 import { App } from '@/App'
+import { createAppInstance } from '@/features/launch/appInstance'
 
 import { TEMPORARY_LIBRARY_PREFIX } from '../protocol'
 import { applyScenarios } from './applyScenarios'
@@ -23,9 +24,8 @@ export async function renderPreview(query: URLSearchParams): Promise<void> {
   AccessibilityInfo.isScreenReaderEnabled = async () =>
     query.has('screen-reader')
 
-  AppRegistry.registerComponent('Phonolith', () => () => (
-    <App services={services} />
-  ))
+  const app = createAppInstance(services)
+  AppRegistry.registerComponent('Phonolith', () => () => <App app={app} />)
   AppRegistry.runApplication('Phonolith', {
     rootTag: document.getElementById('root'),
   })

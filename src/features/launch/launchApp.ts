@@ -61,3 +61,14 @@ export function launchApp(app: AppInstance): Promise<Result> {
     return createSuccess(undefined)
   })
 }
+
+const launches = new WeakMap<AppInstance, Promise<Result>>()
+
+/** A second launch would remove the files of running work and resume it twice. */
+export async function launchAppOnce(app: AppInstance): Promise<Result> {
+  const launch = launches.get(app) ?? launchApp(app)
+  launches.set(app, launch)
+  const result = await launch
+  if (!result.ok) launches.delete(app)
+  return result
+}
