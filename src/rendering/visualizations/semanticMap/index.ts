@@ -27,7 +27,7 @@ const VIEWS: Record<'glow' | 'instrument', HomeView> = {
     roll: 0,
     landscapeRoll: -Math.PI / 2,
     distance: 9,
-    startZoom: 1.45,
+    startZoom: 1.3,
   },
   instrument: {
     yaw: 0,
