@@ -40,7 +40,7 @@ const LOOKS: Record<
   { visualization: ViewState['visualization']; paletteId: Palette['id'] }
 > = {
   dialogue: { visualization: 'phase-attractor', paletteId: 'camellia' },
-  solo: { visualization: 'sound-rings', paletteId: 'gilt' },
+  solo: { visualization: 'sound-vessel', paletteId: 'gilt' },
   music: { visualization: 'strange-attractor', paletteId: 'aurora' },
 }
 const THUMBNAIL_PIXEL_RATIO = 2
