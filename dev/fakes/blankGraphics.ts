@@ -2,7 +2,7 @@ import type { ImageInfo, SkSurface } from '@shopify/react-native-skia'
 
 import type { Graphics } from '@/services/system'
 
-const CLIP_INTERSECT = 1
+export const CLIP_INTERSECT = 1
 
 /**
  * Replaces offscreen surfaces with ones that discard all drawing, because a

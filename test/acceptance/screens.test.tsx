@@ -4,10 +4,12 @@ import { pathToFileURL } from 'node:url'
 
 import {
   configure,
+  fireEvent,
   screen,
   userEvent,
   waitFor,
 } from '@testing-library/react-native'
+import { execa } from 'execa'
 import { AccessibilityInfo, Image } from 'react-native'
 import sharp from 'sharp'
 import { beforeEach, expect, test, vi } from 'vitest'
@@ -25,8 +27,13 @@ import { renderApp } from '../support/renderApp'
 import { describeWithSpeechModel } from '../support/speechModel'
 import { createTemporaryDirectory } from '../support/temporaryDirectory'
 import { listFiles } from '../support/testApp'
+import { createClippedGraphics } from './support/clippedGraphics'
 
-configure({ asyncUtilTimeout: 180_000 })
+/** The middle of the last subtitle row of a 1080 x 1920 frame. */
+const SUBTITLE_AREA = { x: 460, y: 1416, width: 160, height: 24 }
+const MIN_TEXT_LUMA = 128
+
+configure({ asyncUtilTimeout: 90_000 })
 vi.setConfig({ testTimeout: 240_000 })
 
 // With a screen reader the Viewer's controls never hide.
@@ -61,6 +68,24 @@ async function readUsedKilobytes() {
   const kilobytes = parseInt(label.props.children)
   await pressControl('Back')
   return kilobytes
+}
+
+function stepSlider(name: string, actionName: string, stepCount: number) {
+  for (let step = 0; step < stepCount; step++) {
+    fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', {
+      nativeEvent: { actionName },
+    })
+  }
+}
+
+/** The fraction of `SUBTITLE_AREA` that is as bright as text, over all frames. */
+async function measureTextFraction(videoPath: string) {
+  const { x, y, width, height } = SUBTITLE_AREA
+  const { stdout: lumas } = await execa({
+    encoding: 'buffer',
+  })`ffmpeg -i ${videoPath}
+    -vf crop=${width}:${height}:${x}:${y} -f rawvideo -pix_fmt gray -`
+  return lumas.filter((luma) => luma > MIN_TEXT_LUMA).length / lumas.length
 }
 
 test('check 2: a denied microphone shows a settings link and creates no draft', async () => {
@@ -136,6 +161,40 @@ test('check 6: a tap on the line at 0:42 seeks there and highlights it', async (
   )
 })
 
+// The section is the first second of the spec's 0:10 to 0:25.
+test('check 10: a 9:16, 1080p, 60 fps section with subtitles is saved to Photos', async () => {
+  const services = await createServices()
+  services.graphics = createClippedGraphics(services.graphics, SUBTITLE_AREA)
+  await renderApp(services)
+  await pressControl(/^Two voices/)
+  await pressControl(/^Visualization/)
+  await pressControl('Sound Rings', 'radio')
+  await pressControl('Done')
+  await pressControl('Export')
+
+  for (const name of ['9:16', '1080p', '60 fps'])
+    await pressControl(name, 'radio')
+  stepSlider('Start', 'increment', 10)
+  stepSlider('End', 'decrement', 44)
+  expect(screen.getByRole('switch', { name: /^Subtitles/ })).toBeChecked()
+  await pressControl('Render video')
+  await pressControl('Save to Photos')
+
+  await screen.findByText('Saved to Photos')
+  const [{ path }] = services.controls.calls.savedMedia
+  expect(await probeStreams(path)).toMatchObject([
+    {
+      codec_name: 'h264',
+      width: 1080,
+      height: 1920,
+      avg_frame_rate: '60/1',
+      duration: '1.000000',
+    },
+    { codec_name: 'aac' },
+  ])
+  expect(await measureTextFraction(path)).toBeGreaterThan(0.1)
+})
+
 test('check 11: denied Photos access is explained, and Share still offers the file', async () => {
   const services = await createServices()
   const { controls } = services
@@ -151,7 +210,7 @@ test('check 11: denied Photos access is explained, and Share still offers the fi
 
   await pressControl('Save to Photos')
   expect(
-    await screen.findByText(/not allowed to add to your photos/)
+    await screen.findByText(/isn’t allowed to add to your photos/)
   ).toBeOnTheScreen()
   expect(controls.calls.savedMedia).toEqual([])
 

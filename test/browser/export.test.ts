@@ -6,18 +6,10 @@ import { expect, test } from 'vitest'
 
 import { generateToneFile, probeStreams } from '../support/mediaFiles'
 import { createTemporaryDirectory } from '../support/temporaryDirectory'
-import { openPreview } from './support/openPreview'
+import { openPreview, pressControl } from './support/openPreview'
 
 const HANDLE_WIDTH = 12
 const SOUND_DURATION_SECONDS = 60
-
-function pressControl(
-  page: Page,
-  name: string,
-  role: 'button' | 'radio' = 'button'
-) {
-  return page.getByRole(role, { name, exact: true }).click()
-}
 
 async function dragTrimHandle(
   page: Page,
