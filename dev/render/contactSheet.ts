@@ -26,7 +26,7 @@ import { withRenderSession } from './session'
 const SYNTHETIC_SOUND = /^(speech|music|silence):([\d.]+)(?::(\d))?$/
 
 const options = program
-  .name('npm run -s contact-sheet --')
+  .name('npm run -s render:contact-sheet --')
   .description('Draws every combination of the listed values into one PNG.')
   .argument(
     '<sounds...>',

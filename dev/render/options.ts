@@ -1,4 +1,4 @@
-/** Command-line options that `render` and `contact-sheet` share. */
+/** Command-line options that `render` and `render:contact-sheet` share. */
 import { InvalidArgumentError, Option } from 'commander'
 
 import {

@@ -13,7 +13,7 @@ function formatNotice({ name, license, copyright, textIndex }: Notice): string {
 export function formatNoticesMarkdown({ notices, texts }: Notices): string {
   const blocks = [
     '# Third-party notices',
-    'Phonolith ships the works below. `npm run build-notices` generates this file.',
+    'Phonolith ships the works below. `npm run generate:notices` generates this file.',
     ...NOTICE_CATEGORIES.flatMap((category) => [
       `## ${catalogue.categories[category]}`,
       notices

@@ -16,7 +16,7 @@ function createEntry(text: string) {
 }
 
 describe('the committed notices', () => {
-  it('name every shipped dependency (if not, run npm run build-notices)', () => {
+  it('name every shipped dependency (if not, run npm run generate:notices)', () => {
     const noticeNames = notices.map(({ name }) => name)
 
     const missingNames = Object.entries(dependencies)

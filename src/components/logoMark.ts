@@ -1,4 +1,4 @@
-/** The logo in a 100 by 100 square; `npm run generate-icons` draws it too. */
+/** The logo in a 100 by 100 square; `npm run generate:icons` draws it too. */
 export const LOGO_BACKGROUND_COLOR = '#12122B'
 export const LOGO_STROKE_WIDTH = 4.5
 export const LOGO_RINGS = [

@@ -1,6 +1,6 @@
 import type catalogue from '@/i18n/locales/en/licenses.json'
 
-/** For `BundledAssets`; `npm run build-notices` writes the file. */
+/** For `BundledAssets`; `npm run generate:notices` writes the file. */
 export const NOTICES_PATH = 'notices.json'
 
 /** In display order. */

@@ -2,7 +2,7 @@
 # Cross-compiles the analysis core for aarch64 and runs its tests under emulation, which covers
 # the NEON paths. Requires Debian's g++-aarch64-linux-gnu, qemu-user and doctest-dev.
 set -euo pipefail
-cd "$(dirname "$0")/.."
+cd "$(dirname "$0")/../.."
 
 build_directory=build/analysis-aarch64
 cmake -S modules/analysis -B "$build_directory" -DPHONOLITH_TESTS=ON \

@@ -10,21 +10,21 @@ import {
   decodeAudio,
   runWithWavFile,
   SAMPLES_PER_MS,
-} from '../dev/eval/audio'
-import { createRandom } from '../dev/fakes/random'
-import { createAnalysisCore } from '../dev/node/analysisCore'
-import { readAsset } from '../dev/node/bundledAssets'
-import { buildHostExecutable } from '../dev/node/hostBuild'
-import { describeWithSpeechModel } from './support/speechModel'
-import { createTemporaryDirectory } from './support/temporaryDirectory'
+} from '../../dev/eval/audio'
+import { createRandom } from '../../dev/fakes/random'
+import { createAnalysisCore } from '../../dev/node/analysisCore'
+import { readAsset } from '../../dev/node/bundledAssets'
+import { buildHostExecutable } from '../../dev/node/hostBuild'
+import { describeWithSpeechModel } from '../support/speechModel'
+import { createTemporaryDirectory } from '../support/temporaryDirectory'
 
 const BUILD_TIMEOUT_MS = 600_000
 const ENGLISH_TEXT = 'in the morning the sun was shining on the water'
 const english = await decodeAudio(
-  join(import.meta.dirname, 'fixtures/speech/english.opus')
+  join(import.meta.dirname, '../fixtures/speech/english.opus')
 )
 const spanish = await decodeAudio(
-  join(import.meta.dirname, 'fixtures/speech/spanish.opus')
+  join(import.meta.dirname, '../fixtures/speech/spanish.opus')
 )
 
 function createSilence(durationMs) {

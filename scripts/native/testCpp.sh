@@ -1,7 +1,7 @@
 #!/usr/bin/env bash
 # Builds and runs the C++ tests of both modules under AddressSanitizer and UBSan.
 set -euo pipefail
-cd "$(dirname "$0")/.."
+cd "$(dirname "$0")/../.."
 
 for module_name in analysis media; do
   build_directory=build/$module_name-tests

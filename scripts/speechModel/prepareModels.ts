@@ -6,8 +6,8 @@ import {
   createDirectorySource,
   createDownloadSource,
   installModel,
-} from './speechModel/installModel'
-import { CHECKSUMS_PATH, SPEECH_MODEL_DIRECTORY } from './speechModel/paths'
+} from './installModel'
+import { CHECKSUMS_PATH, SPEECH_MODEL_DIRECTORY } from './paths'
 
 const MODEL_URL =
   'https://raw.githubusercontent.com/alphacep/vosk-android-demo/a5e58ec399135f78325bd3e289849fc3fb57ce96/models/src/main/assets/model-en-us'

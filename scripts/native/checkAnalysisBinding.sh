@@ -2,7 +2,7 @@
 # Checks the Nitro binding of modules/analysis without a phone SDK: the generated code is current,
 # and the C++ compiles against the Nitro and jsi headers.
 set -euo pipefail
-cd "$(dirname "$0")/.."
+cd "$(dirname "$0")/../.."
 
 module_directory=modules/analysis
 generated_directory=$module_directory/nitrogen/generated

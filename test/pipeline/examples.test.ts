@@ -15,15 +15,15 @@ import { findThumbnailRequest } from '@/features/library/thumbnails'
 import { i18n } from '@/i18n'
 import { buildScene } from '@/rendering'
 
-import { createFakeServices } from '../dev/fakes/fakeServices'
-import { createBundledAssets } from '../dev/node/bundledAssets'
-import { DIALOGUE_LINES } from '../scripts/examples/dialogue'
+import { createFakeServices } from '../../dev/fakes/fakeServices'
+import { createBundledAssets } from '../../dev/node/bundledAssets'
+import { DIALOGUE_LINES } from '../../scripts/examples/dialogue'
 import {
   listTitles,
   readSound,
   relaunchApp,
   type TestApp,
-} from './support/testApp'
+} from '../support/testApp'
 
 let app: TestApp
 const sounds = {} as Record<ExampleName, LoadedSound>
