@@ -19,7 +19,7 @@ import {
   installSpeechModelIfMissing,
 } from '../dev/commands/prerequisites'
 import { getValue } from '../dev/fakes/resultValue'
-import { PROJECT_ROOT } from '../dev/node/hostBuild'
+import { PROJECT_ROOT } from '../dev/node/projectPaths'
 import { analyzeFileCached } from '../dev/render/analysisCache'
 import type { FrameRequest } from '../dev/render/protocol'
 import { type RenderSession, withRenderSession } from '../dev/render/session'

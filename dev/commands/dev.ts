@@ -7,7 +7,8 @@ import { createProxyMiddleware } from 'http-proxy-middleware'
 
 import { buildModuleExecutable } from '../node/cmakeBuild'
 import { EXPO_ENVIRONMENT } from '../node/expoCli'
-import { buildHostExecutable, PROJECT_ROOT } from '../node/hostBuild'
+import { buildHostExecutable } from '../node/hostBuild'
+import { PROJECT_ROOT } from '../node/projectPaths'
 import { startPreviewServer } from '../preview/server/previewServer'
 import { exitIfPrerequisiteIsMissing } from './prerequisites'
 

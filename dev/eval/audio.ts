@@ -1,10 +1,10 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
+import { writeFile } from 'node:fs/promises'
 import path from 'node:path'
 
 import { execa } from 'execa'
 
 import { encodeWav } from '../fakes/wav'
+import { withTemporaryDirectory } from '../node/temporaryDirectory'
 
 export const SAMPLE_RATE = 16_000
 export const SAMPLES_PER_MS = SAMPLE_RATE / 1000
@@ -35,12 +35,9 @@ export async function runWithWavFile<Value>(
   samples: Float32Array,
   processWav: (wavPath: string) => Promise<Value>
 ): Promise<Value> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'phonolith-eval-'))
-  try {
+  return withTemporaryDirectory(async (directory) => {
     const wavPath = path.join(directory, 'audio.wav')
     await writeFile(wavPath, encodeWav([samples], SAMPLE_RATE))
-    return await processWav(wavPath)
-  } finally {
-    await rm(directory, { recursive: true })
-  }
+    return processWav(wavPath)
+  })
 }

@@ -1,16 +1,13 @@
-import { mkdtemp, readFile, rm } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
+import { readFile } from 'node:fs/promises'
 import path from 'node:path'
 
 import { createSuccess, type Result } from '@/domain/result'
 import type { AnalysisCore, FeatureExtraction } from '@/services/analysisCore'
 import type { TaskOptions } from '@/services/task'
 
-import { PROJECT_ROOT } from './hostBuild'
 import { runHostCommand } from './hostCommand'
-
-const MODEL_DIRECTORY = path.join(PROJECT_ROOT, 'assets/bundled/models')
-const SPEECH_MODEL_DIRECTORY = path.join(PROJECT_ROOT, 'assets/speech-model')
+import { MODEL_DIRECTORY, SPEECH_MODEL_DIRECTORY } from './projectPaths'
+import { withTemporaryDirectory } from './temporaryDirectory'
 
 /** Implements `AnalysisCore` on the host executable. Paths are absolute. */
 export function createAnalysisCore({
@@ -44,9 +41,8 @@ async function extractFeatures(
   wavPath: string,
   options?: TaskOptions
 ): Promise<Result<FeatureExtraction>> {
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'phonolith-'))
-  const outputPath = path.join(outputDirectory, 'features.bin')
-  try {
+  return withTemporaryDirectory(async (outputDirectory) => {
+    const outputPath = path.join(outputDirectory, 'features.bin')
     const result = await runHostCommand<{ featureCpuMs: number }>(
       ['features', wavPath, outputPath],
       'analysis_failed',
@@ -55,7 +51,5 @@ async function extractFeatures(
     if (!result.ok) return result
     const featuresFile = new Uint8Array(await readFile(outputPath)).buffer
     return createSuccess({ ...result.value, featuresFile })
-  } finally {
-    await rm(outputDirectory, { recursive: true })
-  }
+  })
 }

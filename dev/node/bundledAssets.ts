@@ -1,12 +1,9 @@
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import { fileURLToPath } from 'node:url'
 
 import type { BundledAssets, FileSystem } from '@/services/storage'
 
-export const BUNDLED_ASSET_DIRECTORY = fileURLToPath(
-  new URL('../../assets/bundled', import.meta.url)
-)
+import { BUNDLED_ASSET_DIRECTORY } from './projectPaths'
 
 export async function readAsset(assetPath: string): Promise<Uint8Array> {
   return new Uint8Array(

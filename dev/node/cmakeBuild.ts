@@ -1,12 +1,11 @@
 import { mkdir } from 'node:fs/promises'
 import { availableParallelism } from 'node:os'
 import { join } from 'node:path'
-import { fileURLToPath } from 'node:url'
 
 import { execa } from 'execa'
 import { lock } from 'proper-lockfile'
 
-const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url))
+import { PROJECT_ROOT } from './projectPaths'
 
 /** Waits up to ten minutes for another process's build. */
 const LOCK_OPTIONS = {
@@ -24,7 +23,7 @@ async function runBuild(
   await mkdir(buildDirectory, { recursive: true })
   const releaseLock = await lock(buildDirectory, LOCK_OPTIONS)
   try {
-    await execa`cmake -S ${join(ROOT_DIRECTORY, 'modules', moduleName)} -B ${buildDirectory}`
+    await execa`cmake -S ${join(PROJECT_ROOT, 'modules', moduleName)} -B ${buildDirectory}`
     await execa`cmake --build ${buildDirectory} --target ${target} --parallel ${availableParallelism()}`
   } finally {
     await releaseLock()
@@ -38,7 +37,7 @@ async function runBuild(
  */
 export function buildModuleExecutable(
   moduleName: 'analysis' | 'media',
-  buildDirectory = join(ROOT_DIRECTORY, 'build', moduleName)
+  buildDirectory = join(PROJECT_ROOT, 'build', moduleName)
 ): Promise<string> {
   const pendingBuild =
     pendingBuilds.get(buildDirectory) ??

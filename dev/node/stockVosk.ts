@@ -1,6 +1,6 @@
-import { SPEECH_MODEL_DIRECTORY } from '../../scripts/speechModel/paths'
 import { getValue } from '../fakes/resultValue'
 import { runHostCommand } from './hostCommand'
+import { SPEECH_MODEL_DIRECTORY } from './projectPaths'
 
 /** Transcribes a mono WAV file with unmodified Vosk, as a baseline. */
 export async function runStockVosk(wavPath: string): Promise<string> {

@@ -8,7 +8,7 @@ import type { SoundAnalysis } from '@/domain/sound'
 
 import { createProcessDirectory } from '../commands/commandEnvironment'
 import { installSpeechModelIfMissing } from '../commands/prerequisites'
-import { PROJECT_ROOT } from '../node/hostBuild'
+import { PROJECT_ROOT } from '../node/projectPaths'
 import { decodeAnalysis, encodeAnalysis } from './analysisCodec'
 
 const CACHE_DIRECTORY = join(PROJECT_ROOT, '.cache/analysis')

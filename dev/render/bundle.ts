@@ -1,11 +1,24 @@
+import { createRequire } from 'node:module'
+
 import { build, type BuildOptions } from 'esbuild'
 
 import type { VisualizationId } from '@/domain/viewState'
 
-import { PROJECT_ROOT } from '../node/hostBuild'
+import { PROJECT_ROOT } from '../node/projectPaths'
+
+/** For a script that runs in Chromium with CanvasKit. */
+export const PAGE_BUILD_OPTIONS = {
+  define: { global: 'globalThis', __DEV__: 'false' },
+  // CanvasKit requires these only under Node.
+  external: ['fs', 'path', 'node:*'],
+} satisfies BuildOptions
+
+export const CANVASKIT_PATH = createRequire(import.meta.url).resolve(
+  'canvaskit-wasm/bin/full/canvaskit.wasm'
+)
 
 /** A visualization's module and its export are both named like this. */
-export function getModuleName(id: VisualizationId): string {
+function getModuleName(id: VisualizationId): string {
   return id.replace(/-(\w)/g, (_, letter: string) => letter.toUpperCase())
 }
 

@@ -1,30 +1,19 @@
 /** Runs in Chromium: draws scenes with the app's renderer on WebGL. */
 import type { SkCanvas } from '@shopify/react-native-skia'
-import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web'
-import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb'
 
-import type { SoundAnalysis } from '@/domain/sound'
+import { createSubtitleTrack } from '@/features/export/framePainter'
 import { i18n } from '@/i18n'
 import { composeScene } from '@/rendering/composeScene'
 import { getDirectorCamera } from '@/rendering/director'
-import { loadSceneFonts } from '@/rendering/draw/fonts'
 import { createRenderer } from '@/rendering/draw/renderer'
-import type { SkiaApi } from '@/rendering/draw/skia'
 import type { Scene } from '@/rendering/scene'
+import { createSubtitleRenderer } from '@/rendering/subtitles/subtitleRenderer'
 import type { Visualization } from '@/rendering/visualization'
 
-import { decodeAnalysis } from './analysisCodec'
+import { fetchAnalysis, loadGraphics } from './pageEnvironment'
 import type { FrameRequest, RenderPage } from './protocol'
 
 const FRAME_GAP = 4
-
-async function fetchBytes(path: string): Promise<Uint8Array> {
-  return new Uint8Array(await (await fetch(path)).arrayBuffer())
-}
-
-async function fetchAnalysis(soundId: string): Promise<SoundAnalysis> {
-  return decodeAnalysis(await fetchBytes(`/sounds/${soundId}`))
-}
 
 function layOutFrames(
   frames: FrameRequest[],
@@ -45,13 +34,9 @@ function layOutFrames(
 async function createPage(
   visualizations: Visualization[]
 ): Promise<RenderPage> {
-  await LoadSkiaWeb({ locateFile: (name: string) => `/${name}` })
-  // This build's type declarations lack the typed-array form of MakeVertices.
-  const skia = JsiSkApi(CanvasKit) as unknown as SkiaApi
-  const fonts = await loadSceneFonts(skia, {
-    readAsset: (assetPath) => fetchBytes(`/assets/${assetPath}`),
-  })
+  const { skia, fonts } = await loadGraphics()
   const renderer = createRenderer(skia, fonts)
+  const subtitleRenderer = createSubtitleRenderer(skia, fonts)
   const scenes = new Map<string, Scene>()
 
   async function loadScene({
@@ -92,6 +77,16 @@ async function createPage(
       grain: viewState.grain,
       bloom: viewState.bloom,
     })
+    if (frame.hasSubtitles) {
+      const track = createSubtitleTrack(scene, {
+        startMs: 0,
+        endMs: scene.durationMs,
+      })
+      subtitleRenderer.drawSubtitles(canvas, scene, track, timeMs, {
+        width,
+        height,
+      })
+    }
   }
 
   return {

@@ -1,5 +1,3 @@
-import { createRequire } from 'node:module'
-
 import type { Page } from 'playwright-core'
 
 import type { SoundAnalysis } from '@/domain/sound'
@@ -8,12 +6,12 @@ import type { VisualizationId } from '@/domain/viewState'
 import { readAsset } from '../node/bundledAssets'
 import { launchChromium } from '../node/chromium'
 import { encodeAnalysis } from './analysisCodec'
-import { bundleWithVisualizations } from './bundle'
+import {
+  bundleWithVisualizations,
+  CANVASKIT_PATH,
+  PAGE_BUILD_OPTIONS,
+} from './bundle'
 import { PAGE_ORIGIN, type FrameRequest } from './protocol'
-
-const CANVASKIT_PATH = createRequire(import.meta.url).resolve(
-  'canvaskit-wasm/bin/full/canvaskit.wasm'
-)
 
 export interface RenderSession {
   /** For further routes and bindings, such as a video encoder's. */
@@ -33,11 +31,7 @@ export async function withRenderSession<Value>(
     'dev/render/page',
     'startPage',
     ids,
-    {
-      define: { global: 'globalThis', __DEV__: 'false' },
-      // CanvasKit requires these only under Node.
-      external: ['fs', 'path', 'node:*'],
-    }
+    PAGE_BUILD_OPTIONS
   )
   const sounds: Uint8Array[] = []
   const browser = await launchChromium()

@@ -1,6 +1,4 @@
 /** Runs in Chromium: the app's export loop on WebGL, with the encoder in Node. */
-import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web'
-import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb'
 
 import { createSuccess, type Result } from '@/domain/result'
 import {
@@ -12,16 +10,11 @@ import {
   withFramePainter,
 } from '@/features/export/framePainter'
 import { i18n } from '@/i18n'
-import { buildScene, loadSceneFonts } from '@/rendering'
-import type { SkiaApi } from '@/rendering/draw/skia'
+import { buildScene } from '@/rendering'
 import type { VideoEncoder } from '@/services/media'
 
-import { decodeAnalysis } from './analysisCodec'
+import { fetchAnalysis, loadGraphics } from './pageEnvironment'
 import type { VideoTask } from './videoProtocol'
-
-async function readBytes(path: string): Promise<Uint8Array> {
-  return new Uint8Array(await (await fetch(path)).arrayBuffer())
-}
 
 /** Unlike a buffer, a `Blob` is not copied through the DevTools protocol. */
 async function callEncoder(name: string, body?: Uint8Array): Promise<Result> {
@@ -47,8 +40,7 @@ async function renderVideo({
   viewState,
   hasSubtitles,
 }: VideoTask): Promise<Result> {
-  await LoadSkiaWeb({ locateFile: (name: string) => `/${name}` })
-  const skia = JsiSkApi(CanvasKit) as unknown as SkiaApi
+  const { skia, fonts } = await loadGraphics()
   const services: EncodingServices = {
     videoEncoder,
     graphics: { skia, surfacePixelFormat: 'rgba', getImageUri: String },
@@ -57,13 +49,8 @@ async function renderVideo({
       subscribeToForeground: () => () => {},
     },
   }
-  const fonts = await loadSceneFonts(skia, {
-    readAsset: (assetPath) => readBytes(`/assets/${assetPath}`),
-  })
   const [sound, layer] = await Promise.all(
-    request.wavPaths.map(async (_, index) =>
-      decodeAnalysis(await readBytes(`/sounds/${index}`))
-    )
+    request.wavPaths.map((_, index) => fetchAnalysis(String(index)))
   )
   const scene = buildScene({
     sound,

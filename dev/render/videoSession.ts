@@ -1,8 +1,7 @@
 import { once } from 'node:events'
 import type { Server } from 'node:http'
-import { createRequire } from 'node:module'
 import type { AddressInfo } from 'node:net'
-import { join } from 'node:path'
+import { dirname } from 'node:path'
 import { buffer } from 'node:stream/consumers'
 
 import { build } from 'esbuild'
@@ -13,17 +12,11 @@ import type { SoundAnalysis } from '@/domain/sound'
 import type { EncodingSession } from '@/services/media'
 
 import { launchChromium } from '../node/chromium'
-import { PROJECT_ROOT } from '../node/hostBuild'
+import { BUNDLED_ASSET_DIRECTORY, PROJECT_ROOT } from '../node/projectPaths'
 import { createVideoEncoder } from '../node/videoEncoder'
 import { encodeAnalysis } from './analysisCodec'
+import { CANVASKIT_PATH, PAGE_BUILD_OPTIONS } from './bundle'
 import type { VideoTask } from './videoProtocol'
-
-const CANVASKIT_DIRECTORY = join(
-  createRequire(import.meta.url).resolve(
-    'canvaskit-wasm/bin/full/canvaskit.wasm'
-  ),
-  '..'
-)
 
 async function bundlePage(): Promise<string> {
   const { outputFiles } = await build({
@@ -31,8 +24,7 @@ async function bundlePage(): Promise<string> {
     absWorkingDir: PROJECT_ROOT,
     bundle: true,
     write: false,
-    define: { global: 'globalThis', __DEV__: 'false' },
-    external: ['fs', 'path', 'node:*'],
+    ...PAGE_BUILD_OPTIONS,
   })
   return outputFiles[0].text
 }
@@ -55,8 +47,8 @@ async function startServer(
     .post('/encoder/finish', async (_, response) =>
       response.json(await session.finish())
     )
-    .use('/assets', express.static(join(PROJECT_ROOT, 'assets/bundled')))
-    .use(express.static(CANVASKIT_DIRECTORY))
+    .use('/assets', express.static(BUNDLED_ASSET_DIRECTORY))
+    .use(express.static(dirname(CANVASKIT_PATH)))
     .listen(0, '127.0.0.1')
   await once(server, 'listening')
   return server

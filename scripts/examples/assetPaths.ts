@@ -5,7 +5,7 @@ import {
   type ExampleName,
 } from '@/features/launch/exampleFormat'
 
-import { BUNDLED_ASSET_DIRECTORY } from '../../dev/node/bundledAssets'
+import { BUNDLED_ASSET_DIRECTORY } from '../../dev/node/projectPaths'
 
 type AssetKind = keyof ReturnType<typeof getExampleAssetPaths>
 

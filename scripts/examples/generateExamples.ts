@@ -31,7 +31,7 @@ import {
 } from '../../dev/commands/prerequisites'
 import { getValue } from '../../dev/fakes/resultValue'
 import { analyzeFile } from '../../dev/node/analyzeFile'
-import { BUNDLED_ASSET_DIRECTORY } from '../../dev/node/bundledAssets'
+import { BUNDLED_ASSET_DIRECTORY } from '../../dev/node/projectPaths'
 import { withRenderSession } from '../../dev/render/session'
 import { resolveExamplePath } from './assetPaths'
 

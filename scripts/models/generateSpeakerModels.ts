@@ -1,12 +1,12 @@
 /** Regenerates the diarizer's two committed weights files from their sources. */
 import { readFile, writeFile } from 'node:fs/promises'
 
+import { MODEL_DIRECTORY } from '../../dev/node/projectPaths'
 import { readPackageFiles } from './packageFiles'
 import { convertSilero } from './silero'
 import { encodeWeightsFile } from './weightsFile'
 import { convertXvector } from './xvector'
 
-const OUTPUT_DIRECTORY = 'assets/bundled/models'
 const WHITENING_PATH = 'scripts/models/speakerWhitening.f32'
 
 async function writeVoiceActivityModel(): Promise<void> {
@@ -14,7 +14,7 @@ async function writeVoiceActivityModel(): Promise<void> {
     'dist/silero_vad_v6.onnx',
   ])
   await writeFile(
-    `${OUTPUT_DIRECTORY}/voice_activity.weights`,
+    `${MODEL_DIRECTORY}/voice_activity.weights`,
     encodeWeightsFile(convertSilero(onnxFile))
   )
 }
@@ -28,7 +28,7 @@ async function writeSpeakerEmbeddingModel(): Promise<void> {
   )
   const whitening = await readFile(WHITENING_PATH)
   await writeFile(
-    `${OUTPUT_DIRECTORY}/speaker_embedding.weights`,
+    `${MODEL_DIRECTORY}/speaker_embedding.weights`,
     encodeWeightsFile(convertXvector({ network, mean, transform, whitening }))
   )
 }

@@ -4,7 +4,7 @@ import { join } from 'node:path'
 
 import type { Notice, NoticeCategory } from '@/screens/licenses/noticesFormat'
 
-import { PROJECT_ROOT } from '../../dev/node/hostBuild'
+import { PROJECT_ROOT } from '../../dev/node/projectPaths'
 import { getSpdxText, type NoticeWithText } from './licenseTexts'
 
 type Component = [

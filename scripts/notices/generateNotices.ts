@@ -4,8 +4,10 @@ import { join } from 'node:path'
 
 import { NOTICES_PATH } from '@/screens/licenses/noticesFormat'
 
-import { BUNDLED_ASSET_DIRECTORY } from '../../dev/node/bundledAssets'
-import { PROJECT_ROOT } from '../../dev/node/hostBuild'
+import {
+  BUNDLED_ASSET_DIRECTORY,
+  PROJECT_ROOT,
+} from '../../dev/node/projectPaths'
 import { listComponentNotices } from './components'
 import { deduplicateTexts } from './licenseTexts'
 import { formatNoticesMarkdown } from './markdown'

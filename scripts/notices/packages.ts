@@ -4,7 +4,7 @@ import { promisify } from 'node:util'
 
 import { init, type ModuleInfo } from 'license-checker-rseidelsohn'
 
-import { PROJECT_ROOT } from '../../dev/node/hostBuild'
+import { PROJECT_ROOT } from '../../dev/node/projectPaths'
 import { getSpdxText, type NoticeWithText } from './licenseTexts'
 
 /** Production dependencies that run only on the developer's machine or on the web. */

@@ -1,11 +1,7 @@
 import { existsSync } from 'node:fs'
-import { join, resolve } from 'node:path'
+import { join } from 'node:path'
 
-/** Git-ignored; both native builds bundle it. */
-export const SPEECH_MODEL_DIRECTORY = resolve(
-  import.meta.dirname,
-  '../../assets/speech-model'
-)
+import { SPEECH_MODEL_DIRECTORY } from '../../dev/node/projectPaths'
 
 /** The expected files of the model, in `sha256sum` format. */
 export const CHECKSUMS_PATH = join(import.meta.dirname, 'model.sha256')

@@ -2,12 +2,13 @@ import { readFile } from 'node:fs/promises'
 
 import { program } from 'commander'
 
+import { SPEECH_MODEL_DIRECTORY } from '../../dev/node/projectPaths'
 import {
   createDirectorySource,
   createDownloadSource,
   installModel,
 } from './installModel'
-import { CHECKSUMS_PATH, SPEECH_MODEL_DIRECTORY } from './paths'
+import { CHECKSUMS_PATH } from './paths'
 
 const MODEL_URL =
   'https://raw.githubusercontent.com/alphacep/vosk-android-demo/a5e58ec399135f78325bd3e289849fc3fb57ce96/models/src/main/assets/model-en-us'

@@ -8,3 +8,7 @@ export interface TimeRange {
 export interface SpeakerRange extends TimeRange {
   speakerIndex: number
 }
+
+export function sumDurationsMs(ranges: TimeRange[]): number {
+  return ranges.reduce((sum, range) => sum + range.endMs - range.startMs, 0)
+}

@@ -1,5 +1,7 @@
+import { computeRms } from '@/domain/loudness'
+
 import { SAMPLES_PER_MS } from '../audio'
-import { computeRms, convertDbToAmplitude, type Recording } from './recordings'
+import { convertDbToAmplitude, type Recording } from './recordings'
 
 const REVERBERATION_TIME_MS = 600
 const COMB_DELAYS_MS = [29.7, 37.1, 41.1, 43.7, 53.3, 61.9]

@@ -1,3 +1,5 @@
+import { computeRms } from '@/domain/loudness'
+
 import type { Random } from '../../fakes/random'
 import { concatenateSamples, decodeAudio, SAMPLES_PER_MS } from '../audio'
 import { readTurns, type Reader, type Turn } from '../corpus'
@@ -20,12 +22,6 @@ export interface Recording {
 export interface Voice {
   speakerId: string
   samples: Float32Array
-}
-
-export function computeRms(samples: Float32Array): number {
-  return Math.sqrt(
-    samples.reduce((sum, sample) => sum + sample ** 2, 0) / samples.length
-  )
 }
 
 export function convertDbToAmplitude(decibels: number): number {

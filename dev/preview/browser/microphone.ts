@@ -1,3 +1,4 @@
+import { computeRms } from '@/domain/loudness'
 import { createFailure, createSuccess } from '@/domain/result'
 import {
   createWavHeader,
@@ -39,11 +40,6 @@ export async function requestMicrophonePermission(): Promise<boolean> {
   }
 }
 
-function computeRms(samples: Float32Array): number {
-  const energy = samples.reduce((sum, sample) => sum + sample * sample, 0)
-  return Math.min(1, Math.sqrt(energy / samples.length))
-}
-
 async function recordMicrophone(
   fileSystem: FileSystem,
   wavPath: string,
@@ -83,7 +79,7 @@ async function recordMicrophone(
     enqueueWrite(WAV_HEADER_BYTE_COUNT + dataByteCount, pcm)
     dataByteCount += pcm.length
     listener.onLevel(
-      computeRms(samples),
+      Math.min(1, computeRms(samples)),
       getWavDurationMs({
         ...FORMAT,
         dataOffset: WAV_HEADER_BYTE_COUNT,

@@ -8,8 +8,7 @@ import { join } from 'node:path'
 import express, { type Express, type RequestHandler } from 'express'
 import { type WebSocket, WebSocketServer } from 'ws'
 
-import { BUNDLED_ASSET_DIRECTORY } from '../../node/bundledAssets'
-import { PROJECT_ROOT } from '../../node/hostBuild'
+import { BUNDLED_ASSET_DIRECTORY, PROJECT_ROOT } from '../../node/projectPaths'
 import {
   LIBRARY_FILES_PATH,
   SERVICE_SOCKET_PATH,

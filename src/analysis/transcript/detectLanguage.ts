@@ -1,4 +1,4 @@
-import type { TimeRange } from '@/domain/time'
+import { sumDurationsMs, type TimeRange } from '@/domain/time'
 import type { RecognizedWord } from '@/services/analysisCore'
 
 /** Fewer words are no evidence either way. */
@@ -27,8 +27,4 @@ export function isLikelyEnglish(
     words.reduce((sum, word) => sum + word.confidence, 0) / words.length
   const standardError = CONFIDENCE_DEVIATION / Math.sqrt(words.length)
   return meanConfidence + standardError >= MIN_ENGLISH_CONFIDENCE
-}
-
-function sumDurationsMs(ranges: TimeRange[]): number {
-  return ranges.reduce((sum, range) => sum + range.endMs - range.startMs, 0)
 }

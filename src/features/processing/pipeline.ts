@@ -6,7 +6,7 @@ import {
 } from '@/domain/result'
 import type { SoundAnalysis } from '@/domain/sound'
 import type { Transcript } from '@/domain/transcript'
-import { parseWavHeader, WAV_HEADER_READ_BYTE_COUNT } from '@/domain/wav'
+import { readWavHeader } from '@/services/readWavHeader'
 import type { Services } from '@/services/Services'
 import type { FileSystem } from '@/services/storage'
 import type { TaskOptions } from '@/services/task'
@@ -52,12 +52,7 @@ async function verifyWavFile(
   fileSystem: FileSystem,
   wavPath: string
 ): Promise<Result> {
-  const bytes = await fileSystem.readFileRange(
-    wavPath,
-    0,
-    WAV_HEADER_READ_BYTE_COUNT
-  )
-  return parseWavHeader(bytes)
+  return (await readWavHeader(fileSystem, wavPath))
     ? createSuccess(undefined)
     : createFailure('damaged_file', `No WAV header in ${wavPath}`)
 }

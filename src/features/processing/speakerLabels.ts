@@ -1,16 +1,16 @@
 import type { LabeledVoice } from '@/database/domainSchemas'
 import type { Speaker } from '@/domain/speaker'
-import type { SpeakerRange, TimeRange } from '@/domain/time'
+import {
+  type SpeakerRange,
+  sumDurationsMs,
+  type TimeRange,
+} from '@/domain/time'
 
 function getSpeakerRanges(
   segments: SpeakerRange[],
   speakerIndex: number
 ): TimeRange[] {
   return segments.filter((segment) => segment.speakerIndex === speakerIndex)
-}
-
-function sumDurations(ranges: TimeRange[]): number {
-  return ranges.reduce((sum, range) => sum + range.endMs - range.startMs, 0)
 }
 
 /** Intersection over union of two sorted lists of disjoint ranges. */
@@ -27,7 +27,7 @@ function measureSimilarity(left: TimeRange[], right: TimeRange[]): number {
   }
   return (
     overlapMs &&
-    overlapMs / (sumDurations(left) + sumDurations(right) - overlapMs)
+    overlapMs / (sumDurationsMs(left) + sumDurationsMs(right) - overlapMs)
   )
 }
 

@@ -1,5 +1,6 @@
 import type { SoundAnalysis } from '@/domain/sound'
 import type { Speaker } from '@/domain/speaker'
+import { sumDurationsMs } from '@/domain/time'
 import { formatSpeakerLabel } from '@/i18n/format'
 import { PALETTES } from '@/rendering/palettes'
 
@@ -22,9 +23,9 @@ export function listVoices(
     speaker,
     name: formatSpeakerLabel(speaker, hasSpeech),
     color: PALETTES[paletteIndex].speakerColors[speaker.colorIndex],
-    durationMs: segments
-      .filter((segment) => segment.speakerIndex === speaker.index)
-      .reduce((sum, { startMs, endMs }) => sum + endMs - startMs, 0),
+    durationMs: sumDurationsMs(
+      segments.filter((segment) => segment.speakerIndex === speaker.index)
+    ),
     hasSpeech,
   }))
 }

@@ -7,6 +7,7 @@ import {
   FilePreset,
 } from 'react-native-audio-api'
 
+import { computeRms } from '@/domain/loudness'
 import { createFailure, createSuccess } from '@/domain/result'
 
 import type { AudioRecorder, RecordingListener } from '../media'
@@ -15,12 +16,6 @@ import { startAudio, stopAudio, subscribeToAudioLoss } from './audioSession'
 const SAMPLE_RATE = 48_000
 /** Twenty readings a second. */
 const METER_FORMAT = { sampleRate: 16_000, bufferLength: 800, channelCount: 1 }
-
-function computeRms(samples: Float32Array): number {
-  let sumOfSquares = 0
-  for (const sample of samples) sumOfSquares += sample * sample
-  return Math.min(1, Math.sqrt(sumOfSquares / samples.length))
-}
 
 function throwOnError(result: { status: string; message?: string }): void {
   if (result.status === 'error') throw new Error(result.message)
@@ -59,7 +54,7 @@ async function startRecorder(
     recorder.onAudioReady(METER_FORMAT, ({ buffer }) => {
       meterFrameCount += buffer.length
       listener.onLevel(
-        computeRms(buffer.getChannelData(0)),
+        Math.min(1, computeRms(buffer.getChannelData(0))),
         (meterFrameCount * 1000) / METER_FORMAT.sampleRate
       )
     })

@@ -1,11 +1,10 @@
 import {
   getWavFrameByteCount,
-  parseWavHeader,
   WAV_BYTES_PER_SAMPLE,
-  WAV_HEADER_READ_BYTE_COUNT,
   type WavFormat,
 } from '@/domain/wav'
 
+import { readWavHeader } from '../readWavHeader'
 import type { FileSystem } from '../storage'
 import type { AudioChunk } from './audioOutput'
 
@@ -50,9 +49,7 @@ export async function openWavSource(
   fileReader: FileReader,
   wavPath: string
 ): Promise<WavSource> {
-  const header = parseWavHeader(
-    await fileReader.readFileRange(wavPath, 0, WAV_HEADER_READ_BYTE_COUNT)
-  )
+  const header = await readWavHeader(fileReader, wavPath)
   if (header === null) {
     throw new Error(`wavPath is not a 16-bit PCM WAV file: ${wavPath}`)
   }

@@ -3,8 +3,8 @@ import { join } from 'node:path'
 import { vi } from 'vitest'
 
 // Jest's preset imports this official mock by path too; the package does not export it.
+import { PROJECT_ROOT } from '../../../dev/node/projectPaths'
 import * as expoMock from '../../../node_modules/expo-file-system/mocks/FileSystem'
-import { PROJECT_ROOT } from '../../../dev/node/hostBuild'
 
 // The mock extends a class that Expo's runtime installs.
 vi.hoisted(() => vi.stubGlobal('expo', { SharedObject: class {} }))
