@@ -24,7 +24,7 @@ export interface AudioAnalyzer {
 
 export interface DiarizationRequest {
   wavPath: string
-  /** 1 to `MAX_SPEAKER_COUNT`, or null to estimate it. */
+  /** 1 to `MAX_SPEAKER_COUNT`, or null to estimate it. With a count, any voice activity is speech. */
   speakerCount: number | null
 }
 

@@ -90,6 +90,37 @@ test('both names return after a change to one voice and back', async () => {
   expect(await readLabels()).toEqual(['Host', 'Guest'])
 })
 
+test('music in which a requested count finds speech can be transcribed', async () => {
+  app.services.controls.content = 'music'
+  soundId = await importReadySound(app)
+  app.services.controls.content = 'speech'
+  await changeSpeakerCount(app, soundId, 1)
+  await transcribeSound(app, soundId)
+
+  expect((await readAnalysis()).transcript.status).toBe('ready')
+})
+
+test('a sound that becomes music loses its uncorrected transcript', async () => {
+  app.services.controls.content = 'music'
+  await changeSpeakerCount(app, soundId, null)
+
+  expect((await readAnalysis()).transcript).toEqual({
+    status: 'no_speech',
+    lines: [],
+  })
+})
+
+test('a sound that becomes music keeps a corrected transcript', async () => {
+  const [line] = (await readAnalysis()).transcript.lines
+  await correctLine(app, soundId, line.id, { text: 'Corrected words' })
+  app.services.controls.content = 'music'
+  await changeSpeakerCount(app, soundId, null)
+
+  expect((await readAnalysis()).transcript.lines[0].text).toBe(
+    'Corrected words'
+  )
+})
+
 test('a cancelled change leaves the analysis as it was', async () => {
   app.services.controls.taskDurationMs = 60_000
   const change = changeSpeakerCount(app, soundId, 1)

@@ -72,13 +72,17 @@ async function reassignTranscript(
   { hasSpeech, segments }: Diarization,
   transcriber: Transcriber
 ): Promise<Transcript> {
+  const hasCorrections = transcript.lines.some(
+    (line) => line.isTextEdited || line.isSpeakerEdited
+  )
+  if (!hasSpeech && !hasCorrections) return { status: 'no_speech', lines: [] }
   if (transcript.status === 'ready') {
     return {
       status: 'ready',
       lines: await reassignLines(transcript.lines, segments, transcriber),
     }
   }
-  return transcript.status === 'no_speech' && hasSpeech
+  return transcript.status === 'no_speech'
     ? { status: 'skipped', lines: [] }
     : transcript
 }
