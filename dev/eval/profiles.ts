@@ -15,6 +15,7 @@ import { analyzeSamples, decodeReader } from './analyzeSamples'
 import { SAMPLES_PER_MS } from './audio'
 import { listReaders } from './corpus'
 import { formatPercent, type ReportRow } from './report'
+import { createExcerpts, decodeFiles } from './speakers/conditions'
 
 interface Voice {
   profile: VoiceProfile
@@ -40,15 +41,34 @@ export async function evaluateProfiles(): Promise<ReportRow[]> {
       value: formatPercent(stableCount / voices.length),
     },
     ...reportCalibration(voices.map((voice) => voice.measurements)),
+    ...(await evaluateMusicProfiles()),
   ]
 }
 
-async function profileSamples(samples: Float32Array): Promise<Voice> {
+async function evaluateMusicProfiles(): Promise<ReportRow[]> {
+  const sounds: Voice[] = []
+  for (const { samples } of createExcerpts([
+    ...(await decodeFiles('music', /\.(flac|ogg)$/)),
+    ...(await decodeFiles('nature', /\.ogg$/)),
+  ])) {
+    sounds.push(await profileSamples(samples, false))
+  }
+  return [
+    { measure: 'recordings', value: sounds.length },
+    ...reportDistribution(sounds.map((sound) => sound.profile)),
+    ...reportCalibration(sounds.map((sound) => sound.measurements)),
+  ].map((row) => ({ ...row, measure: `music: ${row.measure}` }))
+}
+
+async function profileSamples(
+  samples: Float32Array,
+  hasSpeech = true
+): Promise<Voice> {
   const { frames } = await analyzeSamples(samples)
   const endMs = samples.length / SAMPLES_PER_MS
   const segments = [{ speakerIndex: 0, startMs: 0, endMs }]
   return {
-    profile: createVoiceProfiles({ frames, segments })[0],
+    profile: createVoiceProfiles({ frames, segments, hasSpeech })[0],
     measurements: measureVoice(frames, segments).measurements,
   }
 }

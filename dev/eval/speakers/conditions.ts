@@ -31,7 +31,7 @@ async function readRecordings(
   return Promise.all(audioPaths.map(readRecording))
 }
 
-async function decodeFiles(
+export async function decodeFiles(
   directory: string,
   pattern: RegExp
 ): Promise<Float32Array[]> {
@@ -40,7 +40,7 @@ async function decodeFiles(
 }
 
 /** Returns each sound whole and in consecutive excerpts of `EXCERPT_MS`. */
-function createExcerpts(sounds: Float32Array[]): Recording[] {
+export function createExcerpts(sounds: Float32Array[]): Recording[] {
   return sounds
     .flatMap((samples) => [
       samples,

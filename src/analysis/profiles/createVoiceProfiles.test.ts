@@ -20,7 +20,7 @@ const AVERAGE_VOICE = {
 type VoiceOverrides = Partial<typeof AVERAGE_VOICE>
 
 /** Gives each speaker one turn of synthetic frames. */
-function profileVoices(...speakers: VoiceOverrides[]) {
+function createRecording(...speakers: VoiceOverrides[]) {
   const frames = createEmptyFrames(speakers.length * TURN_FRAME_COUNT)
   for (let index = 0; index < frames.frameCount; index++) {
     const voice = {
@@ -42,7 +42,14 @@ function profileVoices(...speakers: VoiceOverrides[]) {
     startMs: speakerIndex * turnMs,
     endMs: (speakerIndex + 1) * turnMs,
   }))
-  return createVoiceProfiles({ frames, segments })
+  return { frames, segments }
+}
+
+function profileVoices(...speakers: VoiceOverrides[]) {
+  return createVoiceProfiles({
+    ...createRecording(...speakers),
+    hasSpeech: true,
+  })
 }
 
 test.each<[TraitName, VoiceOverrides, VoiceOverrides]>([
@@ -54,6 +61,13 @@ test.each<[TraitName, VoiceOverrides, VoiceOverrides]>([
 ])('%s is low for %o and high for %o', (trait, low, high) => {
   expect(profileVoices(low)[0][trait]).toBeLessThan(0.2)
   expect(profileVoices(high)[0][trait]).toBeGreaterThan(0.8)
+})
+
+test('music at a pace that is slow for speech scores above average on rhythm', () => {
+  const recording = createRecording({ pulsesPerSecond: 4.6 })
+  const [profile] = createVoiceProfiles({ ...recording, hasSpeech: false })
+
+  expect(profile.rhythm).toBeGreaterThan(0.5)
 })
 
 test('each speaker is measured in its own turns', () => {
@@ -103,6 +117,7 @@ test('silence gets one profile with scores in [0, 1]', () => {
   const profiles = createVoiceProfiles({
     frames: createEmptyFrames(100),
     segments: [],
+    hasSpeech: false,
   })
 
   expect(profiles).toHaveLength(1)

@@ -10,19 +10,21 @@ import { selectAdjectives, selectMetaphor } from './wording'
 export interface ProfileRequest {
   frames: FrameFeatures
   segments: SpeakerRange[]
+  hasSpeech: boolean
 }
 
 /** Returns one profile for each speaker index, and at least one. */
 export function createVoiceProfiles({
   frames,
   segments,
+  hasSpeech,
 }: ProfileRequest): VoiceProfile[] {
   const speakerCount =
     1 + Math.max(0, ...segments.map((segment) => segment.speakerIndex))
   const voices = Array.from({ length: speakerCount }, (_, index) => {
     const ranges = segments.filter((segment) => segment.speakerIndex === index)
     const { measurements, medianPitchHz } = measureVoice(frames, ranges)
-    return { traits: scoreTraits(measurements), medianPitchHz }
+    return { traits: scoreTraits(measurements, hasSpeech), medianPitchHz }
   })
   const archetypes = assignArchetypes(voices.map((voice) => voice.traits))
 

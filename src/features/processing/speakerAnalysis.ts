@@ -25,7 +25,7 @@ export function analyzeSpeakers(
     hasSpeech,
     segments,
     phrases: splitPhrasesBySpeaker(phrases, segments),
-    speakers: createVoiceProfiles({ frames, segments }).map(
+    speakers: createVoiceProfiles({ frames, segments, hasSpeech }).map(
       (profile, index) => ({
         ...profile,
         index,
