@@ -20,6 +20,15 @@ describe('breakLines', () => {
     expect(breakLines([], ONE_SPEAKER_SEGMENTS)).toEqual([])
   })
 
+  it.each([
+    'And Mister John Dashwood had leisure',
+    'Then Mrs Bennet spoke',
+    "We took Mary's car",
+    'Then Mister John and his wife left',
+  ])('capitalizes the names in "%s"', (text) => {
+    expect(getLineTexts(text.toLowerCase())).toEqual([text])
+  })
+
   it('breaks at a long pause', () => {
     expect(getLineTexts('good morning 500 come in')).toEqual([
       'Good morning',

@@ -6,6 +6,9 @@ import {
   AUXILIARY_VERBS,
   CONJUNCTIONS,
   DETERMINERS,
+  GIVEN_NAMES,
+  HONORIFICS,
+  isStopWord,
   PREPOSITIONS,
   PROPER_WORDS,
   SUBJECT_PRONOUNS,
@@ -44,11 +47,15 @@ export function breakLines(
     startMs,
     endMs,
   }))
-  return groupUtterances(lowerCaseWords, segments).flatMap((utterance) =>
-    wrapWords(utterance.words).map((lineWords) =>
-      createLine(applySentenceCase(lineWords), utterance.speakerIndex)
+  return groupUtterances(lowerCaseWords, segments).flatMap((utterance) => {
+    const properWords = new Set(utterance.words.filter(isProperWord))
+    return wrapWords(utterance.words).map((lineWords) =>
+      createLine(
+        applySentenceCase(lineWords, properWords),
+        utterance.speakerIndex
+      )
     )
-  )
+  })
 }
 
 function groupUtterances(
@@ -130,16 +137,32 @@ function isDanglingWord(text: string): boolean {
   ].some((wordSet) => wordSet.has(text))
 }
 
-function applySentenceCase(words: TranscriptWord[]): TranscriptWord[] {
-  return words.map((word, index) => {
-    const [stem] = word.text.split("'")
-    return index === 0 || PROPER_WORDS.has(stem)
+/** True for a listed word, and for the surname in "mister (john) dashwood". */
+function isProperWord(
+  { text }: TranscriptWord,
+  index: number,
+  words: TranscriptWord[]
+): boolean {
+  const [stem] = text.split("'")
+  if ([PROPER_WORDS, GIVEN_NAMES, HONORIFICS].some((set) => set.has(stem)))
+    return true
+  const honorificIndex =
+    index - (GIVEN_NAMES.has(words[index - 1]?.text) ? 2 : 1)
+  return HONORIFICS.has(words[honorificIndex]?.text) && !isStopWord(text)
+}
+
+function applySentenceCase(
+  words: TranscriptWord[],
+  properWords: Set<TranscriptWord>
+): TranscriptWord[] {
+  return words.map((word, index) =>
+    index === 0 || properWords.has(word)
       ? {
           ...word,
           text: word.text.charAt(0).toUpperCase() + word.text.slice(1),
         }
       : word
-  })
+  )
 }
 
 function createLine(

@@ -35,6 +35,21 @@ export const PROPER_WORDS = createWordSet(`
   britain america africa asia europe australia canada london paris
 `)
 
+/** Common given names that have no common lower-case homograph. */
+export const GIVEN_NAMES = createWordSet(`
+  adam alex alexander alice amanda amy andrew angela ann anna anne anthony
+  barbara ben benjamin betty brian catherine charles charlie charlotte chris
+  christopher daniel david edward elizabeth emily emma eric george hannah harry
+  helen henry jacob james jane jason jennifer jessica jim joe john jonathan
+  joseph joshua julia karen kate kevin laura linda lisa lucy margaret maria mary
+  matthew michael michelle mike nancy nicholas oliver olivia patricia patrick
+  paul peter rachel rebecca richard robert ryan sam samuel sarah sophie stephen
+  steve steven susan thomas tom william
+`)
+
+/** Titles that a name follows. */
+export const HONORIFICS = createWordSet('mister missus mr mrs')
+
 const STOP_WORDS = new Set([
   ...CONJUNCTIONS,
   ...DETERMINERS,
