@@ -138,6 +138,15 @@ export function getAnalysis(
   })
 }
 
+export function hasAnalysis(database: Database, soundId: string): boolean {
+  const row = database
+    .select({ soundId: analyses.soundId })
+    .from(analyses)
+    .where(eq(analyses.soundId, soundId))
+    .get()
+  return row !== undefined
+}
+
 export function listFeaturesPaths(database: Database): string[] {
   return database
     .select({ featuresPath: analyses.featuresPath })

@@ -24,7 +24,7 @@ import {
   getRecordingPath,
   resolveLibraryPath,
 } from '../library/libraryPaths'
-import { saveViewState } from '../library/soundEditing'
+import { renameSpeaker, saveViewState } from '../library/soundEditing'
 import { processSound } from '../processing/processSound'
 
 let app: TestApp
@@ -200,6 +200,18 @@ test('a sound without its features file is processed again', async () => {
   expect(
     (await readSound(app, soundId)).analysis.frames.frameCount
   ).toBeGreaterThan(0)
+})
+
+test('a sound without its features file keeps its speaker names', async () => {
+  const soundId = await importReadySound(app)
+  renameSpeaker(app, soundId, 0, 'Host')
+  await removeLibraryFile(getFeaturesPath(soundId))
+  await restartApp()
+  await waitForProcessing(app)
+
+  expect((await readSound(app, soundId)).analysis.speakers[0].label).toBe(
+    'Host'
+  )
 })
 
 test('a lost thumbnail is requested again', async () => {

@@ -1,5 +1,8 @@
 import { writeFeaturesFile } from '@/analysis/featuresFile'
-import { replaceAnalysis } from '@/database/repositories/analysisRepository'
+import {
+  hasAnalysis,
+  replaceAnalysis,
+} from '@/database/repositories/analysisRepository'
 import {
   findSound,
   updateSound,
@@ -50,7 +53,9 @@ async function storeAnalysis(
     )
   )
   commitSoundChange(app, soundId, (transaction) => {
-    replaceAnalysis(transaction, soundId, analysis, featuresPath)
+    // A sound that only lost its features file keeps its names and corrections.
+    if (!hasAnalysis(transaction, soundId))
+      replaceAnalysis(transaction, soundId, analysis, featuresPath)
     updateSound(transaction, soundId, { status: 'ready', errorCode: null })
   })
 }
@@ -128,8 +133,7 @@ export function markSoundFailed(
 
 /**
  * Queues a draft or a failed sound, and resolves when it is ready or failed.
- * A second call joins the first. A ready sound is refused, because processing
- * it again would discard its corrections. Never rejects.
+ * A second call joins the first. A ready sound is refused. Never rejects.
  */
 export function processSound(
   app: AppInstance,
