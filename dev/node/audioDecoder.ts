@@ -73,6 +73,7 @@ async function decodeToWav(
   if ('errorCode' in output) return createFailure(output.errorCode, writerLog)
   if (
     decoderLog &&
+    !probe.value.isDurationEstimated &&
     output.result.durationMs < declaredDurationMs * MIN_COMPLETE_FRACTION
   ) {
     return createFailure('damaged_file', decoderLog)

@@ -14,6 +14,9 @@ const MEDIA_SIGNATURE_PATTERN =
 /** Audio shorter than this fraction of its declared length counts as truncated. */
 export const MIN_COMPLETE_FRACTION = 0.9
 
+/** ffprobe may estimate the duration of these formats from the file size. */
+const ESTIMATED_DURATION_FORMATS = ['aac', 'ac3', 'eac3', 'mp3']
+
 interface ProbedStream {
   codec_type: string
   sample_rate?: string
@@ -27,6 +30,7 @@ export interface MediaProbe {
   hasVideo: boolean
   /** From the header, so it may be wrong; 0 if there is none. */
   declaredDurationMs: number
+  isDurationEstimated: boolean
 }
 
 async function inspectFile(
@@ -74,7 +78,7 @@ export async function probeMedia(path: string): Promise<Result<MediaProbe>> {
 
   const { streams, format } = JSON.parse(stdout) as {
     streams: ProbedStream[]
-    format: { duration?: string }
+    format: { duration?: string; format_name: string }
   }
   const audio = streams.find((stream) => stream.codec_type === 'audio')
   const hasVideo = streams.some(
@@ -89,5 +93,8 @@ export async function probeMedia(path: string): Promise<Result<MediaProbe>> {
     channelCount: audio.channels,
     hasVideo,
     declaredDurationMs: Number(format.duration ?? 0) * 1000,
+    isDurationEstimated: ESTIMATED_DURATION_FORMATS.includes(
+      format.format_name
+    ),
   })
 }

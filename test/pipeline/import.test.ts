@@ -1,4 +1,4 @@
-import { readFile, rename, writeFile } from 'node:fs/promises'
+import { appendFile, readFile, rename, writeFile } from 'node:fs/promises'
 import { basename, dirname, join } from 'node:path'
 import { pathToFileURL } from 'node:url'
 import { describe, expect, test } from 'vitest'
@@ -156,6 +156,13 @@ test.each([
     expect(await listFiles(app.services.fileSystem)).toEqual([])
   }
 )
+
+test('an MP3 file with trailing padding is imported whole', async () => {
+  const path = await generateToneFile('tone.mp3', 4)
+  await appendFile(path, new Uint8Array(60_000))
+  const { durationMs } = await importItem(path)
+  expect(Math.abs(durationMs - 4000)).toBeLessThan(100)
+})
 
 describe.each([
   ['WAV', 'tone.wav', ''],
