@@ -1,5 +1,5 @@
-import { copyFile, mkdir, writeFile } from 'node:fs/promises'
-import { dirname, join } from 'node:path'
+import { copyFile, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
 
 import { InvalidArgumentError, Option, program } from 'commander'
 
@@ -37,6 +37,7 @@ import {
   reportFailure,
   resolveUserPath,
 } from './commandEnvironment'
+import { prepareOutputPath } from './outputPath'
 import {
   exitIfPrerequisiteIsMissing,
   installSpeechModelIfMissing,
@@ -88,7 +89,7 @@ const options = program
     'MP4: section; the whole sound by default',
     parseTrim
   )
-  .option('--subtitles', 'MP4: draw the transcript into the picture', false)
+  .option('--subtitles', 'draw the transcript into the picture', false)
   .parse()
   .opts<{
     output: string
@@ -132,11 +133,11 @@ async function renderStill(
         layerId: layer && session.addSound(layer.value),
         viewState,
         timeMs: options.timeMs,
+        hasSubtitles: options.subtitles,
         ...getFrameSize(options.aspect, Number(options.resolution)),
       },
     ])
   )
-  await mkdir(dirname(outputPath), { recursive: true })
   await writeFile(outputPath, png)
   return createSuccess(undefined)
 }
@@ -188,7 +189,6 @@ async function renderMp4(
     wavPaths: files.map((file) => file.wavPath),
     audioRange: { startMs, endMs },
   }
-  await mkdir(dirname(outputPath), { recursive: true })
   const result = await renderVideo(
     analyses,
     { request, viewState, hasSubtitles: options.subtitles },
@@ -203,8 +203,13 @@ if (!isVideo && !/\.png$/i.test(options.output))
   program.error('error: --output must end in .png or .mp4')
 exitIfPrerequisiteIsMissing()
 if (needsTranscript) await installSpeechModelIfMissing()
-const result = await (isVideo ? renderMp4 : renderStill)(
-  resolveUserPath(program.args[0]),
-  resolveUserPath(options.output)
+const filePath = resolveUserPath(program.args[0])
+const outputPath = resolveUserPath(options.output)
+const prepared = prepareOutputPath(
+  outputPath,
+  options.layer ? [filePath, resolveUserPath(options.layer)] : [filePath]
 )
+const result = prepared.ok
+  ? await (isVideo ? renderMp4 : renderStill)(filePath, outputPath)
+  : prepared
 if (!result.ok) reportFailure(result)

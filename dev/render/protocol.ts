@@ -15,6 +15,7 @@ export interface FrameRequest {
   orbit?: Pick<Camera, 'yaw' | 'pitch'>
   /** Multiplies the director's zoom. */
   zoom?: number
+  hasSubtitles?: boolean
   width: number
   height: number
 }
