@@ -38,24 +38,32 @@ export function LoadedVoices({
   const [sharedVoice, setSharedVoice] = useState<Voice>()
 
   const voices = listVoices(analysis, viewState.paletteIndex)
-  const hasFewerVoices = voices.length < (analysis.requestedSpeakerCount ?? 0)
+  const hasFewerVoices =
+    analysis.hasSpeech && voices.length < (analysis.requestedSpeakerCount ?? 0)
 
   return (
     <Screen>
       <ScreenHeader title={t('title')} onBack={onBack}>
-        {analysis.hasSpeech && (
-          <SpeakerCountPicker
-            analysis={analysis}
-            isDisabled={change.isBusy}
-            onSelect={(speakerCount) => void change.startChange(speakerCount)}
-          />
-        )}
+        <SpeakerCountPicker
+          analysis={analysis}
+          isDisabled={change.isBusy}
+          onSelect={(speakerCount) => void change.startChange(speakerCount)}
+        />
       </ScreenHeader>
       <SpeakerCountStatus change={change} />
       <ScrollView
         contentContainerStyle={[styles.list, { paddingBottom: bottomMargin }]}
       >
-        {!analysis.hasSpeech && <Notice icon="music" message={t('noSpeech')} />}
+        {!analysis.hasSpeech && (
+          <Notice
+            icon="music"
+            message={t(
+              analysis.requestedSpeakerCount === null
+                ? 'noSpeech'
+                : 'count.noneFound'
+            )}
+          />
+        )}
         {hasFewerVoices && (
           <Notice
             icon="info"

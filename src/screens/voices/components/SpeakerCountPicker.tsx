@@ -24,14 +24,16 @@ interface SpeakerCountPickerProps {
 }
 
 export function SpeakerCountPicker({
-  analysis: { speakers, requestedSpeakerCount },
+  analysis: { speakers, requestedSpeakerCount, hasSpeech },
   isDisabled,
   onSelect,
 }: SpeakerCountPickerProps): ReactElement {
   const { t } = useTranslation(['voices', 'common'])
   const colors = useColors()
   const [isOpen, setIsOpen] = useState(false)
-  const summary = t('common:voiceCount', { count: speakers.length })
+  const summary = hasSpeech
+    ? t('common:voiceCount', { count: speakers.length })
+    : t('count.none')
 
   function selectCount(speakerCount: number | null): void {
     setIsOpen(false)
