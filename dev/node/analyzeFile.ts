@@ -5,7 +5,10 @@ import { migrateDatabase } from '@/database/migrateDatabase'
 import { createSuccess, type Result } from '@/domain/result'
 import type { SoundAnalysis } from '@/domain/sound'
 import { importFile } from '@/features/import/importFile'
-import { createAppInstance } from '@/features/launch/appInstance'
+import {
+  type AppInstance,
+  createAppInstance,
+} from '@/features/launch/appInstance'
 import {
   getAudioPath,
   resolveLibraryPath,
@@ -29,6 +32,19 @@ export interface AnalyzedFile {
   wavPath: string
 }
 
+/** An app on the real engines, with a new library in `dataDirectory`. */
+export async function createNodeApp(
+  dataDirectory: string
+): Promise<AppInstance> {
+  const services = await createNodeServices(dataDirectory)
+  // A new library needs none of launchApp's recovery, and no examples.
+  await migrateDatabase(services.database)
+  await services.fileSystem.createDirectory(
+    resolveLibraryPath(services.fileSystem, SOUNDS_DIRECTORY)
+  )
+  return createAppInstance(services)
+}
+
 /**
  * Imports and processes `filePath` with the app's own code, in a new library
  * in `dataDirectory`. The caller removes that directory.
@@ -38,14 +54,7 @@ export async function analyzeFile(
   dataDirectory: string,
   { onProgress, ...processingOptions }: AnalyzeOptions = {}
 ): Promise<Result<AnalyzedFile>> {
-  const services = await createNodeServices(dataDirectory)
-  const app = createAppInstance(services)
-  // A new library needs none of launchApp's recovery, and no examples.
-  await migrateDatabase(services.database)
-  await services.fileSystem.createDirectory(
-    resolveLibraryPath(services.fileSystem, SOUNDS_DIRECTORY)
-  )
-
+  const app = await createNodeApp(dataDirectory)
   const imported = await importFile(app, {
     uri: pathToFileURL(filePath).href,
     name: basename(filePath),
@@ -60,6 +69,6 @@ export async function analyzeFile(
   if (!processed.ok) return processed
   return createSuccess({
     ...processed.value,
-    wavPath: resolveLibraryPath(services.fileSystem, getAudioPath(soundId)),
+    wavPath: resolveLibraryPath(app.services.fileSystem, getAudioPath(soundId)),
   })
 }

@@ -35,6 +35,8 @@ export interface HermesProgram {
   visualizationIds: VisualizationId[]
   /** Receives the bundled script. */
   scriptDirectory: string
+  /** ES5 source that runs first, to define globals. */
+  prelude?: string
 }
 
 /** This Hermes VM predates classes and block scoping. */
@@ -55,6 +57,7 @@ export async function* runInHermes({
   functionName,
   visualizationIds,
   scriptDirectory,
+  prelude = '',
 }: HermesProgram): AsyncGenerator<string> {
   const source = await bundleWithVisualizations(
     modulePath,
@@ -65,7 +68,7 @@ export async function* runInHermes({
   const scriptPath = join(scriptDirectory, `${functionName}.js`)
   await writeFile(
     scriptPath,
-    CONSOLE_STUB + ARRAY_AT_POLYFILL + transpileForHermes(source)
+    CONSOLE_STUB + ARRAY_AT_POLYFILL + prelude + transpileForHermes(source)
   )
   yield* execa(hermesPath, ['-O', '-w', scriptPath], {
     buffer: { stdout: false },

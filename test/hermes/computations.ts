@@ -10,7 +10,7 @@ import { createRenderer } from '@/rendering/draw/renderer'
 import type { Scene } from '@/rendering/scene'
 import type { Visualization } from '@/rendering/visualization'
 
-import { createStubSkia } from '../../dev/bench/scenes/stubSkia'
+import { createStubSkia } from '../../dev/bench/hermes/stubSkia'
 import { createSoundAnalysis } from '../../dev/fakes/soundAnalysis'
 import { createScene, getSceneData } from '../support/scenes'
 
