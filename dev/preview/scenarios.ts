@@ -1,8 +1,15 @@
 import type { ErrorCode } from '@/domain/result'
+import type { Services } from '@/services/Services'
 
 import type { FakeSettings } from '../fakes/controls'
 import type { PortableFakes } from '../fakes/portableFakes'
 import type { SeededSound } from '../fakes/seedLibrary'
+import {
+  addUnsavedRecording,
+  rejectDirectoryCreation,
+  removeExamples,
+  replaceFeaturesReading,
+} from './storageScenarios'
 
 export interface Scenario {
   /** The services that their fakes replace; the others stay real. */
@@ -10,6 +17,8 @@ export interface Scenario {
   settings?: Partial<FakeSettings>
   /** Sounds that are in the library at launch. */
   sounds?: SeededSound[]
+  /** Runs last before the launch, and returns the services for the app. */
+  prepareServices?: (services: Services) => Services | Promise<Services>
 }
 
 const IMPORT_FAKES: Scenario['fakes'] = [
@@ -78,6 +87,19 @@ export const SCENARIOS: Record<string, Scenario> = {
       },
       { title: '雨の日の台所での会話 🌧️ حديث في المطبخ' },
     ],
+  },
+
+  'no-examples': { prepareServices: removeExamples },
+  'recovered-recording': { prepareServices: addUnsavedRecording },
+
+  'launch-failure': { prepareServices: rejectDirectoryCreation },
+  'sound-loading': {
+    prepareServices: (services) =>
+      replaceFeaturesReading(services, () => new Promise(() => {})),
+  },
+  'sound-damaged': {
+    prepareServices: (services) =>
+      replaceFeaturesReading(services, async () => new Uint8Array()),
   },
 
   'fake-input': { fakes: CAPTURE_FAKES, settings: { taskDurationMs: 400 } },

@@ -46,9 +46,14 @@ export async function applyScenarios(
   }
   const fakes = createPortableFakes(controls, fileSystem)
   const fakeNames = scenarios.flatMap((scenario) => scenario.fakes ?? [])
-  return {
+  let scenarioServices: Services = {
     ...services,
     fileSystem,
     ...Object.fromEntries(fakeNames.map((name) => [name, fakes[name]])),
   }
+  for (const { prepareServices } of scenarios) {
+    if (prepareServices)
+      scenarioServices = await prepareServices(scenarioServices)
+  }
+  return scenarioServices
 }
