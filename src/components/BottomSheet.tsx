@@ -11,8 +11,10 @@ import Animated, {
 
 import { MIN_TARGET_SIZE, RADII, SCREEN_MARGIN } from './theme'
 import { ThemedText } from './ThemedText'
+import { useAnnouncement } from './useAnnouncement'
 import { useBottomMargin } from './useBottomMargin'
 import { useColors } from './useColors'
+import { useIsTextLarge } from './useIsTextLarge'
 
 const SLIDE_DURATION_MS = 240
 const DISMISS_DISTANCE = 90
@@ -45,6 +47,9 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const colors = useColors()
   const paddingBottom = useBottomMargin()
+  const isTextLarge = useIsTextLarge()
+  // Screen readers stay where they were when a sheet opens.
+  useAnnouncement(title)
   const dragOffset = useSharedValue(0)
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: dragOffset.get() }],
@@ -60,6 +65,16 @@ export function BottomSheet({
         dragOffset.set(withTiming(0))
       }
     })
+
+  const subtitleText = subtitle !== undefined && (
+    <ThemedText
+      variant="caption"
+      color="textMuted"
+      style={isTextLarge && styles.wideSubtitle}
+    >
+      {subtitle}
+    </ThemedText>
+  )
 
   return (
     <Animated.View
@@ -88,14 +103,11 @@ export function BottomSheet({
                 <ThemedText role="heading" variant="headline" numberOfLines={2}>
                   {title}
                 </ThemedText>
-                {subtitle !== undefined && (
-                  <ThemedText variant="caption" color="textMuted">
-                    {subtitle}
-                  </ThemedText>
-                )}
+                {!isTextLarge && subtitleText}
               </View>
               {actions}
             </View>
+            {isTextLarge && subtitleText}
           </View>
         </GestureDetector>
         {children}
@@ -134,5 +146,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
+  wideSubtitle: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
   titles: { flex: 1, paddingVertical: 4, gap: 2 },
 })

@@ -18,6 +18,7 @@ import {
 } from './theme'
 import { ThemedText } from './ThemedText'
 import { useColors } from './useColors'
+import { useIsTextLarge } from './useIsTextLarge'
 
 export type ButtonVariant =
   | 'primary'
@@ -32,6 +33,7 @@ interface ButtonProps {
   label: string
   onPress: () => void
   variant?: ButtonVariant
+  /** Left out when text is large. */
   icon?: IconName
   isCompact?: boolean
   isDisabled?: boolean
@@ -83,6 +85,7 @@ export function Button({
     variant,
     useColors()
   )
+  const isTextLarge = useIsTextLarge()
   return (
     <Pressable
       role="button"
@@ -99,7 +102,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator color={content} />}
-      {!isBusy && icon && (
+      {!isBusy && !isTextLarge && icon && (
         <Icon name={icon} size={isCompact ? 18 : 21} tint={content} />
       )}
       <ThemedText
@@ -116,6 +119,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: BUTTON_HEIGHT,
+    maxWidth: '100%',
     paddingHorizontal: 16,
     paddingVertical: 8,
     borderRadius: RADII.button,

@@ -8,7 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { ModalBackdrop } from './ModalBackdrop'
-import { RADII } from './theme'
+import { RADII, SCREEN_MARGIN } from './theme'
 import { ThemedText } from './ThemedText'
 import { useColors } from './useColors'
 
@@ -17,7 +17,7 @@ interface DialogProps {
   message?: string
   /** Called by the system's back action. */
   onClose: () => void
-  /** Buttons, laid out in a row that wraps; give each `dialogStyles.action`. */
+  /** Buttons that stay below the scrolling content; give each `dialogStyles.action`. */
   actions: ReactNode
   children?: ReactNode
 }
@@ -52,15 +52,15 @@ export function Dialog({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            <ThemedText role="heading" variant="title">
+            <ThemedText role="heading" variant="title" numberOfLines={3}>
               {title}
             </ThemedText>
             {message !== undefined && (
               <ThemedText color="textMuted">{message}</ThemedText>
             )}
             {children}
-            <View style={styles.actions}>{actions}</View>
           </ScrollView>
+          <View style={styles.actions}>{actions}</View>
         </View>
       </KeyboardAvoidingView>
     </ModalBackdrop>
@@ -68,12 +68,22 @@ export function Dialog({
 }
 
 export const dialogStyles = StyleSheet.create({
-  action: { flexGrow: 1, minWidth: '45%' },
+  action: { flexGrow: 1, minWidth: '45%', paddingHorizontal: 8 },
 })
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, paddingHorizontal: 20, justifyContent: 'center' },
+  frame: {
+    flex: 1,
+    paddingHorizontal: SCREEN_MARGIN,
+    justifyContent: 'center',
+  },
   dialog: { flexShrink: 1, borderRadius: RADII.sheet, borderWidth: 1 },
-  content: { padding: 20, gap: 10 },
-  actions: { marginTop: 10, flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  content: { padding: 20, paddingBottom: 4, gap: 10 },
+  actions: {
+    padding: 20,
+    paddingTop: 16,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+  },
 })

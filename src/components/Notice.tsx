@@ -1,11 +1,12 @@
-import { type ReactElement, useEffect } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Icon, type IconName } from './Icon'
 import { IconButton } from './IconButton'
 import { MIN_TARGET_SIZE, RADII } from './theme'
 import { ThemedText } from './ThemedText'
+import { useAnnouncement } from './useAnnouncement'
 import { useColors } from './useColors'
 
 interface NoticeProps {
@@ -24,10 +25,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { t } = useTranslation()
   const colors = useColors()
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(message),
-    [message]
-  )
+  useAnnouncement(message)
   return (
     <View
       style={[styles.notice, { backgroundColor: colors[`${tone}Surface`] }]}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Button } from './Button'
 import { Dialog, dialogStyles } from './Dialog'
+import { FieldError } from './FieldError'
 import { TextField } from './TextField'
 import { ThemedText } from './ThemedText'
 
@@ -12,6 +13,8 @@ interface RenameDialogProps {
   maxLength: number
   /** Receives the trimmed, non-empty name; resolves to false if not saved. */
   onSave: (name: string) => Promise<boolean> | boolean
+  /** Reports the typed text, for a parent that outlives the dialog. */
+  onEdit?: (name: string) => void
   onClose: () => void
 }
 
@@ -21,12 +24,18 @@ export function RenameDialog({
   initialName,
   maxLength,
   onSave,
+  onEdit,
   onClose,
 }: RenameDialogProps): ReactElement {
   const { t } = useTranslation()
   const [name, setName] = useState(initialName)
   const [hasFailed, setHasFailed] = useState(false)
   const trimmedName = name.trim()
+
+  function editName(text: string): void {
+    setName(text)
+    onEdit?.(text)
+  }
 
   async function saveName(): Promise<void> {
     if (trimmedName === '') return
@@ -68,14 +77,10 @@ export function RenameDialog({
         autoFocus
         selectTextOnFocus
         returnKeyType="done"
-        onChangeText={setName}
+        onChangeText={editName}
         onSubmitEditing={() => void saveName()}
       />
-      {hasFailed && (
-        <ThemedText role="alert" variant="caption" color="recording">
-          {t('saveFailed')}
-        </ThemedText>
-      )}
+      {hasFailed && <FieldError message={t('saveFailed')} />}
     </Dialog>
   )
 }

@@ -3,6 +3,7 @@ import { StatusBar, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useColors, useColorSchemeName } from './useColors'
+import { useIsScreenFocused } from './useIsScreenFocused'
 
 interface ScreenProps {
   children: ReactNode
@@ -18,9 +19,13 @@ export function Screen({ children, background }: ScreenProps): ReactElement {
   const colors = useColors()
   const isDark = useColorSchemeName() === 'dark'
   const insets = useSafeAreaInsets()
+  const isFocused = useIsScreenFocused()
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {/* The last StatusBar to mount wins, even on a covered screen. */}
+      {isFocused && (
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      )}
       {background}
       <View style={[styles.content, { paddingTop: insets.top }]}>
         {children}

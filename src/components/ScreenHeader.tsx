@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 4,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginRight: 8 },
 })

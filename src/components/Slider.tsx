@@ -13,8 +13,6 @@ interface SliderProps {
   /** `value` as the user reads it. */
   valueText: string
   onChange: (value: number) => void
-  /** Called when the finger lifts. */
-  onCommit?: (value: number) => void
 }
 
 export function Slider({
@@ -22,7 +20,6 @@ export function Slider({
   value,
   valueText,
   onChange,
-  onCommit,
 }: SliderProps): ReactElement {
   const colors = useColors()
   return (
@@ -41,7 +38,6 @@ export function Slider({
         maximumTrackTintColor={colors.track}
         thumbTintColor={colors.text}
         onValueChange={onChange}
-        onSlidingComplete={onCommit}
         style={styles.slider}
       />
       <ThemedText aria-hidden variant="caption" color="textMuted" isTabular>

@@ -3,7 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { Icon, type IconName } from './Icon'
 import { ThemedText } from './ThemedText'
+import { useAnnouncement } from './useAnnouncement'
 import { useColors } from './useColors'
+import { useIsTextLarge } from './useIsTextLarge'
 
 interface StatusMessageProps {
   icon: IconName
@@ -15,7 +17,7 @@ interface StatusMessageProps {
   children?: ReactNode
 }
 
-/** An empty or blocking state, centered in the space that it is given. */
+/** An empty or blocking state, centered in its space. A warning announces itself. */
 export function StatusMessage({
   icon,
   title,
@@ -25,20 +27,26 @@ export function StatusMessage({
   children,
 }: StatusMessageProps): ReactElement {
   const colors = useColors()
+  const isTextLarge = useIsTextLarge()
+  useAnnouncement(tone === 'warning' ? `${title}. ${message}` : null)
   return (
     <View
-      role={tone === 'warning' ? 'alert' : undefined}
-      style={[styles.message, isCompact && styles.compactMessage]}
+      style={[
+        styles.message,
+        (isCompact || isTextLarge) && styles.compactMessage,
+      ]}
     >
-      <View
-        style={[
-          styles.badge,
-          isCompact && styles.compactBadge,
-          { backgroundColor: colors[`${tone}Surface`] },
-        ]}
-      >
-        <Icon name={icon} size={isCompact ? 24 : 32} color={tone} />
-      </View>
+      {!isTextLarge && (
+        <View
+          style={[
+            styles.badge,
+            isCompact && styles.compactBadge,
+            { backgroundColor: colors[`${tone}Surface`] },
+          ]}
+        >
+          <Icon name={icon} size={isCompact ? 24 : 32} color={tone} />
+        </View>
+      )}
       <ThemedText
         role="heading"
         variant={isCompact ? 'headline' : 'title'}

@@ -4,6 +4,9 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
 import { FONTS, MIN_TARGET_SIZE, RADII } from './theme'
 import { useColors, useColorSchemeName } from './useColors'
 
+/** The same as for the `headline` text of this size. */
+const MAX_FONT_SCALE = 1.8
+
 interface TextFieldProps extends TextInputProps {
   /** Read by screen readers. */
   label: string
@@ -21,7 +24,7 @@ export function TextField({
       keyboardAppearance={useColorSchemeName()}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
       style={[
         styles.input,

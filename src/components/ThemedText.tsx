@@ -4,7 +4,18 @@ import { StyleSheet, Text, type TextProps } from 'react-native'
 import { type ColorName, FONTS } from './theme'
 import { useColors } from './useColors'
 
-const MAX_FONT_SCALE = 2
+/** As in the system's own text styles, text that starts larger grows less. */
+const MAX_FONT_SCALES: Record<keyof typeof variantStyles, number> = {
+  timer: 1.4,
+  display: 1.4,
+  brand: 1.5,
+  title: 1.6,
+  headline: 1.8,
+  label: 2,
+  body: 2,
+  caption: 2,
+  badge: 1.6,
+}
 
 export interface ThemedTextProps extends TextProps {
   variant?: keyof typeof variantStyles
@@ -28,7 +39,7 @@ export function ThemedText({
   const colors = useColors()
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         styles.base,

@@ -28,6 +28,12 @@ export function CaptureScreen({
     }
   }, [navigation, phase, soundId, stopReason])
 
+  // The microphone must not stay live under the import of a shared file.
+  useEffect(
+    () => navigation.addListener('blur', () => void session.stop()),
+    [navigation, session]
+  )
+
   function discardRecording(): void {
     void session.cancel()
     exitGuard.confirmExit()

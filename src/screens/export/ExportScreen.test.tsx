@@ -109,7 +109,7 @@ test("the user's angle is offered if the Viewer had one", async () => {
 
 test('music explains why it has no subtitles', async () => {
   await openExport({ content: 'music' })
-  expect(screen.getByText('There is no speech in this sound.')).toBeTruthy()
+  expect(screen.getByText('There’s no speech in this sound.')).toBeTruthy()
 })
 
 test('the preview plays from the start of the trim and stops at its end', async () => {
@@ -141,7 +141,7 @@ test('with Photos denied, Settings and Share are offered', async () => {
   controls.permissions.photos = false
   await renderVideo()
   await pressControl('Save to Photos')
-  expect(screen.getByText(/not allowed to add to your photos/)).toBeTruthy()
+  expect(screen.getByText(/isn’t allowed to add to your photos/)).toBeTruthy()
   await pressControl('Open Settings')
   await pressControl('Share')
   expect(calls).toMatchObject({

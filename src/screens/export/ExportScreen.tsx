@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, StyleSheet } from 'react-native'
 
 import { BlockingState } from '@/components/BlockingState'
 import { Button } from '@/components/Button'
+import { LoadingIndicator } from '@/components/LoadingIndicator'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
-import { useColors } from '@/components/useColors'
 import { useLoadedSound } from '@/features/library/libraryHooks'
 import type { ScreenProps } from '@/navigation/routes'
 
@@ -18,7 +17,6 @@ export function ExportScreen({
   route,
 }: ScreenProps<'Export'>): ReactElement {
   const { t } = useTranslation(['export', 'common'])
-  const colors = useColors()
   const loaded = useLoadedSound(route.params.soundId)
   const layer = useLoadedSound(
     loaded.status === 'ready' ? loaded.viewState.layerSoundId : null
@@ -40,11 +38,7 @@ export function ExportScreen({
     return (
       <Screen>
         {header}
-        <ActivityIndicator
-          aria-label={t('loading')}
-          color={colors.textMuted}
-          style={styles.spinner}
-        />
+        <LoadingIndicator label={t('loading')} />
       </Screen>
     )
   }
@@ -59,7 +53,3 @@ export function ExportScreen({
     </ErrorBoundary>
   )
 }
-
-const styles = StyleSheet.create({
-  spinner: { flex: 1 },
-})

@@ -1,6 +1,7 @@
 import { StackActions } from '@react-navigation/native'
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
-import { describe, expect, it } from 'vitest'
+import { AccessibilityInfo } from 'react-native'
+import { describe, expect, it, vi } from 'vitest'
 
 import { createFakeServices } from '../../../dev/fakes/fakeServices'
 import { renderScreen } from '../../../test/support/renderScreen'
@@ -60,6 +61,20 @@ describe('ImportScreen', () => {
     await renderImport({ failures: { audioDecoder: errorCode } })
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen()
+  })
+
+  it('announces a refusal to screen readers', async () => {
+    const announce = vi
+      .spyOn(AccessibilityInfo, 'announceForAccessibility')
+      .mockClear()
+
+    await renderImport({ failures: { audioDecoder: 'empty_file' } })
+
+    await waitFor(() =>
+      expect(announce).toHaveBeenCalledWith(
+        expect.stringContaining('This file is empty')
+      )
+    )
   })
 
   it('adds nothing to the library when cancelled', async () => {

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native'
 
 import { ActionCard } from '@/components/ActionCard'
 import { Button } from '@/components/Button'
-import { ModalWindow } from '@/components/ModalWindow'
 import { Screen } from '@/components/Screen'
+import { useColors } from '@/components/useColors'
 import { useAppInstance } from '@/features/launch/appInstance'
 import { useLibraryItems } from '@/features/library/libraryHooks'
 import type { LibraryItem } from '@/features/library/libraryStore'
@@ -25,6 +25,7 @@ export function LibraryScreen({
 }: ScreenProps<'Library'>): ReactElement {
   const { t } = useTranslation('library')
   const { externalFiles } = useAppInstance().services
+  const colors = useColors()
   const items = useLibraryItems()
   const pickFile = usePickFile('push')
   const [isSearching, setIsSearching] = useState(false)
@@ -47,8 +48,6 @@ export function LibraryScreen({
       }),
     [navigation]
   )
-
-  const closeMenu = (): void => setMenuItem(null)
 
   const examples = items.filter((item) => item.source === 'example')
   const userItems = items.filter((item) => item.source !== 'example')
@@ -87,6 +86,9 @@ export function LibraryScreen({
               setActionCardHeight(event.nativeEvent.layout.height)
             }
           >
+            <View
+              style={[styles.cover, { backgroundColor: colors.background }]}
+            />
             <ActionCard direction="row">
               <Button
                 label={t('record')}
@@ -107,9 +109,7 @@ export function LibraryScreen({
         </>
       )}
       {menuItem && (
-        <ModalWindow onClose={closeMenu}>
-          <SoundMenu item={menuItem} onClose={closeMenu} />
-        </ModalWindow>
+        <SoundMenu item={menuItem} onClose={() => setMenuItem(null)} />
       )}
     </Screen>
   )
@@ -117,6 +117,8 @@ export function LibraryScreen({
 
 const styles = StyleSheet.create({
   actions: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  // Keeps tiles from showing again between the card and the screen's edge.
+  cover: { position: 'absolute', top: '50%', bottom: 0, left: 0, right: 0 },
   record: { flexGrow: 20 },
   import: { flexGrow: 1 },
 })

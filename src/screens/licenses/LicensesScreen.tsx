@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 
 import { BlockingState } from '@/components/BlockingState'
 import { Button } from '@/components/Button'
+import { LoadingIndicator } from '@/components/LoadingIndicator'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { Section } from '@/components/Section'
 import { SCREEN_MARGIN } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import { useBottomMargin } from '@/components/useBottomMargin'
-import { useColors } from '@/components/useColors'
 import type { ScreenProps } from '@/navigation/routes'
 
 import { NoticeRow } from './components/NoticeRow'
@@ -21,7 +21,6 @@ export function LicensesScreen({
   navigation,
 }: ScreenProps<'Licenses'>): ReactElement {
   const { t } = useTranslation(['licenses', 'common'])
-  const colors = useColors()
   const paddingBottom = useBottomMargin()
   const { state, retry } = useNotices()
   const header = <ScreenHeader title={t('title')} onBack={navigation.goBack} />
@@ -45,7 +44,7 @@ export function LicensesScreen({
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
         <ThemedText color="textMuted">{t('introduction')}</ThemedText>
         {state.status === 'loading' ? (
-          <ActivityIndicator aria-label={t('loading')} color={colors.accent} />
+          <LoadingIndicator label={t('loading')} />
         ) : (
           NOTICE_CATEGORIES.map((category) => (
             <Section key={category} heading={t(`categories.${category}`)}>

@@ -81,6 +81,14 @@ describe('ProcessingScreen', () => {
     await expectRoute('Viewer')
   })
 
+  it('offers no Cancel once the sound is ready', async () => {
+    await renderProcessing({}, 'interruption')
+
+    await screen.findByRole('button', { name: 'Open the sculpture' })
+
+    expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull()
+  })
+
   it('keeps the reason for an early stop on screen after it finishes', async () => {
     await renderProcessing({}, 'interruption')
 

@@ -115,7 +115,7 @@ describe('playback', () => {
         .spyOn(audioPlayer, 'openPlayback')
         .mockRejectedValue(new Error('No session'))
     )
-    expect(screen.getByText(/could not be played/)).toBeTruthy()
+    expect(screen.getByText(/couldn’t be played/)).toBeTruthy()
   })
 })
 
@@ -242,7 +242,7 @@ describe('scene', () => {
     await openViewer(undefined, ({ fileSystem }) =>
       vi.spyOn(fileSystem, 'readFile').mockRejectedValue(new Error('EIO'))
     )
-    expect(screen.getByText('This sound could not be opened')).toBeTruthy()
+    expect(screen.getByText('This sound couldn’t be opened')).toBeTruthy()
     vi.restoreAllMocks()
     await pressControl('Retry')
     expect(await screen.findByRole('button', { name: 'Pause' })).toBeTruthy()
@@ -260,7 +260,7 @@ describe('scene', () => {
     )
     await layOut(screen.getByTestId('scene-canvas'), 90, 160)
     await screen.findByText(
-      'This scene could not be drawn',
+      'This scene couldn’t be drawn',
       {},
       { timeout: 20_000 }
     )
@@ -382,4 +382,22 @@ describe('Layer', () => {
     await pressControl('Layer')
     expect(screen.getByText('No other sounds yet')).toBeTruthy()
   })
+})
+
+describe('the caption', () => {
+  it.each([
+    [2, 1],
+    [1, 0],
+  ])(
+    'with %d speakers, shows %d names',
+    async (speakerCount, expectedCount) => {
+      const { advanceAudio, readStoredSound } = await openViewer([
+        { title: 'Talk', speakerCount },
+      ])
+      const [line] = (await readStoredSound()).analysis.transcript.lines
+      await advanceAudio(line.startMs + 1)
+      await screen.findByText(line.text)
+      expect(screen.queryAllByText('Speaker 1')).toHaveLength(expectedCount)
+    }
+  )
 })

@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, StyleSheet } from 'react-native'
 
 import { BlockingState } from '@/components/BlockingState'
 import { Button } from '@/components/Button'
+import { LoadingIndicator } from '@/components/LoadingIndicator'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
-import { useColors } from '@/components/useColors'
 import { DEFAULT_VIEW_STATE } from '@/domain/viewState'
 import { useAppInstance } from '@/features/launch/appInstance'
 import { useLibraryItem, useLoadedSound } from '@/features/library/libraryHooks'
@@ -36,7 +35,6 @@ function SoundLoader({
   const { t } = useTranslation(['viewer', 'common'])
   const { soundId } = route.params
   const app = useAppInstance()
-  const colors = useColors()
   const loaded = useLoadedSound(soundId)
   // Waiting for a stored layer avoids building the scene and starting twice.
   const layer = useLoadedSound(
@@ -61,12 +59,7 @@ function SoundLoader({
     return (
       <Screen>
         {header}
-        <ActivityIndicator
-          accessible
-          accessibilityLabel={t('loading')}
-          color={colors.textMuted}
-          style={styles.spinner}
-        />
+        <LoadingIndicator label={t('loading')} />
       </Screen>
     )
   }
@@ -106,7 +99,3 @@ function SoundLoader({
     </ErrorBoundary>
   )
 }
-
-const styles = StyleSheet.create({
-  spinner: { flex: 1 },
-})

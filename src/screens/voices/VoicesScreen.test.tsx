@@ -56,12 +56,29 @@ describe('cards', () => {
     expect(screen.getAllByLabelText(/: \d\.\d\d out of 1$/)).toHaveLength(5)
   })
 
-  test('music has a Source card, an explanation and no voice count', async () => {
+  test('music has a Source card and an explanation', async () => {
     await openVoices({ content: 'music' })
 
     expect(screen.getByText('Source')).toBeOnTheScreen()
     expect(screen.getByText(/No speech was found/)).toBeOnTheScreen()
-    expect(screen.queryByLabelText(/^Number of voices/)).toBeNull()
+  })
+
+  test('a chosen count finds the voices in a sound that was taken for music', async () => {
+    const { controls } = await openVoices({ content: 'music' })
+    controls.content = 'speech'
+
+    await selectCount('2 voices')
+
+    await waitFor(() => expect(countCards()).toBe(2))
+  })
+
+  test('a chosen count that finds no voice is explained', async () => {
+    const { controls } = await openVoices({ content: 'music' })
+    controls.content = 'music'
+
+    await selectCount('2 voices')
+
+    expect(await screen.findByText(/found no voice either/)).toBeOnTheScreen()
   })
 
   test('a missing sound leads back to the Library', async () => {
@@ -142,7 +159,7 @@ describe('number of voices', () => {
     await selectCount('4 voices')
 
     expect(
-      await screen.findByText('There is only enough speech for 1 voice.')
+      await screen.findByText('There’s only enough speech for 1 voice.')
     ).toBeOnTheScreen()
   })
 })
@@ -171,7 +188,7 @@ describe('sharing', () => {
     await pressButton('Share the card of Speaker 1')
     await pressButton('Share image')
 
-    expect(await screen.findByText(/could not be made/)).toBeOnTheScreen()
+    expect(await screen.findByText(/couldn’t be made/)).toBeOnTheScreen()
     expect(controls.calls.sharedFiles).toEqual([])
   })
 })

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, StyleSheet } from 'react-native'
 
 import { BlockingState } from '@/components/BlockingState'
 import { Button } from '@/components/Button'
+import { LoadingIndicator } from '@/components/LoadingIndicator'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
-import { useColors } from '@/components/useColors'
 import { useLoadedSound } from '@/features/library/libraryHooks'
 import type { ScreenProps } from '@/navigation/routes'
 
@@ -17,7 +16,6 @@ export function VoicesScreen({
   route,
 }: ScreenProps<'Voices'>): ReactElement {
   const { t } = useTranslation('voices')
-  const colors = useColors()
   const state = useLoadedSound(route.params.soundId)
   const goBack = (): void => navigation.goBack()
   const header = <ScreenHeader title={t('title')} onBack={goBack} />
@@ -26,12 +24,7 @@ export function VoicesScreen({
     return (
       <Screen>
         {header}
-        <ActivityIndicator
-          accessible
-          accessibilityLabel={t('loading')}
-          color={colors.accent}
-          style={styles.spinner}
-        />
+        <LoadingIndicator label={t('loading')} />
       </Screen>
     )
   }
@@ -52,7 +45,3 @@ export function VoicesScreen({
   }
   return <LoadedVoices loadedSound={state} onBack={goBack} />
 }
-
-const styles = StyleSheet.create({
-  spinner: { flex: 1 },
-})

@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { SCREEN_MARGIN } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
+import { useAnnouncement } from '@/components/useAnnouncement'
 import { useBottomMargin } from '@/components/useBottomMargin'
 import { useColors } from '@/components/useColors'
 import { MAX_DURATION_MS } from '@/domain/sound'
@@ -38,6 +39,8 @@ export function RecorderView({
     state.phase,
     'saving'
   )
+  // Announcing the start would be recorded by the microphone.
+  useAnnouncement(phase === 'paused' ? t('phases.paused') : null)
   const isRecording = phase === 'recording'
   const isPaused = phase === 'paused'
   const isActive = isRecording || isPaused
@@ -51,17 +54,11 @@ export function RecorderView({
           <View
             style={[styles.dot, { backgroundColor: colors[statusColor] }]}
           />
-          <ThemedText aria-live="polite" variant="headline" color={statusColor}>
+          <ThemedText variant="headline" color={statusColor}>
             {t(`phases.${phase}`)}
           </ThemedText>
         </View>
-        <ThemedText
-          role="timer"
-          variant="timer"
-          isTabular
-          isCentered
-          maxFontSizeMultiplier={1.4}
-        >
+        <ThemedText role="timer" variant="timer" isTabular isCentered>
           {formatTime(state.elapsedMs).padStart('00:00'.length, '0')}
         </ThemedText>
         <ThemedText variant="caption" color="textMuted" isCentered>

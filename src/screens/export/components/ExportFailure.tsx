@@ -34,7 +34,7 @@ export function ExportFailure({
   onRender,
   onEdit,
 }: ExportFailureProps): ReactElement {
-  const { t } = useTranslation('export')
+  const { t } = useTranslation(['export', 'common'])
   const { localization } = useServices()
   useBackAction(onEdit)
   const cause = errorCode in ICONS ? (errorCode as keyof typeof ICONS) : 'other'
@@ -57,7 +57,7 @@ export function ExportFailure({
       })}
     >
       {!isUnsupported && (
-        <Button label={t('failure.retry')} onPress={() => onRender()} />
+        <Button label={t('common:retry')} onPress={() => onRender()} />
       )}
       {isUnsupported && lowerQuality && (
         <Button
@@ -65,7 +65,7 @@ export function ExportFailure({
           onPress={() => onRender(lowerQuality)}
         />
       )}
-      <Button label={t('failure.edit')} variant="neutral" onPress={onEdit} />
+      <Button label={t('failure.edit')} variant="plain" onPress={onEdit} />
     </BlockingState>
   )
 }

@@ -1,6 +1,6 @@
-import { type ReactElement, useEffect } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { ActionCard } from '@/components/ActionCard'
 import { Button } from '@/components/Button'
@@ -8,6 +8,7 @@ import { Icon } from '@/components/Icon'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { ThemedText } from '@/components/ThemedText'
+import { useAnnouncement } from '@/components/useAnnouncement'
 import {
   createVideoMedia,
   type StoredVideo,
@@ -39,10 +40,7 @@ export function FinishedVideo({
   const services = useServices()
   const { localization } = services
   const { options } = session
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(t('done.title')),
-    [t]
-  )
+  useAnnouncement(t('done.title'))
   return (
     <Screen>
       <ScreenHeader title={t('title')} onBack={onBack}>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { Row } from '@/components/Row'
 import { SegmentedControl } from '@/components/SegmentedControl'
 import { SwitchRow } from '@/components/SwitchRow'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import {
   EXPORT_ASPECTS,
   EXPORT_FRAME_RATES,
@@ -34,8 +35,10 @@ export function QualityControls({
   session: { options, changeOptions },
 }: OptionControlProps): ReactElement {
   const { t } = useTranslation('export')
+  const isStacked = useIsTextLarge()
+  const controlStyle = !isStacked && styles.half
   return (
-    <View style={styles.quality}>
+    <View style={isStacked ? styles.column : styles.row}>
       <SegmentedControl
         label={t('resolution')}
         options={EXPORT_RESOLUTIONS.map((value) => ({
@@ -44,7 +47,7 @@ export function QualityControls({
         }))}
         value={options.resolution}
         onChange={(resolution) => changeOptions({ resolution })}
-        style={styles.half}
+        style={controlStyle}
       />
       <SegmentedControl
         label={t('frameRate')}
@@ -54,7 +57,7 @@ export function QualityControls({
         }))}
         value={options.fps}
         onChange={(fps) => changeOptions({ fps })}
-        style={styles.half}
+        style={controlStyle}
       />
     </View>
   )
@@ -131,6 +134,7 @@ export function EndingRow({
 }
 
 const styles = StyleSheet.create({
-  quality: { flexDirection: 'row', gap: 8 },
+  row: { flexDirection: 'row', gap: 8 },
+  column: { gap: 8 },
   half: { flex: 1 },
 })

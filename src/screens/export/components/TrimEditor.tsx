@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { ThemedText } from '@/components/ThemedText'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { moveTrimEdge, type TrimEdge } from '@/features/export/trim'
 import { showFrame } from '@/features/export/trimPlayback'
 import type { ExportSession } from '@/features/export/useExportSession'
@@ -12,6 +14,8 @@ import { formatLength } from '../exportTexts'
 import { TrimBar } from './TrimBar'
 import { TrimStepper } from './TrimStepper'
 
+const TRIM_EDGES = ['startMs', 'endMs'] as const
+
 interface TrimEditorProps {
   session: ExportSession
   speakerColors: readonly string[]
@@ -21,7 +25,9 @@ export function TrimEditor({
   session: { composition, options, playback, changeOptions },
   speakerColors,
 }: TrimEditorProps): ReactElement {
+  const { t } = useTranslation('export')
   const { localization } = useServices()
+  const isStacked = useIsTextLarge()
   const { durationMs, objects } = composition.scene
   const trim = getTrim(options)
 
@@ -42,6 +48,12 @@ export function TrimEditor({
     )
   }
 
+  const lengthText = (
+    <ThemedText variant="caption" color="textMuted" isTabular>
+      {formatLength(getVideoDurationMs(options), localization)}
+    </ThemedText>
+  )
+
   return (
     <View>
       <TrimBar
@@ -52,20 +64,33 @@ export function TrimEditor({
         trim={trim}
         onMoveEdge={moveEdge}
       />
-      <View style={styles.times}>
-        {renderStepper('startMs')}
-        <ThemedText variant="caption" color="textMuted" isTabular>
-          {formatLength(getVideoDurationMs(options), localization)}
-        </ThemedText>
-        {renderStepper('endMs')}
-      </View>
+      {isStacked ? (
+        <>
+          {TRIM_EDGES.map((edge) => (
+            <View key={edge} style={styles.row}>
+              <ThemedText aria-hidden>{t(`trim.${edge}.label`)}</ThemedText>
+              {renderStepper(edge)}
+            </View>
+          ))}
+          <View accessible style={styles.row}>
+            <ThemedText>{t('trim.length')}</ThemedText>
+            {lengthText}
+          </View>
+        </>
+      ) : (
+        <View style={[styles.row, styles.times]}>
+          {renderStepper('startMs')}
+          {lengthText}
+          {renderStepper('endMs')}
+        </View>
+      )}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  times: {
-    marginHorizontal: -8,
+  times: { marginHorizontal: -8 },
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -101,7 +101,12 @@ function StepButton({ icon, label, onStep }: StepButtonProps): ReactElement {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  time: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  time: {
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   button: {
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,

@@ -25,7 +25,7 @@ export function LibraryHeader({
         role="heading"
         variant="brand"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.5}
+
         style={styles.name}
       >
         {t('common:appName')}

@@ -20,6 +20,7 @@ import { StatusMessage } from '@/components/StatusMessage'
 import { TextField } from '@/components/TextField'
 import { SCREEN_MARGIN } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
+import { useAnnouncement } from '@/components/useAnnouncement'
 import { useLibrarySearch } from '@/features/library/libraryHooks'
 
 import { SoundGrid } from './SoundGrid'
@@ -38,6 +39,12 @@ export function LibrarySearch({
   const [query, setQuery] = useState('')
   const searchedQuery = useDeferredValue(query).trim()
   const results = useLibrarySearch(searchedQuery)
+
+  const summary =
+    results.length > 0
+      ? t('resultCount', { count: results.length })
+      : t('noResults.title')
+  useAnnouncement(searchedQuery === '' ? null : summary)
 
   useFocusEffect(
     useCallback(() => {
@@ -79,8 +86,8 @@ export function LibrarySearch({
         items={results}
         header={
           searchedQuery !== '' && results.length > 0 ? (
-            <ThemedText aria-live="polite" variant="label">
-              {t('resultCount', { count: results.length })}
+            <ThemedText role="heading" variant="label">
+              {summary}
             </ThemedText>
           ) : null
         }

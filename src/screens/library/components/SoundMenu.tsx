@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { MenuSheet } from '@/components/MenuSheet'
+import { ModalWindow } from '@/components/ModalWindow'
 import { RenameDialog } from '@/components/RenameDialog'
 import { PressableRow } from '@/components/Row'
 import { useAppInstance } from '@/features/launch/appInstance'
@@ -20,6 +21,7 @@ export function SoundMenu({ item, onClose }: SoundMenuProps): ReactElement {
   const { t } = useTranslation(['library', 'common'])
   const app = useAppInstance()
   const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu')
+  const [typedTitle, setTypedTitle] = useState(item.title)
   const [hasDeletionFailed, setHasDeletionFailed] = useState(false)
 
   async function confirmDeletion(): Promise<void> {
@@ -28,41 +30,46 @@ export function SoundMenu({ item, onClose }: SoundMenuProps): ReactElement {
     else setHasDeletionFailed(true)
   }
 
-  if (step === 'rename') {
+  function renderStep(): ReactElement {
+    if (step === 'rename') {
+      return (
+        <RenameDialog
+          title={t('renameTitle')}
+          initialName={typedTitle}
+          onEdit={setTypedTitle}
+          maxLength={MAX_TITLE_LENGTH}
+          onSave={(title) => renameSound(app, item.id, title).ok}
+          onClose={onClose}
+        />
+      )
+    }
+    if (step === 'delete') {
+      return (
+        <ConfirmDialog
+          title={t('deleteTitle', { title: item.title })}
+          message={t(hasDeletionFailed ? 'deleteFailed' : 'deleteMessage')}
+          confirmLabel={t('common:delete')}
+          onConfirm={() => void confirmDeletion()}
+          onCancel={onClose}
+        />
+      )
+    }
     return (
-      <RenameDialog
-        title={t('renameTitle')}
-        initialName={item.title}
-        maxLength={MAX_TITLE_LENGTH}
-        onSave={(title) => renameSound(app, item.id, title).ok}
-        onClose={onClose}
-      />
+      <MenuSheet title={item.title} onClose={onClose}>
+        <PressableRow
+          icon="pencil"
+          title={t('common:rename')}
+          onPress={() => setStep('rename')}
+        />
+        <PressableRow
+          icon="trash-2"
+          color="recording"
+          title={t('common:delete')}
+          onPress={() => setStep('delete')}
+        />
+      </MenuSheet>
     )
   }
-  if (step === 'delete') {
-    return (
-      <ConfirmDialog
-        title={t('deleteTitle', { title: item.title })}
-        message={t(hasDeletionFailed ? 'deleteFailed' : 'deleteMessage')}
-        confirmLabel={t('common:delete')}
-        onConfirm={() => void confirmDeletion()}
-        onCancel={onClose}
-      />
-    )
-  }
-  return (
-    <MenuSheet title={item.title} onClose={onClose}>
-      <PressableRow
-        icon="pencil"
-        title={t('common:rename')}
-        onPress={() => setStep('rename')}
-      />
-      <PressableRow
-        icon="trash-2"
-        color="recording"
-        title={t('common:delete')}
-        onPress={() => setStep('delete')}
-      />
-    </MenuSheet>
-  )
+
+  return <ModalWindow onClose={onClose}>{renderStep()}</ModalWindow>
 }

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet } from 'react-native'
 
 import { PRESSED_OPACITY } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import type { LibraryItem } from '@/features/library/libraryStore'
 import { formatRecentDate, formatTime } from '@/i18n/format'
 import { useServices } from '@/services/ServicesContext'
@@ -30,6 +31,7 @@ export const SoundTile = memo(function SoundTile({
 }: SoundTileProps): ReactElement {
   const { t } = useTranslation(['library', 'common'])
   const { haptics, localization } = useServices()
+  const isTextLarge = useIsTextLarge()
   const isExample = item.source === 'example'
   const duration = formatTime(item.durationMs)
   const caption = isExample
@@ -67,7 +69,7 @@ export const SoundTile = memo(function SoundTile({
         <TileStatus item={item} />
         <TileBadge text={duration} corner="bottomRight" />
       </TilePicture>
-      <ThemedText variant="label" numberOfLines={1}>
+      <ThemedText variant="label" numberOfLines={isTextLarge ? 2 : 1}>
         {item.title}
       </ThemedText>
       <TileCaption item={item} text={caption} />

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import type { ColorName } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import type { LibraryItem } from '@/features/library/libraryStore'
 import { PALETTES } from '@/rendering/palettes'
@@ -9,22 +8,17 @@ import { PALETTES } from '@/rendering/palettes'
 interface TileCaptionProps {
   item: LibraryItem
   text: string
-  color?: ColorName
 }
 
 /** The line under a tile's title: `text`, then one dot per speaker. */
-export function TileCaption({
-  item,
-  text,
-  color = 'textMuted',
-}: TileCaptionProps): ReactElement {
+export function TileCaption({ item, text }: TileCaptionProps): ReactElement {
   const { speakerColors } = PALETTES[item.paletteIndex]
   return (
     <View style={styles.caption}>
       <ThemedText
         variant="caption"
-        color={color}
-        numberOfLines={1}
+        color="textMuted"
+        numberOfLines={2}
         style={styles.text}
       >
         {text}

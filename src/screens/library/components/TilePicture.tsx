@@ -37,7 +37,7 @@ export function TileBadge({ text, corner }: TileBadgeProps): ReactElement {
       <ThemedText
         variant="badge"
         isTabular
-        maxFontSizeMultiplier={1.6}
+
         style={styles.badgeText}
       >
         {text}

@@ -27,7 +27,7 @@ interface ProcessingViewProps {
   notice?: string
   onCancel: () => void
   onHide?: () => void
-  /** Shows a button that opens the finished sound. */
+  /** Shows a button that opens the finished sound, and Back in place of Cancel. */
   onOpen?: () => void
 }
 
@@ -45,17 +45,21 @@ export function ProcessingView({
   const paddingBottom = useBottomMargin()
   return (
     <Screen>
-      <ScreenHeader onCancel={onCancel}>
-        {onHide && (
-          <Button
-            label={t('hide')}
-            accessibilityLabel={t('hideLabel')}
-            variant="plain"
-            isCompact
-            onPress={onHide}
-          />
-        )}
-      </ScreenHeader>
+      {onOpen ? (
+        <ScreenHeader onBack={onHide} />
+      ) : (
+        <ScreenHeader onCancel={onCancel}>
+          {onHide && (
+            <Button
+              label={t('hide')}
+              accessibilityLabel={t('hideLabel')}
+              variant="plain"
+              isCompact
+              onPress={onHide}
+            />
+          )}
+        </ScreenHeader>
+      )}
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, { paddingBottom }]}
@@ -69,7 +73,7 @@ export function ProcessingView({
             <ThemedText
               role="heading"
               variant="title"
-              numberOfLines={1}
+              numberOfLines={2}
               style={styles.title}
             >
               {title}

@@ -4,9 +4,11 @@ import { useStore } from 'zustand'
 
 import { countSpokenWords } from '@/analysis/transcript/lookup'
 import { RADII } from '@/components/theme'
+import { ThemedText } from '@/components/ThemedText'
 import type { SoundAnalysis } from '@/domain/sound'
 import type { PlaybackStore } from '@/features/playback/playbackStore'
 import { findCaptionLine } from '@/features/transcript/lineProgress'
+import { formatSpeakerLabel } from '@/i18n/format'
 
 import { SpokenText } from './SpokenText'
 
@@ -22,7 +24,7 @@ interface LiveCaptionProps {
 }
 
 export function LiveCaption({
-  analysis: { transcript, speakers },
+  analysis: { transcript, speakers, hasSpeech },
   playback,
   speakerColors,
   backgroundColor,
@@ -35,6 +37,7 @@ export function LiveCaption({
   )
   if (line === null) return null
 
+  const speaker = speakers[line.speakerIndex]
   const plateColor = backgroundColor + PLATE_ALPHA
   return (
     <View
@@ -46,10 +49,20 @@ export function LiveCaption({
         },
       ]}
     >
+      {speakers.length > 1 && (
+        <ThemedText
+          variant="badge"
+          color="textMuted"
+          isCentered
+          numberOfLines={1}
+        >
+          {formatSpeakerLabel(speaker, hasSpeech)}
+        </ThemedText>
+      )}
       <SpokenText
         line={line}
         spokenWordCount={spokenWordCount}
-        spokenColor={speakerColors[speakers[line.speakerIndex].colorIndex]}
+        spokenColor={speakerColors[speaker.colorIndex]}
         variant="headline"
         color="textMuted"
         isCentered

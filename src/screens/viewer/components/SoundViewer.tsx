@@ -27,7 +27,7 @@ import { ViewerNotice } from './ViewerNotice'
 /** The heights at the default text size, used until they are measured. */
 const INITIAL_TOP_HEIGHT = 96
 const INITIAL_BOTTOM_HEIGHT = 160
-const CAPTION_HEIGHT = 36
+const CAPTION_HEIGHT = 48
 const TOP_FADE_OVERHANG = 48
 
 interface SoundViewerProps {

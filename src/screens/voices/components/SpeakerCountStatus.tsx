@@ -7,6 +7,7 @@ import { Notice } from '@/components/Notice'
 import { ProgressBar } from '@/components/ProgressBar'
 import { RADII, SCREEN_MARGIN } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
+import { useAnnouncement } from '@/components/useAnnouncement'
 import { useColors } from '@/components/useColors'
 import type { SpeakerCountChange } from '@/features/voices/useSpeakerCountChange'
 
@@ -19,6 +20,7 @@ export function SpeakerCountStatus({
   const { t } = useTranslation(['voices', 'common'])
   const colors = useColors()
   const { progress, failure } = change
+  useAnnouncement(progress === null ? null : t('count.progress'))
 
   if (progress !== null) {
     return (
@@ -30,7 +32,7 @@ export function SpeakerCountStatus({
         ]}
       >
         <View style={styles.progress}>
-          <ThemedText aria-live="polite">{t('count.progress')}</ThemedText>
+          <ThemedText>{t('count.progress')}</ThemedText>
           <ProgressBar
             fraction={progress}
             label={t('count.progress')}

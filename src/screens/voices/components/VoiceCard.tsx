@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 
 import { Icon } from '@/components/Icon'
 import { IconButton } from '@/components/IconButton'
@@ -12,6 +12,7 @@ import {
 } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import { useColors } from '@/components/useColors'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import type { Voice } from '@/features/voices/voices'
 import { formatTime } from '@/i18n/format'
 
@@ -21,8 +22,6 @@ import { VoiceDescription } from './VoiceDescription'
 import { VoiceFigure } from './VoiceFigure'
 
 const FIGURE_SIZE = 96
-/** Above this text scale, the archetype needs the card's whole width. */
-const MAX_ROW_FONT_SCALE = 1.2
 
 interface VoiceCardProps {
   voice: Voice
@@ -39,7 +38,7 @@ export function VoiceCard({
 }: VoiceCardProps): ReactElement {
   const { t } = useTranslation('voices')
   const colors = useColors()
-  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE
+  const isStacked = useIsTextLarge()
   const { speaker, name, color } = voice
   const facts = [
     t(`weights.${voice.hasSpeech ? 'voice' : 'sound'}.${speaker.weight}`),

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { SegmentedControl } from '@/components/SegmentedControl'
 import { Slider } from '@/components/Slider'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { SCENE_STYLES } from '@/domain/viewState'
 import type { ViewStateEditor } from '@/features/viewer/viewStateStore'
 import { formatDecimal } from '@/i18n/format'
@@ -23,6 +24,7 @@ export function LookSheet({
 }: SheetProps & { editor: ViewStateEditor }): ReactElement {
   const { t } = useTranslation(['viewer', 'scene'])
   const { localization } = useServices()
+  const isTextLarge = useIsTextLarge()
 
   return (
     <SceneSheet {...sheetProps} title={t('tools.look')}>
@@ -37,7 +39,7 @@ export function LookSheet({
             label={t(`scene:palettes.${palette.id}`)}
             isSelected={paletteIndex === viewState.paletteIndex}
             onSelect={() => updateViewState({ paletteIndex })}
-            style={styles.tile}
+            style={isTextLarge ? styles.wideTile : styles.tile}
           >
             <PaletteSwatch palette={palette} />
           </OptionTile>
@@ -90,6 +92,7 @@ const styles = StyleSheet.create({
     rowGap: 12,
   },
   tile: { flexGrow: 1, flexBasis: '21%' },
+  wideTile: { flexGrow: 1, flexBasis: '45%' },
   swatch: {
     height: 52,
     flexDirection: 'row',

@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon'
 import { IconButton } from '@/components/IconButton'
 import { SCREEN_MARGIN } from '@/components/theme'
 import { BarGraph } from '@/components/Waveform'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import type { FrameFeatures } from '@/domain/frames'
 import {
   ACOUSTIC_FEATURES,
@@ -20,8 +21,6 @@ const SPARKLINE_BAR_PITCH = 4.5
 const SPARKLINE_HEIGHT = 17
 /** The screen width that the margins, pickers and icons of a row occupy. */
 const FIXED_ROW_WIDTH = 314
-/** Larger text takes the sparkline's space. */
-const MAX_SPARKLINE_FONT_SCALE = 1.1
 
 interface MappingRowProps {
   mapping: Mapping
@@ -39,7 +38,8 @@ export function MappingRow({
   onRemove,
 }: MappingRowProps): ReactElement {
   const { t } = useTranslation('viewer')
-  const { width, fontScale } = useWindowDimensions()
+  const { width } = useWindowDimensions()
+  const isTextLarge = useIsTextLarge()
   const barCount = Math.floor((width - FIXED_ROW_WIDTH) / SPARKLINE_BAR_PITCH)
   const bars = useMemo(
     () =>
@@ -55,8 +55,8 @@ export function MappingRow({
   }
 
   return (
-    <View style={styles.row}>
-      <View style={styles.feature}>
+    <View style={[styles.row, isTextLarge && styles.wrapping]}>
+      <View style={isTextLarge ? styles.ownLine : styles.feature}>
         <PickerField
           label={t('mappings.featureLabel', names)}
           options={ACOUSTIC_FEATURES}
@@ -65,7 +65,7 @@ export function MappingRow({
           onChange={(feature) => onChange({ ...mapping, feature })}
         />
       </View>
-      {fontScale <= MAX_SPARKLINE_FONT_SCALE && (
+      {!isTextLarge && (
         <BarGraph
           bars={bars}
           colors={[color]}
@@ -103,6 +103,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
+  wrapping: { flexWrap: 'wrap' },
+  ownLine: { width: '100%' },
   feature: { flex: 3 },
   arrow: { paddingHorizontal: 10 },
   property: { flex: 2 },

@@ -91,6 +91,6 @@ export function MappingsSheet({
 }
 
 const styles = StyleSheet.create({
-  add: { flex: 3 },
-  reset: { flex: 5 },
+  add: { flexGrow: 1 },
+  reset: { flexGrow: 1, flexShrink: 1 },
 })

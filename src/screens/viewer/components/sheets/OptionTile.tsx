@@ -10,6 +10,7 @@ import {
 import { PRESSED_OPACITY, RADII } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import { useColors } from '@/components/useColors'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { useServices } from '@/services/ServicesContext'
 
 const MAX_LABEL_SCALE = 1.4
@@ -37,6 +38,7 @@ export function OptionTile({
 }: OptionTileProps): ReactElement {
   const { haptics } = useServices()
   const colors = useColors()
+  const isTextLarge = useIsTextLarge()
 
   function selectOption(): void {
     if (isSelected) return
@@ -65,7 +67,7 @@ export function OptionTile({
           ]}
         />
       </View>
-      <View style={styles.labelFrame}>
+      <View style={!isTextLarge && styles.labelFrame}>
         <ThemedText
           variant="badge"
           weight="regular"

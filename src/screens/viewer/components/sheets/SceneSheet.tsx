@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { BottomSheet } from '@/components/BottomSheet'
 import { Button } from '@/components/Button'
 import { SCREEN_MARGIN } from '@/components/theme'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 
 export interface SheetProps {
   onClose: () => void
@@ -21,7 +22,7 @@ interface SceneSheetProps extends SheetProps {
   children: ReactNode
 }
 
-/** A scrolling sheet that leaves at least a third of the screen to the scene. */
+/** A scrolling sheet that leaves a third of the screen to the scene, or a quarter with large text. */
 export function SceneSheet({
   footer,
   isContentScrollable = false,
@@ -29,6 +30,7 @@ export function SceneSheet({
   ...sheetProps
 }: SceneSheetProps): ReactElement {
   const { t } = useTranslation()
+  const isTextLarge = useIsTextLarge()
   return (
     <BottomSheet
       {...sheetProps}
@@ -40,7 +42,7 @@ export function SceneSheet({
           onPress={sheetProps.onClose}
         />
       }
-      style={styles.sheet}
+      style={{ maxHeight: isTextLarge ? '75%' : '67%' }}
     >
       {isContentScrollable ? (
         children
@@ -59,7 +61,6 @@ export function SceneSheet({
 }
 
 const styles = StyleSheet.create({
-  sheet: { maxHeight: '67%' },
   content: { paddingHorizontal: SCREEN_MARGIN, gap: 10 },
   footer: {
     paddingTop: 12,

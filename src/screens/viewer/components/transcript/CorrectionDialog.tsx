@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { Dialog, dialogStyles } from '@/components/Dialog'
+import { FieldError } from '@/components/FieldError'
 import { TextField } from '@/components/TextField'
 import { ThemedText } from '@/components/ThemedText'
 import type { SoundAnalysis } from '@/domain/sound'
@@ -54,7 +55,7 @@ export function CorrectionDialog({
   }
 
   function requestClose(): void {
-    if (text === line.text) {
+    if (text === line.text && speakerIndex === line.speakerIndex) {
       onClose()
     } else {
       setPhase('discarding')
@@ -140,11 +141,7 @@ export function CorrectionDialog({
           ))}
         </View>
       )}
-      {phase === 'failed' && (
-        <ThemedText role="alert" variant="caption" color="recording">
-          {t('common:saveFailed')}
-        </ThemedText>
-      )}
+      {phase === 'failed' && <FieldError message={t('common:saveFailed')} />}
     </Dialog>
   )
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { MenuSheet } from '@/components/MenuSheet'
 import { PressableRow, Row } from '@/components/Row'
+import { useAnnouncement } from '@/components/useAnnouncement'
 import type { Sound, SoundAnalysis } from '@/domain/sound'
 import {
   shareTranscript,
@@ -23,15 +24,19 @@ export function ShareMenu({
 }: ShareMenuProps): ReactElement {
   const { t } = useTranslation('transcript')
   const services = useServices()
-  const [hasFailed, setHasFailed] = useState(false)
+  const [status, setStatus] = useState<'idle' | 'sharing' | 'failed'>('idle')
+
+  useAnnouncement(status === 'failed' ? t('share.failed') : null)
 
   // The menu closes last: iOS presents no share sheet from a closing modal.
   async function shareAs(format: TranscriptFormat): Promise<void> {
+    if (status === 'sharing') return
+    setStatus('sharing')
     const result = await shareTranscript(services, sound, analysis, format)
     if (result.ok) {
       onClose()
     } else {
-      setHasFailed(true)
+      setStatus('failed')
     }
   }
 
@@ -49,7 +54,7 @@ export function ShareMenu({
         description={t('share.srtDescription')}
         onPress={() => void shareAs('srt')}
       />
-      {hasFailed && (
+      {status === 'failed' && (
         <Row icon="triangle-alert" color="warning" title={t('share.failed')} />
       )}
     </MenuSheet>

@@ -5,6 +5,7 @@ import { Icon } from '@/components/Icon'
 import { MIN_TARGET_SIZE, RADII } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import { useColors } from '@/components/useColors'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 
 import { ColorDots } from '../ColorDots'
 
@@ -22,6 +23,7 @@ export function SpeakerChip({
   onPress,
 }: SpeakerChipProps): ReactElement {
   const colors = useColors()
+  const isTextLarge = useIsTextLarge()
   return (
     <Pressable
       role="radio"
@@ -31,6 +33,7 @@ export function SpeakerChip({
       style={({ pressed }) => [
         styles.chip,
         {
+          flexBasis: isTextLarge ? '100%' : '45%',
           backgroundColor: pressed ? colors.surfacePressed : colors.surface,
           borderColor: isSelected ? color : colors.surface,
         },
@@ -48,7 +51,6 @@ export function SpeakerChip({
 const styles = StyleSheet.create({
   chip: {
     flexGrow: 1,
-    flexBasis: '45%',
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: 10,
     borderRadius: RADII.button,

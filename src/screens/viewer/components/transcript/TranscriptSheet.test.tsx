@@ -98,7 +98,7 @@ describe('correction', () => {
       new Error('EIO')
     )
     await pressControl('Save')
-    await screen.findByText(/could not be saved/)
+    await screen.findByText(/couldn’t be saved/)
     expect(screen.getByDisplayValue('new words')).toBeTruthy()
   })
 })
@@ -113,6 +113,17 @@ describe('sharing', () => {
     )
   })
 
+  it('shares once on a double tap', async () => {
+    const { services } = await openTranscript()
+    const shareText = vi
+      .spyOn(services.shareSheet, 'shareText')
+      .mockReturnValue(new Promise(() => {}))
+    await pressControl('Share the transcript')
+    await pressControl('Text')
+    await pressControl('Text')
+    expect(shareText).toHaveBeenCalledOnce()
+  })
+
   it('shares an SRT file named after the sound', async () => {
     const { controls, services } = await openTranscript()
     await pressControl('Share the transcript')
@@ -124,6 +135,13 @@ describe('sharing', () => {
     expect(path).toMatch(/\/Kitchen talk\.srt$/)
     expect(srt).toMatch(/^1\n00:00:\d\d,\d{3} --> /)
   })
+})
+
+it('asks before discarding a changed speaker', async () => {
+  await openCorrection()
+  await pressControl('Speaker 2', 'radio')
+  await pressControl('Cancel')
+  expect(screen.getByText('Discard your correction?')).toBeTruthy()
 })
 
 describe('without lines', () => {
@@ -154,7 +172,7 @@ describe('without lines', () => {
     const { controls } = await openTranscript('skipped')
     controls.failures.transcriber = 'speech_model_unavailable'
     await pressControl('Transcribe now')
-    await screen.findByText(/speech model could not be loaded/)
+    await screen.findByText(/speech model couldn’t be loaded/)
     expect(screen.getByRole('button', { name: 'Retry' })).toBeTruthy()
   })
 })

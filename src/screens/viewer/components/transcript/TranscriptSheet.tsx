@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native'
 import { BottomSheet } from '@/components/BottomSheet'
 import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import type { Sound, SoundAnalysis } from '@/domain/sound'
 import type { TranscriptLine } from '@/domain/transcript'
 import type { PlaybackStore } from '@/features/playback/playbackStore'
@@ -32,6 +33,7 @@ export function TranscriptSheet({
   onHeightChange,
 }: TranscriptSheetProps): ReactElement {
   const { t } = useTranslation(['transcript', 'common'])
+  const isTextLarge = useIsTextLarge()
   const [isCorrecting, setIsCorrecting] = useState(false)
   const [isSharing, setIsSharing] = useState(false)
   const [correctedLine, setCorrectedLine] = useState<TranscriptLine | null>(
@@ -90,7 +92,11 @@ export function TranscriptSheet({
       actions={actions}
       onClose={onClose}
       onHeightChange={onHeightChange}
-      style={[styles.sheet, hasLines && styles.listSheet]}
+      style={
+        isTextLarge
+          ? styles.tallSheet
+          : [styles.sheet, hasLines && styles.listSheet]
+      }
     >
       {hasLines ? (
         <TranscriptList
@@ -128,4 +134,5 @@ export function TranscriptSheet({
 const styles = StyleSheet.create({
   sheet: { minHeight: 350, maxHeight: '67%' },
   listSheet: { height: '52%' },
+  tallSheet: { height: '75%' },
 })
