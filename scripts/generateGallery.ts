@@ -25,7 +25,10 @@ import type { FrameRequest } from '../dev/render/protocol'
 import { type RenderSession, withRenderSession } from '../dev/render/session'
 import { resolveExamplePath } from './examples/assetPaths'
 
-const SUBJECTS: Record<VisualizationId, [ExampleName, Palette['id']]> = {
+const EXAMPLE_AND_PALETTE_IDS: Record<
+  VisualizationId,
+  [ExampleName, Palette['id']]
+> = {
   'timbre-manifold': ['dialogue', 'afterglow'],
   'phase-attractor': ['dialogue', 'camellia'],
   'strange-attractor': ['music', 'aurora'],
@@ -59,7 +62,7 @@ async function drawVisualization(
   session: RenderSession,
   visualization: VisualizationId
 ): Promise<void> {
-  const [exampleName, paletteId] = SUBJECTS[visualization]
+  const [exampleName, paletteId] = EXAMPLE_AND_PALETTE_IDS[visualization]
   const audioPath = resolveExamplePath(exampleName, 'audio')
   const soundId = session.addSound(
     getValue(await analyzeFileCached(audioPath, { skipTranscript: false }))
@@ -69,8 +72,8 @@ async function drawVisualization(
   function createRequest(
     style: SceneStyle
   ): Pick<FrameRequest, 'soundId' | 'viewState'> {
-    const look = { visualization, paletteIndex, style, grain: 0 }
-    return { soundId, viewState: { ...DEFAULT_VIEW_STATE, ...look } }
+    const viewSettings = { visualization, paletteIndex, style, grain: 0 }
+    return { soundId, viewState: { ...DEFAULT_VIEW_STATE, ...viewSettings } }
   }
 
   await writeJpeg(

@@ -6,7 +6,7 @@ import { execa } from 'execa'
 import { encodeWav } from '../fakes/wav'
 import { withTemporaryDirectory } from '../node/temporaryDirectory'
 
-export const SAMPLE_RATE = 16_000
+const SAMPLE_RATE = 16_000
 export const SAMPLES_PER_MS = SAMPLE_RATE / 1000
 
 /** Decodes any audio file to mono at `SAMPLE_RATE`. */

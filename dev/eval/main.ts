@@ -7,7 +7,7 @@ import type { ReportRow } from './report'
 import { evaluateSpeakers } from './speakers/evaluateSpeakers'
 import { evaluateTranscription } from './transcription'
 
-const TOPICS: Record<string, () => Promise<ReportRow[]>> = {
+const EVALUATIONS_BY_TOPIC: Record<string, () => Promise<ReportRow[]>> = {
   pitch: evaluatePitch,
   onsets: evaluateOnsets,
   profiles: evaluateProfiles,
@@ -19,9 +19,11 @@ async function printTopics(topicNames: string[]): Promise<void> {
   if (!process.env.CORPUS_DIRECTORY) {
     program.error('Set CORPUS_DIRECTORY to the evaluation corpus.')
   }
-  for (const name of topicNames.length > 0 ? topicNames : Object.keys(TOPICS)) {
+  for (const name of topicNames.length > 0
+    ? topicNames
+    : Object.keys(EVALUATIONS_BY_TOPIC)) {
     console.log(`\n${name}`)
-    console.table(await TOPICS[name]())
+    console.table(await EVALUATIONS_BY_TOPIC[name]())
   }
 }
 
@@ -29,7 +31,9 @@ await program
   .name('npm run eval --')
   .description('Prints accuracy figures measured on $CORPUS_DIRECTORY.')
   .addArgument(
-    new Argument('[topics...]', 'all if omitted').choices(Object.keys(TOPICS))
+    new Argument('[topics...]', 'all if omitted').choices(
+      Object.keys(EVALUATIONS_BY_TOPIC)
+    )
   )
   .action(printTopics)
   .parseAsync()

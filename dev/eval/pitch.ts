@@ -103,12 +103,12 @@ function scoreComparisons(set: string, comparisons: Comparison[]): ReportRow {
     ({ actualHz, expectedHz }) =>
       Math.abs(1200 * Math.log2(actualHz / expectedHz)) <= TOLERANCE_CENTS
   )
-  const falselyVoiced = unvoiced.filter(({ actualHz }) => isVoiced(actualHz))
+  const falsePositives = unvoiced.filter(({ actualHz }) => isVoiced(actualHz))
   const allVoiced = comparisons.filter(({ actualHz }) => isVoiced(actualHz))
   return {
     set,
     'within 50 cents': formatPercent(correct.length / voiced.length),
-    'false voicing': formatPercent(falselyVoiced.length / unvoiced.length),
+    'false voicing': formatPercent(falsePositives.length / unvoiced.length),
     'voiced frames / reference': formatPercent(
       allVoiced.length / voiced.length
     ),

@@ -38,7 +38,7 @@ export interface FakeSettings {
 }
 
 /** What the app asked of the system, in order. */
-export interface RecordedCalls {
+interface RecordedCalls {
   requestedPermissions: PermissionName[]
   openedSettingsCount: number
   releasedFiles: ExternalFile[]
@@ -52,7 +52,7 @@ export interface RecordedCalls {
   isSplashScreenHidden: boolean
 }
 
-export interface FakePlaybackState {
+interface FakePlaybackState {
   wavPaths: string[]
   positionMs: number
   isPlaying: boolean

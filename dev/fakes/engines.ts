@@ -8,7 +8,7 @@ import { runFakeTask } from './task'
 import { createTranscriptLines, embedText } from './transcript'
 import { readWavDurationMs } from './wavDuration'
 
-const CANNED_LINE_COUNT = 3
+const FAKE_LINE_COUNT = 3
 
 export function createFakeEngines(
   controls: FakeControls,
@@ -55,7 +55,7 @@ export function createFakeEngines(
         runFakeTask(controls, 'transcriber', options, async () => ({
           status: 'ready',
           lines: createTranscriptLines(
-            segments.slice(0, CANNED_LINE_COUNT),
+            segments.slice(0, FAKE_LINE_COUNT),
             wavPath
           ),
         })),

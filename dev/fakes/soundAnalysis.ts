@@ -43,9 +43,9 @@ function createPhrases(
       startMs + roundToFrame(random(1600, 3400) * timeScale)
     )
     phrases.push({ speakerIndex, startMs, endMs })
-    const isTurnOver = phrases.length < speakerCount || random() < 0.6
-    if (isTurnOver) speakerIndex = (speakerIndex + 1) % speakerCount
-    const pauseMs = isTurnOver ? random(400, 1100) : random(300, 500)
+    const isSpeakerChange = phrases.length < speakerCount || random() < 0.6
+    if (isSpeakerChange) speakerIndex = (speakerIndex + 1) % speakerCount
+    const pauseMs = isSpeakerChange ? random(400, 1100) : random(300, 500)
     startMs = endMs + roundToFrame(pauseMs * timeScale)
   }
   return phrases

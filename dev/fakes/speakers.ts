@@ -1,6 +1,6 @@
 import type { Speaker, VoiceProfile } from '@/domain/speaker'
 
-const PROFILES: VoiceProfile[] = [
+const VOICE_PROFILES: VoiceProfile[] = [
   {
     archetype: 'spark',
     adjectives: ['bright', 'quick', 'lively'],
@@ -53,7 +53,7 @@ const PROFILES: VoiceProfile[] = [
 
 /** The first two speakers have opposite archetypes and weights. */
 export function createSpeakers(speakerCount: number): Speaker[] {
-  return PROFILES.slice(0, speakerCount).map((profile, index) => ({
+  return VOICE_PROFILES.slice(0, speakerCount).map((profile, index) => ({
     ...profile,
     index,
     label: null,

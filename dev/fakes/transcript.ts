@@ -33,7 +33,7 @@ export function embedText(text: string): number[] {
   return embedding
 }
 
-/** One canned line per range, with evenly spaced words. */
+/** One fixed text per range, with evenly spaced words. */
 export function createTranscriptLines(
   ranges: SpeakerRange[],
   idPrefix: string

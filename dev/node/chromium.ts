@@ -1,7 +1,7 @@
 import { type Browser, chromium } from 'playwright-core'
 import which from 'which'
 
-const EXECUTABLES = [
+const CHROMIUM_EXECUTABLE_NAMES = [
   process.env.CHROMIUM_PATH,
   'chromium',
   'chromium-browser',
@@ -21,7 +21,7 @@ const SOFTWARE_WEBGL_ARGUMENTS = [
 export async function launchChromium(
   extraArguments: string[] = []
 ): Promise<Browser> {
-  const executablePath = EXECUTABLES.map(
+  const executablePath = CHROMIUM_EXECUTABLE_NAMES.map(
     (name) => name && which.sync(name, { nothrow: true })
   ).find(Boolean)
   if (!executablePath) {

@@ -24,8 +24,7 @@ function getModuleName(id: VisualizationId): string {
 
 /**
  * Bundles a script that calls `functionName` of `modulePath` with the
- * visualizations `ids`. No other visualization is compiled, so an error in one
- * does not affect work on the rest.
+ * visualizations `ids`. No other visualization is compiled.
  */
 export async function bundleWithVisualizations(
   modulePath: string,

@@ -1,5 +1,3 @@
-import type { Page } from 'playwright-core'
-
 import type { SoundAnalysis } from '@/domain/sound'
 import type { VisualizationId } from '@/domain/viewState'
 
@@ -14,8 +12,6 @@ import {
 import { PAGE_ORIGIN, type FrameRequest } from './protocol'
 
 export interface RenderSession {
-  /** For further routes and bindings, such as a video encoder's. */
-  page: Page
   /** Returns the id by which a `FrameRequest` refers to `analysis`. */
   addSound(analysis: SoundAnalysis): string
   /** Resolves to one PNG of the frames, left to right in rows. */
@@ -64,7 +60,6 @@ export async function withRenderSession<Value>(
     await page.evaluate(script)
 
     return await action({
-      page,
       addSound: (analysis) => String(sounds.push(encodeAnalysis(analysis)) - 1),
       async drawFrames(frames, maxRowWidth = Number.MAX_SAFE_INTEGER) {
         const png = await page.evaluate(

@@ -27,12 +27,12 @@ export const DIALOGUE_LINES: [voice: Voice, text: string][] = [
   ['light', 'Come on, tell us a story of your own.'],
 ]
 
-/** Makes a line start at 0:42, which the acceptance check of seeking taps. */
+/** Makes a line start at 0:42, which a test in test/acceptance seeks to. */
 const LINE_PAUSE_SECONDS = 0.7
 const LEAD_IN_SECONDS = 0.3
 
 /** A voice's weight depends on its brightness as well as its pitch. */
-const EQUALIZATION: Record<Voice, string[]> = {
+const EQUALIZER_EFFECTS: Record<Voice, string[]> = {
   light: ['bass', '-6', '300', 'treble', '+6', '2500'],
   heavy: ['bass', '+2', '220'],
 }
@@ -60,7 +60,7 @@ export async function synthesizeDialogue(directory: string): Promise<string> {
   for (const [index, [voice, text]] of DIALOGUE_LINES.entries()) {
     const linePath = join(directory, `line-${index}.wav`)
     await synthesizeLine(voice, text, rawPath)
-    await execa`sox -R ${rawPath} -b 24 ${linePath} gain -9 rate 32k ${EQUALIZATION[voice]} norm -3 ${TRIM_SILENCE} pad 0 ${LINE_PAUSE_SECONDS}`
+    await execa`sox -R ${rawPath} -b 24 ${linePath} gain -9 rate 32k ${EQUALIZER_EFFECTS[voice]} norm -3 ${TRIM_SILENCE} pad 0 ${LINE_PAUSE_SECONDS}`
     linePaths.push(linePath)
   }
   const outputPath = join(directory, 'dialogue.wav')

@@ -35,7 +35,7 @@ import { BUNDLED_ASSET_DIRECTORY } from '../../dev/node/projectPaths'
 import { withRenderSession } from '../../dev/render/session'
 import { resolveExamplePath } from './assetPaths'
 
-const LOOKS: Record<
+const EXAMPLE_VIEW_SETTINGS: Record<
   ExampleName,
   { visualization: ViewState['visualization']; paletteId: Palette['id'] }
 > = {
@@ -48,7 +48,7 @@ const JPEG_OPTIONS = { quality: 88, chromaSubsampling: '4:4:4' }
 const REVISION_LENGTH = 16
 
 function createViewState(name: ExampleName): ViewState {
-  const { visualization, paletteId } = LOOKS[name]
+  const { visualization, paletteId } = EXAMPLE_VIEW_SETTINGS[name]
   return {
     ...DEFAULT_VIEW_STATE,
     visualization,

@@ -12,7 +12,7 @@ const PERCUSSION_CHANNEL = 9
 const BEAT_SECONDS = 60 / BEATS_PER_MINUTE
 const OFFBEAT_GAIN = 0.86
 /** Narrows the dynamic range, so that the first bars carry on a phone's speaker. */
-const COMPRESSION = [
+const COMPRESSOR_EFFECT = [
   'compand',
   '0.02,0.5',
   '6:-80,-80,-60,-54,-42,-30,-14,-15,0,-9',
@@ -61,6 +61,6 @@ export async function synthesizeMusic(directory: string): Promise<string> {
   const outputPath = join(directory, 'music.wav')
   await writeFile(midiPath, encodeScore())
   await execa`fluidsynth -ni --reverb=0 --chorus=0 -O s24 -F ${dryPath} ${SOUND_FONT_PATH} ${midiPath}`
-  await execa`sox -R ${dryPath} ${outputPath} norm -3 ${COMPRESSION} pad 0 ${DECAY_SECONDS} reverb 62 fade 0 ${DURATION_SECONDS} ${DECAY_SECONDS}`
+  await execa`sox -R ${dryPath} ${outputPath} norm -3 ${COMPRESSOR_EFFECT} pad 0 ${DECAY_SECONDS} reverb 62 fade 0 ${DURATION_SECONDS} ${DECAY_SECONDS}`
   return outputPath
 }

@@ -4,7 +4,7 @@ export const BEATS_PER_MINUTE = 100
 export const BEATS_PER_BAR = 4
 
 /** A MIDI note number, and times in beats from the start of the bar. */
-export type Note = [pitch: number, startBeat: number, beatCount: number]
+type Note = [pitch: number, startBeat: number, beatCount: number]
 
 export interface Bar {
   /** Bass note first, then the four notes of the arpeggio. */
@@ -51,7 +51,7 @@ export const BARS: Bar[] = [
   { chord: C_MAJOR, velocity: 0.44, melody: [[84, 0, 4]] },
 ]
 
-const PROGRAMS = {
+const MIDI_PROGRAMS = {
   piano: 0,
   celesta: 8,
   pizzicato: 45,
@@ -60,9 +60,9 @@ const PROGRAMS = {
   horn: 60,
 }
 const DRUMS = { kick: 36, snare: 38, sideStick: 37, hiHat: 42, crash: 49 }
-const OCTAVE = 12
+const SEMITONES_PER_OCTAVE = 12
 /** Indexes into a chord, one for each eighth note. */
-const ARPEGGIO = [0, 1, 2, 3, 4, 3, 2, 3]
+const ARPEGGIO_NOTE_INDEXES = [0, 1, 2, 3, 4, 3, 2, 3]
 const SYNCOPATED_BEATS = [0, 1.5, 3]
 const EIGHTH_BEATS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5]
 const FILL_BEATS = [2, 2.25, 2.5, 2.75, 3, 3.25, 3.5, 3.75]
@@ -77,28 +77,28 @@ function transposeNotes(notes: Note[], semitones: number): Note[] {
 
 /** Each note is held to the end of the bar, as with the sustain pedal. */
 function createArpeggio({ chord }: Bar): Note[] {
-  return ARPEGGIO.map((chordIndex, step) => {
-    const nextStep = ARPEGGIO.indexOf(chordIndex, step + 1)
-    const endStep = nextStep === -1 ? ARPEGGIO.length : nextStep
+  return ARPEGGIO_NOTE_INDEXES.map((chordIndex, step) => {
+    const nextStep = ARPEGGIO_NOTE_INDEXES.indexOf(chordIndex, step + 1)
+    const endStep = nextStep === -1 ? ARPEGGIO_NOTE_INDEXES.length : nextStep
     return [chord[chordIndex], step / 2, (endStep - step) / 2]
   })
 }
 
-function holdChord({ chord }: Bar): Note[] {
+function getSustainedChordNotes({ chord }: Bar): Note[] {
   return chord.map((pitch) => [pitch, 0, BEATS_PER_BAR])
 }
 
 // prettier-ignore
 export const PARTS: Part[] = [
-  { instrument: PROGRAMS.piano, gain: 1, barRange: [0, 15], getNotes: ({ melody }) => melody },
-  { instrument: PROGRAMS.piano, gain: 0.78, barRange: [0, 14], getNotes: createArpeggio },
-  { instrument: PROGRAMS.piano, gain: 0.85, barRange: [15, 15], getNotes: holdChord },
-  { instrument: PROGRAMS.pizzicato, gain: 0.9, barRange: [4, 12], getNotes: ({ chord }) => repeatNote(chord[0], SYNCOPATED_BEATS) },
-  { instrument: PROGRAMS.strings, gain: 0.62, barRange: [6, 12], getNotes: holdChord },
-  { instrument: PROGRAMS.horn, gain: 0.75, barRange: [10, 12], getNotes: ({ melody }) => transposeNotes(melody, -2 * OCTAVE) },
-  { instrument: PROGRAMS.timpani, gain: 0.75, barRange: [9, 9], getNotes: ({ chord }) => repeatNote(chord[0], FILL_BEATS) },
-  { instrument: PROGRAMS.timpani, gain: 1, barRange: [10, 11], getNotes: ({ chord }) => repeatNote(chord[0], [0]) },
-  { instrument: PROGRAMS.celesta, gain: 1.1, barRange: [13, 15], getNotes: ({ melody }) => melody },
+  { instrument: MIDI_PROGRAMS.piano, gain: 1, barRange: [0, 15], getNotes: ({ melody }) => melody },
+  { instrument: MIDI_PROGRAMS.piano, gain: 0.78, barRange: [0, 14], getNotes: createArpeggio },
+  { instrument: MIDI_PROGRAMS.piano, gain: 0.85, barRange: [15, 15], getNotes: getSustainedChordNotes },
+  { instrument: MIDI_PROGRAMS.pizzicato, gain: 0.9, barRange: [4, 12], getNotes: ({ chord }) => repeatNote(chord[0], SYNCOPATED_BEATS) },
+  { instrument: MIDI_PROGRAMS.strings, gain: 0.62, barRange: [6, 12], getNotes: getSustainedChordNotes },
+  { instrument: MIDI_PROGRAMS.horn, gain: 0.75, barRange: [10, 12], getNotes: ({ melody }) => transposeNotes(melody, -2 * SEMITONES_PER_OCTAVE) },
+  { instrument: MIDI_PROGRAMS.timpani, gain: 0.75, barRange: [9, 9], getNotes: ({ chord }) => repeatNote(chord[0], FILL_BEATS) },
+  { instrument: MIDI_PROGRAMS.timpani, gain: 1, barRange: [10, 11], getNotes: ({ chord }) => repeatNote(chord[0], [0]) },
+  { instrument: MIDI_PROGRAMS.celesta, gain: 1.1, barRange: [13, 15], getNotes: ({ melody }) => melody },
   { instrument: 'percussion', gain: 0.75, barRange: [4, 11], getNotes: () => repeatNote(DRUMS.hiHat, EIGHTH_BEATS) },
   { instrument: 'percussion', gain: 0.85, barRange: [6, 9], getNotes: () => repeatNote(DRUMS.sideStick, [1, 3]) },
   { instrument: 'percussion', gain: 0.95, barRange: [8, 11], getNotes: () => repeatNote(DRUMS.kick, [0, 1.5, 2]) },

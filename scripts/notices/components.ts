@@ -14,7 +14,7 @@ type Component = [
   descriptionKey?: Notice['descriptionKey'],
 ]
 
-const META = 'Meta Platforms, Inc. and affiliates'
+const META_COPYRIGHT_HOLDER = 'Meta Platforms, Inc. and affiliates'
 
 // prettier-ignore
 const COMPONENTS: Record<Exclude<NoticeCategory, 'package'>, Component[]> = {
@@ -61,8 +61,8 @@ const COMPONENTS: Record<Exclude<NoticeCategory, 'package'>, Component[]> = {
     // Inside expo-sqlite
     ['SQLite', 'blessing', 'disclaimed by the SQLite authors'],
     // Inside react-native
-    ['Hermes, Yoga and Fresco', 'MIT', META],
-    ['Folly, fbjni and SoLoader', 'Apache-2.0', META],
+    ['Hermes, Yoga and Fresco', 'MIT', META_COPYRIGHT_HOLDER],
+    ['Folly, fbjni and SoLoader', 'Apache-2.0', META_COPYRIGHT_HOLDER],
     ['Boost', 'BSL-1.0', 'The Boost authors'],
     ['double-conversion', 'BSD-3-Clause', 'The V8 project authors'],
     ['fast_float', 'MIT', 'The fast_float authors'],

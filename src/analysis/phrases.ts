@@ -13,16 +13,16 @@ const MIN_PAUSE_MS = 250
 const MIN_PHRASE_MS = 150
 const MAX_PHRASE_MS = 8_000
 const MIN_DIVIDED_PHRASE_MS = 2_000
-const DIP_RADIUS = 5
+const SPLIT_SMOOTHING_RADIUS = 5
 
 /**
  * Returns the runs of sound between pauses. A run longer than `MAX_PHRASE_MS`,
  * as in most music, is divided at its quietest moments.
  */
 export function findPhrases({ rmsDb }: FrameFeatures): TimeRange[] {
-  const smoothedDb = computeMovingAverage(rmsDb, DIP_RADIUS)
+  const smoothedDb = computeMovingAverage(rmsDb, SPLIT_SMOOTHING_RADIUS)
   return findSoundRuns(rmsDb)
-    .filter(isLongEnough)
+    .filter(meetsMinimumDuration)
     .flatMap((run) => divideLongRun(run, smoothedDb))
 }
 
@@ -39,11 +39,11 @@ export function splitPhrasesBySpeaker(
         startMs: Math.max(phrase.startMs, startMs),
         endMs: Math.min(phrase.endMs, endMs),
       }))
-      .filter(isLongEnough)
+      .filter(meetsMinimumDuration)
   )
 }
 
-function isLongEnough({ startMs, endMs }: TimeRange): boolean {
+function meetsMinimumDuration({ startMs, endMs }: TimeRange): boolean {
   return endMs - startMs >= MIN_PHRASE_MS
 }
 

@@ -14,7 +14,7 @@ testFaults('exporting over an earlier video', {
     services.graphics = createBlankGraphics(services.graphics)
     await addExport(services, soundId)
   },
-  act: (app, soundId) => exportVideo(app, createVideoSource(soundId)),
+  runAction: (app, soundId) => exportVideo(app, createVideoSource(soundId)),
   async verify({ services }, { outcome }) {
     const videos = await listStoredVideos(services)
     const newByteCounts = videos

@@ -12,8 +12,8 @@ import {
 } from '@/features/library/libraryPaths'
 import { processSound } from '@/features/processing/processSound'
 
+import { getValue } from '../../dev/fakes/resultValue'
 import {
-  getValue,
   importReadySound,
   listFiles,
   readSound,
@@ -29,13 +29,13 @@ export interface FaultScenario<Context, Outcome> {
   /** Runs without faults, in a library that has the ready sound `soundId`. */
   prepare?(app: TestApp, soundId: string): Promise<Context>
   /** The action whose file and database steps fail in turn. It must not reject. */
-  act(app: TestApp, soundId: string, context: Context): Promise<Outcome>
+  runAction(app: TestApp, soundId: string, context: Context): Promise<Outcome>
   /** Assertions of the scenario, on the restarted app. */
   verify?(
     app: TestApp,
     run: { soundId: string; context: Context; outcome: Outcome }
   ): Promise<void> | void
-  /** True if `act` deletes the sound `soundId`. */
+  /** True if `runAction` deletes the sound `soundId`. */
   deletesSound?: boolean
 }
 
@@ -86,7 +86,7 @@ async function runScenario<Context, Outcome>(
     const context = (await scenario.prepare?.(app, soundId)) as Context
 
     device.scheduleFault(fault, stepIndex)
-    const outcome = await scenario.act(app, soundId, context)
+    const outcome = await scenario.runAction(app, soundId, context)
     await waitForProcessing(app)
     const isInjected = device.getFaultedStep() !== null
 

@@ -47,7 +47,7 @@ function listRecordedDurations(app: TestApp): number[] {
 }
 
 testFaults('importing a video', {
-  act(app) {
+  runAction(app) {
     app.services.controls.media.hasVideo = true
     return importFile(app, { uri: 'file:///Clip.mp4', name: 'Clip.mp4' })
   },
@@ -58,14 +58,14 @@ testFaults('importing a video', {
 
 testFaults('processing', {
   prepare: (app) => importDraft(app),
-  act: (app, _soundId, draftId) => processSound(app, draftId),
+  runAction: (app, _soundId, draftId) => processSound(app, draftId),
   verify(app, { context: draftId }) {
     expect(getItem(app, draftId)?.status).toBe('ready')
   },
 })
 
 testFaults('starting a recording', {
-  async act(app) {
+  async runAction(app) {
     const session = createCaptureSession(app)
     await session.start()
     await session.cancel()
@@ -75,7 +75,7 @@ testFaults('starting a recording', {
 
 testFaults('stopping a recording', {
   prepare: recordAudio,
-  act: (_app, _soundId, session) => session.stop(),
+  runAction: (_app, _soundId, session) => session.stop(),
   verify: (app) => expect(listRecordedDurations(app)).toEqual([RECORDED_MS]),
 })
 
@@ -88,7 +88,7 @@ testFaults('a launch that installs an example and recovers a recording', {
       `${fileSystem.libraryDirectory}/${getItem(app, 'example-solo')?.audioPath}`
     )
   },
-  async act({ services }) {
+  async runAction({ services }) {
     const app = createAppInstance(services)
     await launchApp(app)
     await waitForProcessing(app)
@@ -100,7 +100,7 @@ testFaults('a launch that installs an example and recovers a recording', {
 })
 
 testFaults('renaming', {
-  act: async (app, soundId) => renameSound(app, soundId, 'Renamed'),
+  runAction: async (app, soundId) => renameSound(app, soundId, 'Renamed'),
   verify(app, { outcome }) {
     expect(listTitles(app)).toEqual([outcome.ok ? 'Renamed' : 'Finished'])
   },
@@ -108,7 +108,7 @@ testFaults('renaming', {
 
 testFaults('changing the speaker count', {
   prepare: async (app, soundId) => renameSpeaker(app, soundId, 0, 'Host'),
-  act: (app, soundId) => changeSpeakerCount(app, soundId, 1),
+  runAction: (app, soundId) => changeSpeakerCount(app, soundId, 1),
   async verify(app, { soundId }) {
     const { speakers, transcript } = (await readSound(app, soundId)).analysis
     expect(speakers[0].label).toBe('Host')
@@ -117,7 +117,7 @@ testFaults('changing the speaker count', {
 })
 
 testFaults('storing a thumbnail', {
-  act: (app, soundId) =>
+  runAction: (app, soundId) =>
     storeThumbnail(app, { soundId, thumbnailKey: 'key' }, (outputPath) =>
       app.services.viewCapturer.captureView(
         { current: null },
@@ -133,7 +133,7 @@ testFaults('deleting a sound that is a layer and has an export', {
     await addExport(app.services, layerSoundId)
     return layerSoundId
   },
-  act: (app, _soundId, layerSoundId) => deleteSound(app, layerSoundId),
+  runAction: (app, _soundId, layerSoundId) => deleteSound(app, layerSoundId),
   async verify(app, { soundId, context: layerSoundId, outcome }) {
     expect(getItem(app, layerSoundId) === undefined).toBe(outcome.ok)
     expect((await readSound(app, soundId)).viewState.layerSoundId).toBe(
@@ -145,7 +145,7 @@ testFaults('deleting a sound that is a layer and has an export', {
 testFaults('deleting all sounds', {
   deletesSound: true,
   prepare: (app, soundId) => addExport(app.services, soundId),
-  act: deleteAllSounds,
+  runAction: deleteAllSounds,
   verify: (app, { outcome }) =>
     expect(listTitles(app)).toEqual(outcome.ok ? [] : ['Finished']),
 })

@@ -18,7 +18,7 @@ import { openWavSource } from '@/services/playback/wavSource'
 import { encodeWav } from '../../dev/fakes/wav'
 
 const FUZZ_MS = 1000 * Number(process.env.FUZZ_SECONDS ?? 0)
-const PARAMETERS =
+const FUZZ_PARAMETERS =
   FUZZ_MS > 0
     ? {
         seed: 1,
@@ -72,7 +72,7 @@ test('a features file is refused, or has whole series', () => {
       expect(result.value.rmsDb).toHaveLength(result.value.frameCount)
       expect(writeFeaturesFile(result.value).byteLength).toBe(bytes.length)
     }),
-    PARAMETERS
+    FUZZ_PARAMETERS
   )
 })
 
@@ -89,7 +89,7 @@ test('a WAV header is refused, or is repaired to whole frames within the file an
       expect(header.dataByteCount % getWavFrameByteCount(header)).toBe(0)
       expect(getWavDurationMs(header)).toBeLessThanOrEqual(MAX_DURATION_MS)
     }),
-    PARAMETERS
+    FUZZ_PARAMETERS
   )
 })
 
@@ -119,6 +119,6 @@ test('a WAV file with a valid header plays samples within full scale', async () 
         ).toBe(true)
       }
     ),
-    PARAMETERS
+    FUZZ_PARAMETERS
   )
 })

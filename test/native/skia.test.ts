@@ -28,7 +28,8 @@ describe('Skia calls in src/', () => {
   test('all pass as many arguments as the binding takes', () => {
     const invalidCalls = calls.filter(
       ({ arity, argumentCount }) =>
-        arity && (argumentCount < arity.min || argumentCount > arity.max)
+        arity &&
+        (argumentCount < arity.minCount || argumentCount > arity.maxCount)
     )
     expect(invalidCalls).toEqual([])
   })

@@ -20,8 +20,8 @@ export interface SkiaCall {
 }
 
 export interface Arity {
-  min: number
-  max: number
+  minCount: number
+  maxCount: number
 }
 
 function createProgram(paths: string[]): ts.Program {
@@ -85,7 +85,9 @@ export function getNativeArity(
     BINDING_CLASSES[interfaceName] ?? `JsiSk${interfaceName.replace(/^Sk/, '')}`
   const header = readText(`${BINDINGS_DIRECTORY}/${className}.h`)
   if (methodName === 'dispose') {
-    return header.includes('installCommon(') ? { min: 0, max: 0 } : null
+    return header.includes('installCommon(')
+      ? { minCount: 0, maxCount: 0 }
+      : null
   }
 
   const installation = new RegExp(
@@ -94,7 +96,7 @@ export function getNativeArity(
   if (!installation) return null
   const [, kind, memberName] = installation
   // A host function reads its arguments itself, so it declares no arity.
-  if (/Host|Function/.test(kind)) return { min: 0, max: Infinity }
+  if (/Host|Function/.test(kind)) return { minCount: 0, maxCount: Infinity }
 
   const signature = new RegExp(`\\s${memberName}\\(([^)]*)\\)[\\w ]* \\{`)
   const parameters = signature
@@ -102,7 +104,8 @@ export function getNativeArity(
     .split(',')
     .filter((parameter) => parameter.trim() && !parameter.includes('Runtime &'))
   return {
-    min: parameters.filter((parameter) => !/optional</i.test(parameter)).length,
-    max: parameters.length,
+    minCount: parameters.filter((parameter) => !/optional</i.test(parameter))
+      .length,
+    maxCount: parameters.length,
   }
 }

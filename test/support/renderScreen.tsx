@@ -40,7 +40,7 @@ function EmptyScreen(): null {
 }
 
 /** Launches an app on `services` and renders `element` inside its providers. */
-export async function renderWithServices(
+async function renderWithServices(
   services: Services,
   element: ReactElement
 ): Promise<AppInstance> {

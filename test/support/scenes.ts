@@ -106,10 +106,7 @@ export function getSceneData(scene: Scene): unknown {
 }
 
 /** A small RGB image of the finished sculpture's vertices, without shaders. */
-export function plotVertices({
-  objects: [object],
-  durationMs,
-}: Scene): Float32Array {
+function plotVertices({ objects: [object], durationMs }: Scene): Float32Array {
   const { width, height } = IMAGE_AREA
   const image = new Float32Array(3 * width * height)
   const projection = createProjection(
@@ -119,7 +116,7 @@ export function plotVertices({
     durationMs
   )
 
-  function plot(point: Vector3, color: number, weight: number): void {
+  function plotPoint(point: Vector3, color: number, weight: number): void {
     const [x, y] = projectPoint(projection, point).map(Math.floor)
     if (x < 0 || x >= width) return
     const alpha = weight * (color >>> 24)
@@ -138,7 +135,7 @@ export function plotVertices({
           ? list.radii
           : null
     colors.forEach((color, i) =>
-      plot([p[3 * i], p[3 * i + 1], p[3 * i + 2]], color, sizes?.[i] ?? 1)
+      plotPoint([p[3 * i], p[3 * i + 1], p[3 * i + 2]], color, sizes?.[i] ?? 1)
     )
   }
   getPoses(object, durationMs).forEach(
@@ -151,7 +148,7 @@ export function plotVertices({
             (value, axis) =>
               value + p[2 * i] * xAxis[axis] + p[2 * i + 1] * yAxis[axis]
           )
-          plot(point as Vector3, color, gain)
+          plotPoint(point as Vector3, color, gain)
         })
       }
     }

@@ -2,7 +2,7 @@ import { describe, it } from 'vitest'
 
 import { isSpeechModelInstalled } from '../../scripts/speechModel/paths'
 
-const REASON = 'the speech model is not installed (npm run prepare-models)'
+const SKIP_REASON = 'the speech model is not installed (npm run prepare-models)'
 
 /**
  * Defines a suite that needs the speech model. Without the model it is skipped
@@ -16,10 +16,10 @@ export function describeWithSpeechModel(
     describe(name, defineTests)
   } else if (process.env.REQUIRE_SPEECH_MODEL) {
     it(name, () => {
-      throw new Error(`REQUIRE_SPEECH_MODEL is set, but ${REASON}`)
+      throw new Error(`REQUIRE_SPEECH_MODEL is set, but ${SKIP_REASON}`)
     })
   } else {
-    process.stderr.write(`Skipping "${name}": ${REASON}\n`)
+    process.stderr.write(`Skipping "${name}": ${SKIP_REASON}\n`)
     describe.skip(name, defineTests)
   }
 }

@@ -3,7 +3,7 @@ import fc from 'fast-check'
 import type { SpeakerRange } from '@/domain/time'
 import type { TranscriptWord } from '@/domain/transcript'
 
-export const WORD_DURATION_MS = 300
+const WORD_DURATION_MS = 300
 
 /** Consecutive words of `WORD_DURATION_MS`; a number in `text` is a pause in ms. */
 export function createWords(text: string): TranscriptWord[] {

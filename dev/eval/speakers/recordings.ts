@@ -72,7 +72,7 @@ export async function readVoice(reader: Reader): Promise<Voice> {
 
 /** Concatenates each speaker's turns that overlap no other turn. */
 export function extractVoices({ samples, turns }: Recording): Voice[] {
-  const cleanTurns = turns.filter((turn) =>
+  const nonOverlappingTurns = turns.filter((turn) =>
     turns.every(
       (other) =>
         other === turn ||
@@ -80,11 +80,11 @@ export function extractVoices({ samples, turns }: Recording): Voice[] {
         other.startMs >= turn.endMs
     )
   )
-  const speakerIds = new Set(cleanTurns.map((turn) => turn.speakerId))
+  const speakerIds = new Set(nonOverlappingTurns.map((turn) => turn.speakerId))
   return [...speakerIds].map((speakerId) => ({
     speakerId,
     samples: concatenateSamples(
-      cleanTurns
+      nonOverlappingTurns
         .filter((turn) => turn.speakerId === speakerId)
         .map((turn) => sliceSamples(samples, turn.startMs, turn.endMs))
     ),
@@ -97,7 +97,7 @@ export function createMonologue({ speakerId, samples }: Voice): Recording {
 }
 
 /** Returns the first `turnMs` or so of `samples`, ending between words. */
-function cutTurn(samples: Float32Array, turnMs: number): Float32Array {
+function sliceTurn(samples: Float32Array, turnMs: number): Float32Array {
   const searchStartMs = Math.round(turnMs) - CUT_SEARCH_MS
   const levels = computeFrameLevels(
     sliceSamples(samples, searchStartMs, searchStartMs + 2 * CUT_SEARCH_MS)
@@ -121,7 +121,7 @@ export function createDialogue(
   const turns: Turn[] = []
   for (let startMs = 0; startMs < durationMs;) {
     const index = turns.length % voices.length
-    const speech = cutTurn(unusedSamples[index], random(...TURN_RANGE_MS))
+    const speech = sliceTurn(unusedSamples[index], random(...TURN_RANGE_MS))
     unusedSamples[index] = unusedSamples[index].subarray(speech.length)
     const gain = Math.min(...levels) / levels[index]
     const turnSamples = sliceSamples(speech, 0, durationMs - startMs)

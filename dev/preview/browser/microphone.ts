@@ -14,7 +14,7 @@ import type { FileSystem } from '@/services/storage'
 
 import { encodePcm } from '../../fakes/wav'
 
-const FORMAT = { sampleRate: 48_000, channelCount: 1 }
+const RECORDING_FORMAT = { sampleRate: 48_000, channelCount: 1 }
 
 function openMicrophone(): Promise<MediaStream> {
   return navigator.mediaDevices.getUserMedia({
@@ -46,7 +46,7 @@ async function recordMicrophone(
   listener: RecordingListener
 ): Promise<Recording> {
   const stream = await openMicrophone()
-  const context = new AudioContext({ sampleRate: FORMAT.sampleRate })
+  const context = new AudioContext({ sampleRate: RECORDING_FORMAT.sampleRate })
   await context.audioWorklet.addModule('/recorderProcessor.js')
   const processor = new AudioWorkletNode(context, 'recorder', {
     numberOfOutputs: 0,
@@ -55,7 +55,10 @@ async function recordMicrophone(
   let dataByteCount = 0
   let isPaused = false
   let pendingStop: Promise<void> | undefined
-  let lastWrite = fileSystem.writeFile(wavPath, createWavHeader(FORMAT, 0))
+  let lastWrite = fileSystem.writeFile(
+    wavPath,
+    createWavHeader(RECORDING_FORMAT, 0)
+  )
 
   function enqueueWrite(offset: number, bytes: Uint8Array): void {
     lastWrite = lastWrite
@@ -67,7 +70,7 @@ async function recordMicrophone(
     processor.port.close()
     closeMicrophone(stream)
     await context.close()
-    enqueueWrite(0, createWavHeader(FORMAT, dataByteCount))
+    enqueueWrite(0, createWavHeader(RECORDING_FORMAT, dataByteCount))
     await lastWrite
   }
 
@@ -81,7 +84,7 @@ async function recordMicrophone(
     listener.onLevel(
       Math.min(1, computeRms(samples)),
       getWavDurationMs({
-        ...FORMAT,
+        ...RECORDING_FORMAT,
         dataOffset: WAV_HEADER_BYTE_COUNT,
         dataByteCount,
       })

@@ -32,7 +32,7 @@ export const PROTOTYPES: Record<Archetype, Traits> = {
   thunder: { range: 0.55, texture: 0.8, rhythm: 0.8, contour: 0.45, roughness: 0.8 },
 }
 
-export function findNearestArchetype(traits: Traits): Archetype {
+function findNearestArchetype(traits: Traits): Archetype {
   function getDistance(archetype: Archetype): number {
     const prototype = PROTOTYPES[archetype]
     return Math.hypot(

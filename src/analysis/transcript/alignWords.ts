@@ -14,10 +14,13 @@ export function alignWords(
     return words.map((word, index) => ({ ...word, text: texts[index] }))
   }
   // One word is always retimed, so that an inserted word has time to share.
-  const maxKeptCount = Math.max(0, Math.min(texts.length, words.length) - 1)
-  const prefixCount = Math.min(maxKeptCount, countEqualWords(texts, words))
+  const maxUnchangedCount = Math.max(
+    0,
+    Math.min(texts.length, words.length) - 1
+  )
+  const prefixCount = Math.min(maxUnchangedCount, countEqualWords(texts, words))
   const suffixCount = Math.min(
-    maxKeptCount - prefixCount,
+    maxUnchangedCount - prefixCount,
     countEqualWords([...texts].reverse(), [...words].reverse())
   )
   const ranges = [

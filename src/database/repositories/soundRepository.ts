@@ -13,7 +13,7 @@ export type NewSound = Omit<typeof sounds.$inferInsert, 'updatedAt'>
 
 export interface SoundSummary {
   sound: StoredSound
-  look: Pick<ViewState, 'visualization' | 'paletteIndex' | 'style'>
+  thumbnailSettings: Pick<ViewState, 'visualization' | 'paletteIndex' | 'style'>
   speakerColorIndexes: number[]
 }
 
@@ -68,7 +68,7 @@ export function listSoundSummaries(
   return database
     .select({
       sound: sounds,
-      look: { visualization, paletteIndex, style },
+      thumbnailSettings: { visualization, paletteIndex, style },
       speakerColorIndexes: sql`(
         select json_group_array(${speakers.colorIndex} order by ${speakers.index})
         from ${speakers} where ${speakers.soundId} = ${sounds.id}

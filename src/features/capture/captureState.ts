@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@/domain/result'
 
-export type CapturePhase =
+type CapturePhase =
   | 'starting'
   | 'denied'
   | 'recording'

@@ -7,7 +7,7 @@ import type { TaskOptions } from '@/services/task'
 import type { PaintFrame } from './framePainter'
 import { createSurface, readPixels } from './frameSurface'
 
-/** A timer waits for the next display frame, so not every frame can afford one. */
+/** A timer waits for the next display frame, so the loop yields only periodically. */
 const YIELD_INTERVAL_MS = 200
 
 export type EncodingServices = Pick<

@@ -4,12 +4,12 @@ import { listExportJobs } from '@/database/repositories/exportJobRepository'
 import type { TaskOptions } from '@/services/task'
 
 import { createBlankGraphics } from '../../../dev/fakes/blankGraphics'
+import { getValue } from '../../../dev/fakes/resultValue'
 import {
   addExport,
   EXPORT_BYTE_COUNT,
 } from '../../../test/support/exportFixture'
 import {
-  getValue,
   importReadySound,
   launchTestApp,
   listFiles,

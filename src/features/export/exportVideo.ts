@@ -64,8 +64,8 @@ function createQueuedJob({ sound, options }: VideoSource): ExportJob {
   }
 }
 
-/** Gives up the previous video early only if that makes enough room. */
-async function makeRoom(
+/** Deletes the previous video early only if that frees enough space. */
+async function ensureFreeSpace(
   services: Services,
   jobId: string,
   requiredByteCount: number
@@ -91,7 +91,9 @@ async function renderJob(
   { onProgress, signal }: TaskOptions
 ): Promise<Result<StoredVideo>> {
   const { database, fileSystem } = services
-  if (!(await makeRoom(services, job.id, getRequiredByteCount(options)))) {
+  if (
+    !(await ensureFreeSpace(services, job.id, getRequiredByteCount(options)))
+  ) {
     return createFailure('low_storage')
   }
   const directory = getJobDirectory(job)
@@ -105,7 +107,7 @@ async function renderJob(
     onProgress?.(progress)
     if (progress < storedProgress + STORED_PROGRESS_STEP) return
     storedProgress = progress
-    // A failed write loses only a number, and must not cost the video.
+    // A failed write of the progress must not fail the export.
     runDatabaseTask(() => updateExportJob(database, job.id, { progress }))
   }
 

@@ -60,7 +60,7 @@ function exportFrame(timesMs: number[], changes: Partial<Composition> = {}) {
   )
 }
 
-function viewFrame(timeMs: number, cameraStore = createCameraStore()) {
+function drawViewerFrame(timeMs: number, cameraStore = createCameraStore()) {
   const camera = cameraStore.getState().resolveCamera(scene, timeMs, false)
   return capturePixels((canvas) =>
     createRenderer(graphics.skia, fonts).drawFrame(
@@ -74,30 +74,30 @@ function viewFrame(timeMs: number, cameraStore = createCameraStore()) {
 }
 
 test("an exported frame equals the Viewer's frame, whatever came before it", async () => {
-  expect(await exportFrame([1_000, 3_000])).toBe(viewFrame(3_000))
+  expect(await exportFrame([1_000, 3_000])).toBe(drawViewerFrame(3_000))
 })
 
 test("the user's angle replaces the director's", async () => {
   expect(
     await exportFrame([3_000], { angle: { yaw: 1, pitch: 0.3, zoom: 1 } })
-  ).not.toBe(viewFrame(3_000))
+  ).not.toBe(drawViewerFrame(3_000))
 })
 
 test('the ending starts on the finished sculpture', async () => {
   expect(await exportFrame([6_000], { endingStartMs: 6_000 })).toBe(
-    viewFrame(6_000)
+    drawViewerFrame(6_000)
   )
 })
 
 test('the sculpture turns during the ending', async () => {
   expect(await exportFrame([8_000], { endingStartMs: 6_000 })).not.toBe(
-    viewFrame(8_000)
+    drawViewerFrame(8_000)
   )
 })
 
 test('an ending after an early trim dissolves from the last frame', async () => {
   expect(await exportFrame([3_000], { endingStartMs: 3_000 })).toBe(
-    viewFrame(2_999)
+    drawViewerFrame(2_999)
   )
 })
 

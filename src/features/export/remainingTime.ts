@@ -1,7 +1,7 @@
 /** Later frames hold more geometry, so only the recent rate counts. */
 const WINDOW_MS = 15_000
 const MIN_MEASURED_MS = 1_500
-/** A longer gap between reports is a pause, and says nothing about the rate. */
+/** A longer gap between reports is a pause, and is excluded from the rate. */
 const PAUSE_MS = 5_000
 
 /** Returns the time left in milliseconds, or null while the rate is unknown. */

@@ -39,13 +39,13 @@ export async function listStoredVideos({
   return videos
 }
 
-/** Removes every job that has ended, with its file, except `keptJobId`. */
+/** Removes every job that has ended, with its file, except `retainedJobId`. */
 export async function discardOtherJobs(
   { database, fileSystem }: Services,
-  keptJobId: string
+  retainedJobId: string
 ): Promise<void> {
   for (const job of listExportJobs(database)) {
-    if (job.id === keptJobId || job.state === 'queued') continue
+    if (job.id === retainedJobId || job.state === 'queued') continue
     deleteExportJob(database, job.id)
     await discardPath(
       fileSystem,

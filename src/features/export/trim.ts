@@ -34,13 +34,13 @@ function roundToStep(timeMs: number): number {
 
 /**
  * Returns the edge that a touch at `timeMs` grabs: the nearer one, unless the
- * touch is inside `trim` and further than `reachMs` from both.
+ * touch is inside `trim` and further than `hitSlopMs` from both.
  */
 export function findTrimEdge(
   { startMs, endMs }: TimeRange,
   timeMs: number,
-  reachMs: number
+  hitSlopMs: number
 ): TrimEdge | null {
-  if (timeMs > startMs + reachMs && timeMs < endMs - reachMs) return null
+  if (timeMs > startMs + hitSlopMs && timeMs < endMs - hitSlopMs) return null
   return timeMs < (startMs + endMs) / 2 ? 'startMs' : 'endMs'
 }

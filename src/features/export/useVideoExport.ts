@@ -12,7 +12,7 @@ import { listStoredVideos, type StoredVideo } from './storedVideos'
 /** React renders on the thread that draws the frames. */
 const PROGRESS_INTERVAL_MS = 400
 
-export type VideoExportState =
+type VideoExportState =
   | { phase: 'editing' }
   | { phase: 'rendering'; fraction: number; remainingMs: number | null }
   | { phase: 'done'; video: StoredVideo }

@@ -4,7 +4,7 @@ import type { TimeRange } from '@/domain/time'
 import type { CameraAngle } from '../scene/userCamera'
 
 export const ENDING_DURATION_MS = 3_000
-export const FREE_SPACE_FACTOR = 1.5
+const FREE_SPACE_FACTOR = 1.5
 
 /**
  * Bits per second at 1080 x 1920, by frame rate: 1.5 times the usual upload

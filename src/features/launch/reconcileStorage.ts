@@ -43,16 +43,16 @@ export async function repairSoundRows({
   for (const { id, audioPath, source, status, thumbnailPath } of listSounds(
     database
   )) {
-    const isFeaturesFileLost =
+    const isFeaturesFileMissing =
       status === 'ready' && !filePaths.has(getFeaturesPath(id))
     if (
       !filePaths.has(audioPath) ||
-      (isFeaturesFileLost && source === 'example')
+      (isFeaturesFileMissing && source === 'example')
     ) {
       deleteSoundRows(database, id)
       continue
     }
-    if (isFeaturesFileLost)
+    if (isFeaturesFileMissing)
       updateSound(database, id, { status: 'draft', attemptCount: 0 })
     if (thumbnailPath !== null && !filePaths.has(thumbnailPath)) {
       updateSound(database, id, { thumbnailPath: null, thumbnailKey: null })
@@ -80,11 +80,11 @@ export async function removeOrphanFiles({
   )
 }
 
-/** Removes everything under `directory` but `keptPaths`, and returns those found. */
+/** Removes everything under `directory` but `retainedPaths`, and returns those found. */
 async function pruneCacheDirectory(
   fileSystem: FileSystem,
   directory: string,
-  keptPaths: string[]
+  retainedPaths: string[]
 ): Promise<string[]> {
   const foundPaths: string[] = []
   for (const entry of await listOrCreateDirectory(
@@ -92,11 +92,13 @@ async function pruneCacheDirectory(
     resolveCachePath(fileSystem, directory)
   )) {
     const path = `${directory}/${entry.name}`
-    if (keptPaths.includes(path)) {
+    if (retainedPaths.includes(path)) {
       foundPaths.push(path)
-    } else if (keptPaths.some((keptPath) => keptPath.startsWith(`${path}/`))) {
+    } else if (
+      retainedPaths.some((retainedPath) => retainedPath.startsWith(`${path}/`))
+    ) {
       foundPaths.push(
-        ...(await pruneCacheDirectory(fileSystem, path, keptPaths))
+        ...(await pruneCacheDirectory(fileSystem, path, retainedPaths))
       )
     } else {
       await discardPath(fileSystem, resolveCachePath(fileSystem, path))

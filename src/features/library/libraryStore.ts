@@ -47,9 +47,12 @@ export function createLibraryStore(): LibraryStore {
 
 function createLibraryItem(
   { fileSystem, graphics }: Services,
-  { sound, look, speakerColorIndexes }: SoundSummary
+  { sound, thumbnailSettings, speakerColorIndexes }: SoundSummary
 ): LibraryItem {
-  const thumbnailKey = getSculptureKey(look, speakerColorIndexes.length)
+  const thumbnailKey = getSculptureKey(
+    thumbnailSettings,
+    speakerColorIndexes.length
+  )
   const needsThumbnail =
     sound.status === 'ready' &&
     sound.thumbnailKey !== VIDEO_THUMBNAIL_KEY &&
@@ -60,7 +63,7 @@ function createLibraryItem(
       sound.thumbnailPath &&
       graphics.getImageUri(resolveLibraryPath(fileSystem, sound.thumbnailPath)),
     speakerColorIndexes,
-    paletteIndex: look.paletteIndex,
+    paletteIndex: thumbnailSettings.paletteIndex,
     thumbnailRequest: needsThumbnail
       ? { soundId: sound.id, thumbnailKey }
       : null,

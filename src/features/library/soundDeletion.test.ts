@@ -3,12 +3,12 @@ import { beforeEach, expect, test } from 'vitest'
 
 import { DEFAULT_VIEW_STATE } from '@/domain/viewState'
 
+import { getValue } from '../../../dev/fakes/resultValue'
 import {
   addExport,
   EXPORT_BYTE_COUNT,
 } from '../../../test/support/exportFixture'
 import {
-  getValue,
   importReadySound,
   launchTestApp,
   listFiles,

@@ -13,11 +13,11 @@ import {
 } from '../../../test/support/testApp'
 import {
   correctLine,
-  MAX_TITLE_LENGTH,
   renameSound,
   renameSpeaker,
   saveViewState,
 } from './soundEditing'
+import { MAX_TITLE_LENGTH } from './userText'
 
 let app: TestApp
 let soundId: string

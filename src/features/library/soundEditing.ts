@@ -31,8 +31,6 @@ import {
   normalizeName,
 } from './userText'
 
-export { MAX_SPEAKER_LABEL_LENGTH, MAX_TITLE_LENGTH }
-
 export interface LineCorrection {
   /** Blank text removes the line. */
   text?: string

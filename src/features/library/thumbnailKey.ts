@@ -5,7 +5,7 @@ export const VIDEO_THUMBNAIL_KEY = 'video'
 
 /** Differs whenever the finished sculpture needs a new thumbnail. */
 export function getSculptureKey(
-  { visualization, paletteIndex, style }: SoundSummary['look'],
+  { visualization, paletteIndex, style }: SoundSummary['thumbnailSettings'],
   speakerCount: number
 ): string {
   return [visualization, paletteIndex, style, speakerCount].join('/')

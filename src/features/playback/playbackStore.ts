@@ -1,11 +1,12 @@
 import { createStore, type StoreApi } from 'zustand'
 
+import { clamp } from '@/rendering/math'
 import type { AudioPlayer, Playback } from '@/services/media'
 
 /** How often `positionMs` follows the audio clock during playback. */
-export const POSITION_UPDATE_INTERVAL_MS = 50
+const POSITION_UPDATE_INTERVAL_MS = 50
 
-export type PlaybackStatus = 'paused' | 'playing' | 'scrubbing' | 'ended'
+type PlaybackStatus = 'paused' | 'playing' | 'scrubbing' | 'ended'
 
 export interface PlaybackSource {
   wavPaths: string[]
@@ -49,7 +50,7 @@ export function createPlaybackStore(audioPlayer: AudioPlayer): PlaybackStore {
 
   return createStore<PlaybackState>((set, get) => {
     function clampPosition(positionMs: number): number {
-      return Math.min(Math.max(positionMs, 0), get().durationMs)
+      return clamp(positionMs, 0, get().durationMs)
     }
 
     function readClockMs(): number {

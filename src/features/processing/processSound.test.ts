@@ -1,8 +1,8 @@
 import { beforeEach, expect, test, vi } from 'vitest'
 
+import { getValue } from '../../../dev/fakes/resultValue'
 import {
   getItem,
-  getValue,
   importDraft,
   importReadySound,
   launchTestApp,

@@ -9,24 +9,24 @@ import {
   type Scene,
 } from '@/rendering'
 
-import { type CameraAngle, getSteadyCamera, getUserCamera } from './userCamera'
+import { type CameraAngle, getBaseCamera, getUserCamera } from './userCamera'
 
 /** A drag across a phone turns the sculpture about half a revolution. */
 const RADIANS_PER_POINT = 0.008
 
-export interface CameraState {
-  /** False from the moment the user gives the camera back. */
+interface CameraState {
+  /** False from the call of `releaseCamera` on. */
   isUserControlled: boolean
   angle: CameraAngle
-  /** The share of `angle` in the camera; the rest is the director's. */
+  /** The weight of `angle` in the camera; the rest is the director's. */
   userWeight: number
-  /** Returns the camera to draw, and remembers it as the start of a drag. */
+  /** Returns the camera to draw, and stores it as the start of a drag. */
   resolveCamera(scene: Scene, timeMs: number, reduceMotion: boolean): Camera
-  /** Takes the camera and turns it by a drag distance in points. */
+  /** Overrides the director, and orbits by a drag distance in points. */
   orbitBy(deltaX: number, deltaY: number): void
-  /** Takes the camera and multiplies its zoom. */
+  /** Overrides the director, and multiplies the zoom. */
   zoomBy(factor: number): void
-  /** Gives the camera back; `fadeUserWeight` then runs the transition. */
+  /** Ends the override; `fadeUserWeight` then runs the transition. */
   releaseCamera(): void
   fadeUserWeight(userWeight: number): void
 }
@@ -64,7 +64,7 @@ export function createCameraStore(): CameraStore {
           getUserCamera(scene, timeMs, get().angle),
           get().userWeight
         )
-        const zoom = camera.zoom / getSteadyCamera(scene, timeMs).zoom
+        const zoom = camera.zoom / getBaseCamera(scene, timeMs).zoom
         drawnAngle = { ...camera, zoom }
         return camera
       },

@@ -11,7 +11,7 @@ const DETAIL_INCREMENT = 0.002
 export const IDLE_TIMEOUT_MS = 200
 
 /** Draws one frame at `detail` in (0, 1]; returns true to request another. */
-export type DrawFrame = (detail: number) => boolean
+type DrawFrame = (detail: number) => boolean
 
 export interface FrameLoop {
   /** Requests a frame from `drawFrame`, which replaces the previous one. */

@@ -11,7 +11,7 @@ import type { CameraStore } from './cameraStore'
 import { useAnimatedNumber } from './useAnimatedNumber'
 
 const RELEASE_DURATION_MS = 700
-const DECELERATION = 0.997
+const INERTIA_DECELERATION = 0.997
 const MIN_DRAG_DISTANCE = 6
 /** The screen edge that is left to the system's back swipe. */
 const BACK_SWIPE_WIDTH = 20
@@ -32,19 +32,25 @@ export function useCameraGestures(
   camera: CameraStore,
   onTap: () => void
 ): CameraGestures {
-  const coastBy = useCallback(
+  const applyInertia = useCallback(
     (deltaX: number, deltaY: number) => {
-      // A step that was in transit during a release must not take the camera.
+      // A step that was pending during a release must not override the director.
       const { isUserControlled, orbitBy } = camera.getState()
       if (isUserControlled) orbitBy(deltaX, deltaY)
     },
     [camera]
   )
   const inertiaX = useAnimatedNumber(
-    useCallback((x, previousX) => coastBy(x - previousX, 0), [coastBy])
+    useCallback(
+      (x, previousX) => applyInertia(x - previousX, 0),
+      [applyInertia]
+    )
   )
   const inertiaY = useAnimatedNumber(
-    useCallback((y, previousY) => coastBy(0, y - previousY), [coastBy])
+    useCallback(
+      (y, previousY) => applyInertia(0, y - previousY),
+      [applyInertia]
+    )
   )
   const userWeight = useAnimatedNumber(camera.getState().fadeUserWeight)
 
@@ -78,7 +84,7 @@ export function useCameraGestures(
       .onBegin(stopInertia)
       .onChange(({ changeX, changeY }) => orbitBy(changeX, changeY))
       .onEnd(({ velocityX, velocityY }) => {
-        const deceleration = DECELERATION
+        const deceleration = INERTIA_DECELERATION
         inertiaX.set(withDecay({ velocity: velocityX, deceleration }))
         inertiaY.set(withDecay({ velocity: velocityY, deceleration }))
       })

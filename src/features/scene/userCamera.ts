@@ -16,7 +16,7 @@ export interface Viewpoint {
 }
 
 /** The director's framing without its strikes and swings. */
-export function getSteadyCamera(scene: Scene, timeMs: number): Camera {
+export function getBaseCamera(scene: Scene, timeMs: number): Camera {
   return getDirectorCamera(scene, timeMs, { reduceMotion: true })
 }
 
@@ -29,6 +29,11 @@ export function getUserCamera(
   timeMs: number,
   { yaw, pitch, zoom }: CameraAngle
 ): Camera {
-  const steady = getSteadyCamera(scene, timeMs)
-  return clampCamera({ ...steady, yaw, pitch, zoom: steady.zoom * zoom })
+  const baseCamera = getBaseCamera(scene, timeMs)
+  return clampCamera({
+    ...baseCamera,
+    yaw,
+    pitch,
+    zoom: baseCamera.zoom * zoom,
+  })
 }

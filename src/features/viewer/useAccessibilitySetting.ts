@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react'
 import { AccessibilityInfo } from 'react-native'
 
-const SETTINGS = {
+const ACCESSIBILITY_SETTINGS = {
   screenReader: {
     readValue: () => AccessibilityInfo.isScreenReaderEnabled(),
     eventName: 'screenReaderChanged',
@@ -13,10 +13,12 @@ const SETTINGS = {
 } as const
 
 /** Follows a system setting; false until its value has been read. */
-export function useAccessibilitySetting(name: keyof typeof SETTINGS): boolean {
+export function useAccessibilitySetting(
+  name: keyof typeof ACCESSIBILITY_SETTINGS
+): boolean {
   const [isEnabled, setIsEnabled] = useState(false)
   useEffect(() => {
-    const { readValue, eventName } = SETTINGS[name]
+    const { readValue, eventName } = ACCESSIBILITY_SETTINGS[name]
     void readValue().then(setIsEnabled)
     const subscription = AccessibilityInfo.addEventListener(
       eventName,

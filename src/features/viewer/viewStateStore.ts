@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand'
 import type { Result } from '@/domain/result'
 import type { ViewState } from '@/domain/viewState'
 
-/** A slider writes to the database once it has rested for this long. */
+/** A slider writes to the database after this long without a change. */
 export const SAVE_DELAY_MS = 300
 
 export interface ViewStateEditor {

@@ -1,4 +1,5 @@
 import type { Traits } from '@/domain/speaker'
+import { lerp } from '@/rendering/math'
 
 /** The figure fits a circle of this radius around the origin. */
 export const FIGURE_RADIUS = 100
@@ -18,24 +19,20 @@ export interface FigureRing {
  * gives more rings and rounder lobes.
  */
 export function createFigureRings(traits: Traits): FigureRing[] {
-  const ringCount = Math.round(interpolate(14, 24, traits.texture))
+  const ringCount = Math.round(lerp(14, 24, traits.texture))
   return Array.from({ length: ringCount }, (_, index) => {
     const scale = (index + 1) / ringCount
     return {
       path: createRingPath(traits, scale),
-      opacity: interpolate(0.3, 1, scale ** 2),
+      opacity: lerp(0.3, 1, scale ** 2),
     }
   })
 }
 
-function interpolate(from: number, to: number, fraction: number): number {
-  return from + (to - from) * fraction
-}
-
 function createRingPath(traits: Traits, scale: number): string {
-  const lobeCount = Math.round(interpolate(5, 10, traits.rhythm))
+  const lobeCount = Math.round(lerp(5, 10, traits.rhythm))
   const pointCount = lobeCount * POINTS_PER_LOBE
-  const twist = (interpolate(1.2, 7, traits.contour) * (1 - scale)) / lobeCount
+  const twist = (lerp(1.2, 7, traits.contour) * (1 - scale)) / lobeCount
 
   const points = Array.from({ length: pointCount }, (_, index) => {
     const phase = (2 * Math.PI * index) / POINTS_PER_LOBE
@@ -53,8 +50,8 @@ function getOutlineRadius(traits: Traits, phase: number): number {
   const roundInset = (1 - Math.cos(phase)) / 2
   const pointedInset = Math.abs(Math.sin(phase / 2))
   const lobeInset =
-    interpolate(0.15, 0.44, traits.range) *
-    interpolate(pointedInset, roundInset, traits.texture)
+    lerp(0.15, 0.44, traits.range) *
+    lerp(pointedInset, roundInset, traits.texture)
   const rippleInset =
     0.022 * traits.roughness ** 2 * (1 - Math.cos(RIPPLES_PER_LOBE * phase))
   return 1 - lobeInset - rippleInset
