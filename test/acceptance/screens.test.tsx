@@ -64,8 +64,8 @@ async function importPath({ controls }: FakeServices, path: string) {
 async function readUsedKilobytes() {
   await pressControl('Settings')
   const label = await screen.findByTestId('storage-used')
-  await waitFor(() => expect(label).toHaveTextContent(/^\d+ kB$/))
-  const kilobytes = parseInt(label.props.children)
+  await waitFor(() => expect(label).toHaveTextContent(/^[\d.]+ kB$/))
+  const kilobytes = parseFloat(label.props.children)
   await pressControl('Back')
   return kilobytes
 }
