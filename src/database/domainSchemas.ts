@@ -18,6 +18,11 @@ export type StoredAnalysis = Omit<SoundAnalysis, 'frames'>
 
 const indexSchema = z.int().nonnegative()
 const fractionSchema = z.number().min(0).max(1)
+/** Several times faster on Hermes than `z.array(z.number())`. */
+const numberArraySchema = z.custom<number[]>(
+  (value) => Array.isArray(value) && value.every(Number.isFinite),
+  'Expected an array of finite numbers'
+)
 const timeRangeSchema = z.object({ startMs: z.number(), endMs: z.number() })
 const speakerRangeSchema = timeRangeSchema.extend({ speakerIndex: indexSchema })
 
@@ -41,7 +46,7 @@ const transcriptLineSchema = speakerRangeSchema.extend({
   id: z.string(),
   text: z.string(),
   words: z.array(timeRangeSchema.extend({ text: z.string() })),
-  embedding: z.array(z.number()),
+  embedding: numberArraySchema,
   isTextEdited: z.boolean(),
   isSpeakerEdited: z.boolean(),
   speakerAnchorMs: z
@@ -52,7 +57,7 @@ const transcriptLineSchema = speakerRangeSchema.extend({
 
 export const storedAnalysisSchema: z.ZodType<StoredAnalysis> = z.object({
   durationMs: z.number(),
-  onsetsMs: z.array(z.number()),
+  onsetsMs: numberArraySchema,
   climaxMs: z.number(),
   hasSpeech: z.boolean(),
   requestedSpeakerCount: z.int().positive().nullable(),

@@ -16,7 +16,7 @@ export function embedText(
   text: string,
   findWordVector: FindWordVector
 ): number[] {
-  const embedding = new Array<number>(EMBEDDING_DIMENSION_COUNT).fill(0)
+  const embedding = new Float64Array(EMBEDDING_DIMENSION_COUNT)
   for (const token of splitIntoTokens(text)) {
     const vector = findWordVector(token)
     if (vector === null) {
@@ -24,11 +24,12 @@ export function embedText(
     }
     const probability = estimateZipfProbability(vector.rank)
     const weight = WEIGHT_SMOOTHING / (WEIGHT_SMOOTHING + probability)
-    for (let index = 0; index < embedding.length; index++) {
-      embedding[index] += weight * vector.values[index]
+    const { values } = vector
+    for (let index = 0; index < EMBEDDING_DIMENSION_COUNT; index++) {
+      embedding[index] += weight * values[index]
     }
   }
-  return embedding
+  return Array.from(embedding)
 }
 
 /** Recomputes every embedding, because each is centred over all of `lines`. */

@@ -15,7 +15,10 @@ export function countSpokenWords(line: TranscriptLine, timeMs: number): number {
 }
 
 /** A binary search; `ranges` is sorted by `startMs`. */
-function countStartedRanges(ranges: TimeRange[], timeMs: number): number {
+export function countStartedRanges(
+  ranges: TimeRange[],
+  timeMs: number
+): number {
   let low = 0
   let high = ranges.length
   while (low < high) {

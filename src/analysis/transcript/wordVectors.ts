@@ -30,7 +30,8 @@ export function openWordVectors(bytes: Uint8Array): FindWordVector {
       `Word vector file size ${bytes.length} is not a positive multiple of ${RECORD_BYTE_COUNT}`
     )
   }
-  return (word) => {
+
+  function searchRecords(word: string): WordVector | null {
     if (word.length > MAX_WORD_LENGTH) {
       return null
     }
@@ -49,6 +50,14 @@ export function openWordVectors(bytes: Uint8Array): FindWordVector {
       }
     }
     return null
+  }
+
+  // Words repeat, and each correction embeds the whole transcript again.
+  const vectorsByWord = new Map<string, WordVector | null>()
+  return (word) => {
+    const vector = vectorsByWord.get(word) ?? searchRecords(word)
+    vectorsByWord.set(word, vector)
+    return vector
   }
 }
 

@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm'
 
 import { FRAME_HOP_MS } from '@/domain/frames'
-import type { Transcript } from '@/domain/transcript'
+import type { Transcript, TranscriptLine } from '@/domain/transcript'
 import type { Database } from '@/services/storage'
 
 import { storedAnalysisSchema, type StoredAnalysis } from '../domainSchemas'
@@ -30,6 +30,32 @@ function addSoundId<Row>(
   return rows.map((row) => ({ ...row, soundId }))
 }
 
+/** On Hermes, building one statement with every row takes several times as long. */
+function insertLines(
+  database: Database,
+  soundId: string,
+  lines: TranscriptLine[]
+): void {
+  const statement = database
+    .insert(transcriptLines)
+    .values({
+      soundId,
+      id: sql.placeholder('id'),
+      speakerIndex: sql.placeholder('speakerIndex'),
+      startMs: sql.placeholder('startMs'),
+      endMs: sql.placeholder('endMs'),
+      text: sql.placeholder('text'),
+      isTextEdited: sql.placeholder('isTextEdited'),
+      isSpeakerEdited: sql.placeholder('isSpeakerEdited'),
+      speakerAnchorMs: sql.placeholder('speakerAnchorMs'),
+      words: sql.placeholder('words'),
+      embedding: sql.placeholder('embedding'),
+    })
+    .prepare()
+  for (const line of lines)
+    statement.run({ ...line, speakerAnchorMs: line.speakerAnchorMs ?? null })
+}
+
 /** Replaces the lines and the transcript status in one transaction. */
 export function replaceTranscript(
   database: Database,
@@ -41,12 +67,7 @@ export function replaceTranscript(
       .delete(transcriptLines)
       .where(eq(transcriptLines.soundId, soundId))
       .run()
-    if (transcript.lines.length > 0) {
-      transaction
-        .insert(transcriptLines)
-        .values(addSoundId(transcript.lines, soundId))
-        .run()
-    }
+    insertLines(transaction, soundId, transcript.lines)
     transaction
       .update(analyses)
       .set({

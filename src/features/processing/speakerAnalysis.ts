@@ -16,12 +16,16 @@ export function countSpeakers(segments: SpeakerRange[]): number {
   )
 }
 
+/** The Processing screen and the pipeline both ask for the same diarization. */
+const cachedAnalyses = new WeakMap<Diarization, SpeakerAnalysis>()
+
 /** Derives the parts of an analysis that depend on who speaks when. */
 export function analyzeSpeakers(
   { frames, phrases }: Pick<AudioAnalysis, 'frames' | 'phrases'>,
-  { hasSpeech, segments }: Diarization
+  diarization: Diarization
 ): SpeakerAnalysis {
-  return {
+  const { hasSpeech, segments } = diarization
+  const analysis = cachedAnalyses.get(diarization) ?? {
     hasSpeech,
     segments,
     phrases: splitPhrasesBySpeaker(phrases, segments),
@@ -34,4 +38,6 @@ export function analyzeSpeakers(
       })
     ),
   }
+  cachedAnalyses.set(diarization, analysis)
+  return analysis
 }
