@@ -18,12 +18,12 @@ import {
   exitIfPrerequisiteIsMissing,
   installSpeechModelIfMissing,
 } from '../dev/commands/prerequisites'
-import { getValue } from '../dev/fakes/resultValue'
+import { getValue } from '../dev/support/resultValue'
 import { PROJECT_ROOT } from '../dev/node/projectPaths'
 import { analyzeFileCached } from '../dev/render/analysisCache'
 import type { FrameRequest } from '../dev/render/protocol'
 import { type RenderSession, withRenderSession } from '../dev/render/session'
-import { resolveExamplePath } from './examples/assetPaths'
+import { resolveExamplePath } from '../dev/node/examplePaths'
 
 const EXAMPLE_AND_PALETTE_IDS: Record<
   VisualizationId,

@@ -3,7 +3,7 @@ import path from 'node:path'
 
 import { execa } from 'execa'
 
-import { encodeWav } from '../fakes/wav'
+import { encodeWav } from '../support/wav'
 import { withTemporaryDirectory } from '../node/temporaryDirectory'
 
 const SAMPLE_RATE = 16_000

@@ -3,7 +3,7 @@ import path from 'node:path'
 import { createTranscriber } from '@/analysis/createTranscriber'
 import type { Transcript } from '@/domain/transcript'
 
-import { getValue } from '../fakes/resultValue'
+import { getValue } from '../support/resultValue'
 import { createAnalysisCore } from '../node/analysisCore'
 import { readAsset } from '../node/bundledAssets'
 import { runStockVosk } from '../node/stockVosk'

@@ -8,8 +8,8 @@ import type { FileSystem } from '@/services/storage'
 import type { FakeControls } from './controls'
 import { createEmitter } from './emitter'
 import { runUnlessFailing } from './task'
-import { createSilentWav } from './wav'
-import { readWavDurationMs } from './wavDuration'
+import { createSilentWav } from '../support/wav'
+import { readWavDurationMs } from '../support/wavDuration'
 
 /** Records silence for as long as `controls.audioClock` advances. */
 export function createFakeAudioRecorder(

@@ -10,7 +10,7 @@ import type { FileSystem } from '@/services/storage'
 
 import type { FakeControls } from './controls'
 import { runFakeTask, runUnlessFailing } from './task'
-import { createSilentWav, SILENT_WAV_SAMPLE_RATE } from './wav'
+import { createSilentWav, SILENT_WAV_SAMPLE_RATE } from '../support/wav'
 
 export const STUB_FILE_BYTES = new TextEncoder().encode('stub')
 

@@ -6,7 +6,7 @@ import type { FakeControls } from './controls'
 import { createSoundAnalysis } from './soundAnalysis'
 import { runFakeTask } from './task'
 import { createTranscriptLines, embedText } from './transcript'
-import { readWavDurationMs } from './wavDuration'
+import { readWavDurationMs } from '../support/wavDuration'
 
 const FAKE_LINE_COUNT = 3
 

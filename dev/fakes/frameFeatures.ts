@@ -6,7 +6,7 @@ import {
 } from '@/domain/frames'
 import type { SpeakerRange } from '@/domain/time'
 
-import type { Random } from './random'
+import type { Random } from '../support/random'
 
 /** A syllable or a note. */
 export interface SoundEvent extends SpeakerRange {

@@ -7,7 +7,7 @@ import type { Services } from '@/services/Services'
 
 import { createFakeControls } from './controls'
 import { createPortableFakes } from './portableFakes'
-import { getValue } from './resultValue'
+import { getValue } from '../support/resultValue'
 import { createSoundAnalysis, type SoundAnalysisOptions } from './soundAnalysis'
 
 export interface SeededSound extends Omit<SoundAnalysisOptions, 'seed'> {

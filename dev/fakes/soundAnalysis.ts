@@ -3,7 +3,7 @@ import type { Speaker } from '@/domain/speaker'
 import type { SpeakerRange } from '@/domain/time'
 
 import { createFrameFeatures, type SoundEvent } from './frameFeatures'
-import { createRandom, type Random } from './random'
+import { createRandom, type Random } from '../support/random'
 import { createSpeakers } from './speakers'
 import { createTranscriptLines } from './transcript'
 

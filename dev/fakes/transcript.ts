@@ -1,11 +1,11 @@
 import type { SpeakerRange } from '@/domain/time'
 import type { TranscriptLine } from '@/domain/transcript'
 
-import { createRandom } from './random'
+import { createRandom } from '../support/random'
 
 const EMBEDDING_SIZE = 16
 
-export const CANNED_TEXTS = [
+export const FAKE_LINE_TEXTS = [
   'did you hear the rain on the roof last night',
   'only the wind and the old gate by the garden',
   'then listen again when the tide comes in',
@@ -39,7 +39,7 @@ export function createTranscriptLines(
   idPrefix: string
 ): TranscriptLine[] {
   return ranges.map(({ speakerIndex, startMs, endMs }, lineIndex) => {
-    const text = CANNED_TEXTS[lineIndex % CANNED_TEXTS.length]
+    const text = FAKE_LINE_TEXTS[lineIndex % FAKE_LINE_TEXTS.length]
     const wordTexts = text.split(' ')
     const wordDurationMs = (endMs - startMs) / wordTexts.length
     return {

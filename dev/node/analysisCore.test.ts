@@ -6,8 +6,8 @@ import { readFeaturesFile } from '@/analysis/featuresFile'
 import { HARMONIC_COUNT, MFCC_COUNT } from '@/domain/frames'
 
 import { createTemporaryDirectory } from '../../test/support/temporaryDirectory'
-import { getValue } from '../fakes/resultValue'
-import { createSilentWav, encodeWav } from '../fakes/wav'
+import { getValue } from '../support/resultValue'
+import { createSilentWav, encodeWav } from '../support/wav'
 import { createAnalysisCore } from './analysisCore'
 import { buildHostExecutable } from './hostBuild'
 

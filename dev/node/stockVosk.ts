@@ -1,4 +1,4 @@
-import { getValue } from '../fakes/resultValue'
+import { getValue } from '../support/resultValue'
 import { runHostCommand } from './hostCommand'
 import { SPEECH_MODEL_DIRECTORY } from './projectPaths'
 

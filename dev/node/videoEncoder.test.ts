@@ -5,7 +5,7 @@ import type { EncodingRequest } from '@/services/media'
 
 import { startTestEncoding } from '../../test/support/encoding'
 import { probeStreams } from '../../test/support/mediaFiles'
-import { getValue } from '../fakes/resultValue'
+import { getValue } from '../support/resultValue'
 import { createTemporaryDirectory } from '../../test/support/temporaryDirectory'
 import { createNodeServices } from './nodeServices'
 

@@ -8,7 +8,7 @@ import {
 } from '@/features/library/libraryPaths'
 import type { Services } from '@/services/Services'
 
-import { createSilentWav } from '../fakes/wav'
+import { createSilentWav } from '../support/wav'
 
 const RECORDING_DURATION_MS = 12_000
 

@@ -10,7 +10,7 @@ import {
 } from '@/features/launch/exampleFormat'
 
 import { createProcessDirectory } from '../../dev/commands/commandEnvironment'
-import { resolveExamplePath } from './assetPaths'
+import { resolveExamplePath } from '../../dev/node/examplePaths'
 import { synthesizeDialogue } from './dialogue'
 import { synthesizeMusic } from './music'
 import { assembleSolo } from './solo'

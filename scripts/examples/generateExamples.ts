@@ -29,11 +29,11 @@ import {
   exitIfPrerequisiteIsMissing,
   installSpeechModelIfMissing,
 } from '../../dev/commands/prerequisites'
-import { getValue } from '../../dev/fakes/resultValue'
+import { getValue } from '../../dev/support/resultValue'
 import { analyzeFile } from '../../dev/node/analyzeFile'
 import { BUNDLED_ASSET_DIRECTORY } from '../../dev/node/projectPaths'
 import { withRenderSession } from '../../dev/render/session'
-import { resolveExamplePath } from './assetPaths'
+import { resolveExamplePath } from '../../dev/node/examplePaths'
 
 const EXAMPLE_VIEW_SETTINGS: Record<
   ExampleName,

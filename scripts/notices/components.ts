@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 
-import type { Notice, NoticeCategory } from '@/screens/licenses/noticesFormat'
+import type { Notice, NoticeCategory } from '@/features/licenses/noticesFormat'
 
 import { PROJECT_ROOT } from '../../dev/node/projectPaths'
 import { getSpdxText, type NoticeWithText } from './licenseTexts'

@@ -2,7 +2,7 @@
 import { writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
-import { NOTICES_PATH } from '@/screens/licenses/noticesFormat'
+import { NOTICES_PATH } from '@/features/licenses/noticesFormat'
 
 import {
   BUNDLED_ASSET_DIRECTORY,

@@ -3,7 +3,7 @@ import {
   NOTICE_CATEGORIES,
   type Notice,
   type Notices,
-} from '@/screens/licenses/noticesFormat'
+} from '@/features/licenses/noticesFormat'
 
 function formatNotice({ name, license, copyright, textIndex }: Notice): string {
   const link = `[${license}](#text-${textIndex + 1})`

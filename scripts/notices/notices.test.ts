@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest'
 
-import { type Notices, NOTICES_PATH } from '@/screens/licenses/noticesFormat'
+import { type Notices, NOTICES_PATH } from '@/features/licenses/noticesFormat'
 
 import { readAsset } from '../../dev/node/bundledAssets'
 import { dependencies } from '../../package.json'

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 
 import { createSoundAnalysis } from '../../dev/fakes/soundAnalysis'
-import { getValue } from '../../dev/fakes/resultValue'
+import { getValue } from '../../dev/support/resultValue'
 import {
   createEmptyFrames,
   FEATURES_FILE_VERSION,

@@ -20,7 +20,7 @@ import { ThemedText } from './ThemedText'
 import { useColors } from './useColors'
 import { useIsTextLarge } from './useIsTextLarge'
 
-export type ButtonVariant =
+type ButtonVariant =
   | 'primary'
   | 'secondary'
   | 'neutral'

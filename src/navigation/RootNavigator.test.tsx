@@ -17,7 +17,7 @@ import {
 } from '../../dev/fakes/fakeServices'
 import { seedLibrary } from '../../dev/fakes/seedLibrary'
 import { renderApp } from '../../test/support/renderApp'
-import { pressControl } from '../../test/support/viewerFixture'
+import { pressControl } from '../../test/support/screenControls'
 
 const RENDER_TIMEOUT_MS = 20_000
 

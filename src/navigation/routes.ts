@@ -6,7 +6,7 @@ import type {
 import type { Result } from '@/domain/result'
 import type { StopReason } from '@/features/capture/captureState'
 import type { Viewpoint } from '@/features/scene/userCamera'
-import type { Notice } from '@/screens/licenses/noticesFormat'
+import type { Notice } from '@/features/licenses/noticesFormat'
 import type { ExternalFile } from '@/services/system'
 
 export type RouteParameters = {

@@ -3,8 +3,8 @@ import { expect, test } from 'vitest'
 import { OPPOSITE_ARCHETYPES } from '@/analysis/profiles/archetypes'
 import type { Archetype } from '@/domain/speaker'
 
+import { resolveExamplePath } from '../../dev/node/examplePaths'
 import { openPreview, pressControl } from '../browser/support/openPreview'
-import { getExampleAudioPath } from '../support/exampleAudio'
 import { describeWithSpeechModel } from '../support/speechModel'
 
 const TWENTY_SECONDS_OR_MORE = /^(00:[2-5]\d|0[1-9]:\d\d)$/
@@ -12,7 +12,7 @@ const TWENTY_SECONDS_OR_MORE = /^(00:[2-5]\d|0[1-9]:\d\d)$/
 describeWithSpeechModel('recording', () => {
   test('check 3: 20 s of two people give two cards with opposite archetypes and distinct colors', async () => {
     const { page } = await openPreview({
-      microphoneWavPath: getExampleAudioPath('dialogue'),
+      microphoneWavPath: resolveExamplePath('dialogue', 'audio'),
     })
 
     await pressControl(page, 'Record')

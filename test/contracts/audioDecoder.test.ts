@@ -3,9 +3,9 @@ import { describe, expect, test } from 'vitest'
 
 import type { TaskOptions } from '@/services/task'
 
-import { readWavDurationMs } from '../../dev/fakes/wavDuration'
+import { readWavDurationMs } from '../../dev/support/wavDuration'
 import { generateToneFile } from '../support/mediaFiles'
-import { getValue } from '../../dev/fakes/resultValue'
+import { getValue } from '../../dev/support/resultValue'
 import { expectValidProgress } from '../support/progress'
 import { LOCAL_IMPLEMENTATIONS } from '../support/serviceImplementations'
 

@@ -7,7 +7,7 @@ import type { FileSystem } from '@/services/storage'
 import { createFakeAudioPlayer } from '../../dev/fakes/audio'
 import { createFakeControls, type FakeControls } from '../../dev/fakes/controls'
 import { createFakeFileSystem } from '../../dev/fakes/fileSystem'
-import { createSilentWav } from '../../dev/fakes/wav'
+import { createSilentWav } from '../../dev/support/wav'
 
 const CLOCK_INTERVAL_MS = 10
 /** The streaming player starts slightly after `play`. */

@@ -4,7 +4,7 @@ import { MAX_DURATION_MS } from '@/domain/sound'
 import { getWavDurationMs, repairWavHeader } from '@/domain/wav'
 
 import type { FakeServices } from '../../dev/fakes/fakeServices'
-import { getValue } from '../../dev/fakes/resultValue'
+import { getValue } from '../../dev/support/resultValue'
 import { SYSTEM_IMPLEMENTATIONS } from '../support/android/implementations'
 
 describe.each(SYSTEM_IMPLEMENTATIONS)(

@@ -3,8 +3,8 @@ import { beforeEach, describe, expect, test } from 'vitest'
 import { HARMONIC_COUNT, MFCC_COUNT } from '@/domain/frames'
 import type { Services } from '@/services/Services'
 
-import { createSilentWav } from '../../dev/fakes/wav'
-import { getValue } from '../../dev/fakes/resultValue'
+import { createSilentWav } from '../../dev/support/wav'
+import { getValue } from '../../dev/support/resultValue'
 import { expectValidProgress } from '../support/progress'
 import { SERVICE_IMPLEMENTATIONS } from '../support/serviceImplementations'
 

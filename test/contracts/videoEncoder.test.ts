@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest'
 import type { Services } from '@/services/Services'
 
 import { startTestEncoding, type TestEncoding } from '../support/encoding'
-import { getValue } from '../../dev/fakes/resultValue'
+import { getValue } from '../../dev/support/resultValue'
 import { SERVICE_IMPLEMENTATIONS } from '../support/serviceImplementations'
 
 describe.each(SERVICE_IMPLEMENTATIONS)(

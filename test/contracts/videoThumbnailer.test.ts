@@ -2,7 +2,7 @@ import { pathToFileURL } from 'node:url'
 import { expect, test } from 'vitest'
 
 import { generateMediaFile } from '../support/mediaFiles'
-import { getValue } from '../../dev/fakes/resultValue'
+import { getValue } from '../../dev/support/resultValue'
 import { LOCAL_IMPLEMENTATIONS } from '../support/serviceImplementations'
 
 test.each(LOCAL_IMPLEMENTATIONS)(

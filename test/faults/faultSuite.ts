@@ -12,7 +12,7 @@ import {
 } from '@/features/library/libraryPaths'
 import { processSound } from '@/features/processing/processSound'
 
-import { getValue } from '../../dev/fakes/resultValue'
+import { getValue } from '../../dev/support/resultValue'
 import {
   importReadySound,
   listFiles,

@@ -15,7 +15,7 @@ import {
 } from '@/domain/wav'
 import { openWavSource } from '@/services/playback/wavSource'
 
-import { encodeWav } from '../../dev/fakes/wav'
+import { encodeWav } from '../../dev/support/wav'
 
 const FUZZ_MS = 1000 * Number(process.env.FUZZ_SECONDS ?? 0)
 const FUZZ_PARAMETERS =

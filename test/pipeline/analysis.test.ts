@@ -5,11 +5,11 @@ import { describe, expect, test } from 'vitest'
 import { TRAIT_NAMES } from '@/domain/speaker'
 import type { SoundAnalysis } from '@/domain/sound'
 
-import { createRandom } from '../../dev/fakes/random'
-import { getValue } from '../../dev/fakes/resultValue'
-import { encodeWav } from '../../dev/fakes/wav'
+import { createRandom } from '../../dev/support/random'
+import { getValue } from '../../dev/support/resultValue'
+import { encodeWav } from '../../dev/support/wav'
 import { analyzeFile } from '../../dev/node/analyzeFile'
-import { getExampleAudioPath } from '../support/exampleAudio'
+import { resolveExamplePath } from '../../dev/node/examplePaths'
 import {
   createTemporaryFile,
   generateMediaFile,
@@ -117,22 +117,22 @@ test.each([
   [
     'one voice looped for ten minutes',
     1,
-    `-stream_loop -1 -i ${getExampleAudioPath('solo')} -t 600`,
+    `-stream_loop -1 -i ${resolveExamplePath('solo', 'audio')} -t 600`,
   ],
   [
     'two voices looped for five minutes',
     2,
-    `-stream_loop -1 -i ${getExampleAudioPath('dialogue')} -t 300`,
+    `-stream_loop -1 -i ${resolveExamplePath('dialogue', 'audio')} -t 300`,
   ],
   [
     'two voices with echo',
     2,
-    `-i ${getExampleAudioPath('dialogue')} -af aecho=0.6:0.8:37|83|140|230:0.5|0.4|0.3|0.2`,
+    `-i ${resolveExamplePath('dialogue', 'audio')} -af aecho=0.6:0.8:37|83|140|230:0.5|0.4|0.3|0.2`,
   ],
   [
     'two voices over music',
     2,
-    `-i ${getExampleAudioPath('dialogue')} -i ${getExampleAudioPath('music')} -filter_complex [1]volume=-7dB[music];[0][music]amix=duration=shortest`,
+    `-i ${resolveExamplePath('dialogue', 'audio')} -i ${resolveExamplePath('music', 'audio')} -filter_complex [1]volume=-7dB[music];[0][music]amix=duration=shortest`,
   ],
 ])(
   '%s has a speaker count of %i',

@@ -9,9 +9,9 @@ import {
 } from '@/rendering'
 import { VISUALIZATIONS } from '@/rendering/visualizations/registry'
 
-import { createRandom } from '../../dev/fakes/random'
-import { getValue } from '../../dev/fakes/resultValue'
-import { encodeWav } from '../../dev/fakes/wav'
+import { createRandom } from '../../dev/support/random'
+import { getValue } from '../../dev/support/resultValue'
+import { encodeWav } from '../../dev/support/wav'
 import { analyzeFile } from '../../dev/node/analyzeFile'
 import { readAsset } from '../../dev/node/bundledAssets'
 import { loadSkia } from '../../dev/node/skia'

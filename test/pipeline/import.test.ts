@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest'
 
 import { importFile } from '@/features/import/importFile'
 
-import { getValue } from '../../dev/fakes/resultValue'
+import { getValue } from '../../dev/support/resultValue'
 import { createNodeServices } from '../../dev/node/nodeServices'
 import {
   createTemporaryFile,

@@ -11,7 +11,7 @@ import {
   runWithWavFile,
   SAMPLES_PER_MS,
 } from '../../dev/eval/audio'
-import { createRandom } from '../../dev/fakes/random'
+import { createRandom } from '../../dev/support/random'
 import { createAnalysisCore } from '../../dev/node/analysisCore'
 import { readAsset } from '../../dev/node/bundledAssets'
 import { buildHostExecutable } from '../../dev/node/hostBuild'

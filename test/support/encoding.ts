@@ -1,8 +1,8 @@
 import type { EncodingRequest, EncodingSession } from '@/services/media'
 import type { Services } from '@/services/Services'
 
-import { createSilentWav } from '../../dev/fakes/wav'
-import { getValue } from '../../dev/fakes/resultValue'
+import { createSilentWav } from '../../dev/support/wav'
+import { getValue } from '../../dev/support/resultValue'
 
 export interface TestEncoding {
   session: EncodingSession

@@ -25,17 +25,15 @@ import {
   createFakeServices,
   type FakeServices,
 } from '../../dev/fakes/fakeServices'
-import { getValue } from '../../dev/fakes/resultValue'
+import { getValue } from '../../dev/support/resultValue'
 import { createSoundAnalysis } from '../../dev/fakes/soundAnalysis'
-import { createSilentWav, SILENT_WAV_SAMPLE_RATE } from '../../dev/fakes/wav'
+import { createSilentWav, SILENT_WAV_SAMPLE_RATE } from '../../dev/support/wav'
 
 export interface TestApp extends AppInstance {
   services: FakeServices
 }
 
 const EXAMPLE_DURATION_MS = 1_000
-
-export { getValue }
 
 /** Bundled assets that hold only the named one-second examples. */
 export function createExampleAssets(

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { expect } from 'vitest'
 
 import { ViewerScreen } from '@/screens/viewer/ViewerScreen'
@@ -43,23 +43,4 @@ export async function openViewer(
     advanceAudio: (elapsedMs: number) =>
       act(async () => controls.audioClock.emit(elapsedMs)),
   }
-}
-
-export async function pressControl(
-  name: string | RegExp,
-  role = 'button'
-): Promise<void> {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })))
-}
-
-export async function layOut(
-  element: ReturnType<typeof screen.getByRole>,
-  width: number,
-  height: number
-): Promise<void> {
-  await act(async () =>
-    fireEvent(element, 'layout', {
-      nativeEvent: { layout: { x: 0, y: 0, width, height } },
-    })
-  )
 }

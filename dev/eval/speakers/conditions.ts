@@ -1,4 +1,4 @@
-import { createRandom } from '../../fakes/random'
+import { createRandom } from '../../support/random'
 import { concatenateSamples, decodeAudio, SAMPLES_PER_MS } from '../audio'
 import { getCorpusPath, listCorpusFiles, listReaders } from '../corpus'
 import { addEcho, addMusic, attenuateRecording } from './distortions'

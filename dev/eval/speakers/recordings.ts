@@ -1,6 +1,6 @@
 import { computeRms } from '@/domain/loudness'
 
-import type { Random } from '../../fakes/random'
+import type { Random } from '../../support/random'
 import { concatenateSamples, decodeAudio, SAMPLES_PER_MS } from '../audio'
 import { readTurns, type Reader, type Turn } from '../corpus'
 

@@ -12,7 +12,7 @@ import type {
 } from '@/services/media'
 import type { FileSystem } from '@/services/storage'
 
-import { encodePcm } from '../../fakes/wav'
+import { encodePcm } from '../../support/wav'
 
 const RECORDING_FORMAT = { sampleRate: 48_000, channelCount: 1 }
 

@@ -5,7 +5,7 @@ import {
   createFakeServices,
   type FakeServices,
 } from '../../../dev/fakes/fakeServices'
-import { getValue } from '../../../dev/fakes/resultValue'
+import { getValue } from '../../../dev/support/resultValue'
 import { encodeVideo, type VideoRequest } from './encodeVideo'
 
 const REQUEST: VideoRequest = {

@@ -4,7 +4,7 @@ import { listExportJobs } from '@/database/repositories/exportJobRepository'
 import type { TaskOptions } from '@/services/task'
 
 import { createBlankGraphics } from '../../../dev/fakes/blankGraphics'
-import { getValue } from '../../../dev/fakes/resultValue'
+import { getValue } from '../../../dev/support/resultValue'
 import {
   addExport,
   EXPORT_BYTE_COUNT,

@@ -3,7 +3,7 @@ import { beforeEach, expect, test } from 'vitest'
 
 import { DEFAULT_VIEW_STATE } from '@/domain/viewState'
 
-import { getValue } from '../../../dev/fakes/resultValue'
+import { getValue } from '../../../dev/support/resultValue'
 import {
   addExport,
   EXPORT_BYTE_COUNT,
@@ -73,13 +73,13 @@ test('a sound whose layer is deleted opens alone', async () => {
 
 test('an example cannot be deleted', async () => {
   expect((await deleteSound(app, 'example-solo')).ok).toBe(false)
-  expect(listTitles(app)).toContain('A short poem')
+  expect(listTitles(app)).toContain('Read aloud')
 })
 
 test('deleting all keeps only the examples', async () => {
   await deleteAllSounds(app)
 
-  expect(listTitles(app)).toEqual(['A short poem'])
+  expect(listTitles(app)).toEqual(['Read aloud'])
 })
 
 test('storage used counts sounds and videos apart', async () => {

@@ -1,6 +1,6 @@
 import { beforeEach, expect, test, vi } from 'vitest'
 
-import { getValue } from '../../../dev/fakes/resultValue'
+import { getValue } from '../../../dev/support/resultValue'
 import {
   getItem,
   importDraft,

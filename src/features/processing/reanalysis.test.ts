@@ -2,9 +2,9 @@ import { beforeEach, expect, test, vi } from 'vitest'
 
 import { createSuccess } from '@/domain/result'
 
+import { getValue } from '../../../dev/support/resultValue'
 import {
   getItem,
-  getValue,
   importReadySound,
   launchTestApp,
   readSound,

@@ -1,8 +1,9 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { describe, expect, it } from 'vitest'
 
 import { createFakeServices } from '../../../dev/fakes/fakeServices'
 import { renderScreen } from '../../../test/support/renderScreen'
+import { pressButton } from '../../../test/support/screenControls'
 import { CaptureScreen } from './CaptureScreen'
 
 async function renderCapture(isMicrophoneGranted = true) {
@@ -23,9 +24,6 @@ async function renderRecording(recordedMs: number) {
   await act(async () => rendered.controls.audioClock.emit(recordedMs))
   return rendered
 }
-
-const pressButton = (name: string) =>
-  userEvent.press(screen.getByRole('button', { name }))
 
 describe('CaptureScreen', () => {
   it('shows the recorded time', async () => {

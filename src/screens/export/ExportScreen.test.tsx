@@ -14,7 +14,7 @@ import { createBlankGraphics } from '../../../dev/fakes/blankGraphics'
 import { createFakeServices } from '../../../dev/fakes/fakeServices'
 import { type SeededSound, seedLibrary } from '../../../dev/fakes/seedLibrary'
 import { renderScreen } from '../../../test/support/renderScreen'
-import { pressControl } from '../../../test/support/viewerFixture'
+import { pressControl } from '../../../test/support/screenControls'
 import { ExportScreen } from './ExportScreen'
 
 // Thirty frames can take longer than the default timeout of a second.

@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest'
 import { createFakeServices } from '../../../dev/fakes/fakeServices'
 import { seedLibrary } from '../../../dev/fakes/seedLibrary'
 import { renderScreen } from '../../../test/support/renderScreen'
+import { getButton } from '../../../test/support/screenControls'
 import { createExampleAssets } from '../../../test/support/testApp'
 import { LibraryScreen } from './LibraryScreen'
 
@@ -17,9 +18,6 @@ async function renderLibrary(titles: string[] = []) {
   const { navigation } = await renderScreen(services, 'Library', LibraryScreen)
   return { controls: services.controls, navigation }
 }
-
-const getButton = (name: string | RegExp) =>
-  screen.getByRole('button', { name })
 
 async function searchFor(query: string) {
   await userEvent.press(getButton('Search'))

@@ -14,8 +14,8 @@ import { useBottomMargin } from '@/components/useBottomMargin'
 import type { ScreenProps } from '@/navigation/routes'
 
 import { NoticeRow } from './components/NoticeRow'
-import { NOTICE_CATEGORIES } from './noticesFormat'
-import { useNotices } from './useNotices'
+import { NOTICE_CATEGORIES } from '@/features/licenses/noticesFormat'
+import { useNotices } from '@/features/licenses/useNotices'
 
 export function LicensesScreen({
   navigation,

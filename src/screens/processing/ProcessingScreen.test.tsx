@@ -1,10 +1,11 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { describe, expect, it } from 'vitest'
 
 import { processSound } from '@/features/processing/processSound'
 
 import { createFakeServices } from '../../../dev/fakes/fakeServices'
 import { renderScreen } from '../../../test/support/renderScreen'
+import { pressButton } from '../../../test/support/screenControls'
 import { getItem, importDraft } from '../../../test/support/testApp'
 import { ProcessingScreen } from './ProcessingScreen'
 
@@ -26,9 +27,6 @@ async function renderProcessing(settings = {}, stopReason = undefined) {
     waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe(name))
   return { app, soundId, controls: services.controls, expectRoute }
 }
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }))
 
 describe('ProcessingScreen', () => {
   it('opens the Viewer when the sound is ready', async () => {

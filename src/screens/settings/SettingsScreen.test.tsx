@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest'
 import { createFakeServices } from '../../../dev/fakes/fakeServices'
 import { seedLibrary } from '../../../dev/fakes/seedLibrary'
 import { renderScreen } from '../../../test/support/renderScreen'
+import { getButton } from '../../../test/support/screenControls'
 import { SettingsScreen } from './SettingsScreen'
 
 async function renderSettings(titles: string[] = []) {
@@ -14,8 +15,6 @@ async function renderSettings(titles: string[] = []) {
   )
   return renderScreen(services, 'Settings', SettingsScreen)
 }
-
-const getButton = (name: string) => screen.getByRole('button', { name })
 
 describe('SettingsScreen', () => {
   it('turns transcription off', async () => {

@@ -9,6 +9,7 @@ import { createSuccess } from '@/domain/result'
 import { createFakeServices } from '../../../dev/fakes/fakeServices'
 import { seedLibrary, type SeededSound } from '../../../dev/fakes/seedLibrary'
 import { renderScreen } from '../../../test/support/renderScreen'
+import { pressButton } from '../../../test/support/screenControls'
 import { VoicesScreen } from './VoicesScreen'
 
 async function openVoices(sound: Partial<SeededSound> = {}) {
@@ -21,10 +22,6 @@ async function openVoices(sound: Partial<SeededSound> = {}) {
     controls: services.controls,
     readSpeakers: () => getAnalysis(services.database, soundId).speakers,
   }
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }))
 }
 
 async function selectCount(name: string) {

@@ -12,7 +12,7 @@ import { selectKey } from '@/i18n/selectKey'
 
 const { failures } = englishCatalogue.capture
 
-const ICONS: Record<keyof typeof failures, IconName> = {
+const ICONS_BY_ERROR_CODE: Record<keyof typeof failures, IconName> = {
   too_short: 'timer',
   microphone_unavailable: 'mic-off',
   low_storage: 'hard-drive',
@@ -34,7 +34,7 @@ export function CaptureFailure({
   return (
     <BlockingState
       header={<ScreenHeader onCancel={navigation.goBack} />}
-      icon={ICONS[reason]}
+      icon={ICONS_BY_ERROR_CODE[reason]}
       title={t(`failures.${reason}.title`)}
       message={t(`failures.${reason}.message`)}
     >

@@ -6,8 +6,8 @@ import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg'
 const BAR_COUNT = 52
 const BAR_PITCH = 6.7
 const BAR_WIDTH = 3
-const WIDTH = BAR_COUNT * BAR_PITCH
-const HEIGHT = 124
+const METER_WIDTH = BAR_COUNT * BAR_PITCH
+const METER_HEIGHT = 124
 
 interface LevelMeterProps {
   /** In [0, 1], newest last. */
@@ -18,9 +18,9 @@ interface LevelMeterProps {
 function createBarsPath(levels: number[]): string {
   return Array.from({ length: BAR_COUNT }, (_, index) => {
     const level = levels[levels.length - BAR_COUNT + index] ?? 0
-    const barHeight = Math.max(0.1, level * (HEIGHT - BAR_WIDTH))
+    const barHeight = Math.max(0.1, level * (METER_HEIGHT - BAR_WIDTH))
     const x = (index + 0.5) * BAR_PITCH
-    return `M${x} ${(HEIGHT - barHeight) / 2}v${barHeight}`
+    return `M${x} ${(METER_HEIGHT - barHeight) / 2}v${barHeight}`
   }).join('')
 }
 
@@ -28,14 +28,18 @@ export function LevelMeter({ levels, color }: LevelMeterProps): ReactElement {
   const { t } = useTranslation('capture')
   return (
     <View accessible role="img" aria-label={t('level')} style={styles.meter}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${METER_WIDTH} ${METER_HEIGHT}`}
+      >
         <Defs>
           <LinearGradient
             id="age"
             gradientUnits="userSpaceOnUse"
             x1={0}
             y1={0}
-            x2={WIDTH}
+            x2={METER_WIDTH}
             y2={0}
           >
             <Stop offset={0} stopColor={color} stopOpacity={0.18} />
@@ -54,5 +58,5 @@ export function LevelMeter({ levels, color }: LevelMeterProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  meter: { height: HEIGHT, marginTop: '16%', flexShrink: 1 },
+  meter: { height: METER_HEIGHT, marginTop: '16%', flexShrink: 1 },
 })

@@ -14,7 +14,7 @@ import { useServices } from '@/services/ServicesContext'
 import { formatRequiredSpace, formatVideoSize } from '../exportTexts'
 import { useBackAction } from '../useBackAction'
 
-const ICONS = {
+const ICONS_BY_ERROR_CODE = {
   low_storage: 'hard-drive',
   encoder_unsupported: 'video-off',
   interrupted: 'circle-pause',
@@ -37,7 +37,10 @@ export function ExportFailure({
   const { t } = useTranslation(['export', 'common'])
   const { localization } = useServices()
   useBackAction(onEdit)
-  const cause = errorCode in ICONS ? (errorCode as keyof typeof ICONS) : 'other'
+  const cause =
+    errorCode in ICONS_BY_ERROR_CODE
+      ? (errorCode as keyof typeof ICONS_BY_ERROR_CODE)
+      : 'other'
   const isUnsupported = cause === 'encoder_unsupported'
   const lowerQuality = getLowerQuality(options)
   const messageKey =
@@ -48,7 +51,7 @@ export function ExportFailure({
   return (
     <BlockingState
       header={<ScreenHeader title={t('title')} onBack={onEdit} />}
-      icon={ICONS[cause]}
+      icon={ICONS_BY_ERROR_CODE[cause]}
       title={t(`failure.${cause}.title`)}
       message={t(messageKey, {
         byteCount: formatRequiredSpace(options, localization),

@@ -25,7 +25,7 @@ import { EditorLayout } from './EditorLayout'
 import { FramePreview } from './FramePreview'
 import { AngleRow, AspectControl } from './OptionControls'
 
-const SUBJECTS = ['frame', 'sculpture'] as const
+const STILL_KINDS = ['frame', 'sculpture'] as const
 
 interface StillEditorProps {
   session: ExportSession
@@ -51,20 +51,21 @@ export function StillEditor({
   }
   const { durationMs, objects } = session.composition.scene
   const size = getStillSize(aspect)
-  const [subject, setSubject] = useState<(typeof SUBJECTS)[number]>('frame')
+  const [stillKind, setStillKind] =
+    useState<(typeof STILL_KINDS)[number]>('frame')
   const pausedMs = useStore(playback, ({ status, positionMs }) =>
     status === 'playing' || status === 'scrubbing' ? null : positionMs
   )
   const frameSource = useMemo(
     () =>
-      subject === 'sculpture'
+      stillKind === 'sculpture'
         ? createStillFrameSource(durationMs, angle)
         : createTrimFrameSource(
             playback,
             { startMs: 0, endMs: Infinity },
             angle
           ),
-    [subject, durationMs, angle, playback]
+    [stillKind, durationMs, angle, playback]
   )
 
   function prepareFile(): ReturnType<typeof exportStill> {
@@ -85,7 +86,7 @@ export function StillEditor({
           />
         }
       >
-        {subject === 'frame' && (
+        {stillKind === 'frame' && (
           <View style={styles.transport}>
             <Transport
               analysis={objects[0].sound}
@@ -96,14 +97,14 @@ export function StillEditor({
         )}
         <SegmentedControl
           label={t('still.subject')}
-          options={SUBJECTS.map((value) => ({
+          options={STILL_KINDS.map((value) => ({
             value,
             label: t(`still.${value}`),
           }))}
-          value={subject}
+          value={stillKind}
           onChange={(value) => {
             playback.getState().pause()
-            setSubject(value)
+            setStillKind(value)
           }}
         />
         <AspectControl session={session} />
@@ -116,7 +117,7 @@ export function StillEditor({
       <ActionCard>
         <DeliveryActions
           media={{ type: 'photo', prepareFile }}
-          contentKey={JSON.stringify([subject, aspect, angle, pausedMs])}
+          contentKey={JSON.stringify([stillKind, aspect, angle, pausedMs])}
         />
         <ThemedText variant="caption" color="textMuted" isCentered>
           {t('still.summary', { size: t('size', { ...size }) })}

@@ -14,7 +14,7 @@ import { usePickFile } from '../usePickFile'
 
 const { refusals } = englishCatalogue.import
 
-const ICONS: Record<keyof typeof refusals, IconName> = {
+const ICONS_BY_ERROR_CODE: Record<keyof typeof refusals, IconName> = {
   too_long: 'timer-off',
   too_short: 'timer',
   no_audio_track: 'volume-x',
@@ -42,7 +42,7 @@ export function ImportRefusal({
   return (
     <BlockingState
       header={<ScreenHeader title={fileName} onBack={navigation.goBack} />}
-      icon={ICONS[reason]}
+      icon={ICONS_BY_ERROR_CODE[reason]}
       title={t(`refusals.${reason}.title`)}
       message={t(`refusals.${reason}.message`)}
     >

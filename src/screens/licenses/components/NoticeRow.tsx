@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Icon } from '@/components/Icon'
 import { PressableRow } from '@/components/Row'
 
-import type { Notice } from '../noticesFormat'
+import type { Notice } from '@/features/licenses/noticesFormat'
 
 interface NoticeRowProps {
   notice: Notice

@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 
 /** Offsets from the covered edge and opacities of an ease-out curve. */
-const STOPS = [
+const GRADIENT_STOPS = [
   [0, 1],
   [0.45, 0.9],
   [0.68, 0.68],
@@ -28,7 +28,7 @@ export function EdgeFade({ edge, color, style }: EdgeFadeProps): ReactElement {
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id={gradientId} x1={0} x2={0} y1={y1} y2={y2}>
-            {STOPS.map(([offset, opacity]) => (
+            {GRADIENT_STOPS.map(([offset, opacity]) => (
               <Stop
                 key={offset}
                 offset={offset}

@@ -28,7 +28,7 @@ import { ViewerNotice } from './ViewerNotice'
 const INITIAL_TOP_HEIGHT = 96
 const INITIAL_BOTTOM_HEIGHT = 160
 const CAPTION_HEIGHT = 48
-const TOP_FADE_OVERHANG = 48
+const TOP_FADE_EXTRA_HEIGHT = 48
 
 interface SoundViewerProps {
   loaded: LoadedSound
@@ -97,7 +97,9 @@ export function SoundViewer({
               <EdgeFade
                 edge="top"
                 color={scene.backgroundColor}
-                style={{ height: safeTop + HEADER_HEIGHT + TOP_FADE_OVERHANG }}
+                style={{
+                  height: safeTop + HEADER_HEIGHT + TOP_FADE_EXTRA_HEIGHT,
+                }}
               />
             </FadingView>
           </>

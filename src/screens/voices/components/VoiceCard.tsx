@@ -40,7 +40,7 @@ export function VoiceCard({
   const colors = useColors()
   const isStacked = useIsTextLarge()
   const { speaker, name, color } = voice
-  const facts = [
+  const measurementTexts = [
     t(`weights.${voice.hasSpeech ? 'voice' : 'sound'}.${speaker.weight}`),
     speaker.medianPitchHz !== null &&
       t('pitch', { hertz: Math.round(speaker.medianPitchHz) }),
@@ -98,7 +98,7 @@ export function VoiceCard({
       </View>
       <View style={styles.footer}>
         <ThemedText variant="caption" color="textMuted" style={styles.fill}>
-          {facts.join(' · ')}
+          {measurementTexts.join(' · ')}
         </ThemedText>
         <IconButton
           icon="share"

@@ -5,7 +5,7 @@ import type { Traits } from '@/domain/speaker'
 import { createFigureRings, FIGURE_RADIUS } from '@/features/voices/voiceFigure'
 
 const STROKE_WIDTH = 0.8
-const EXTENT = FIGURE_RADIUS + 2
+const VIEW_BOX_EXTENT = FIGURE_RADIUS + 2
 
 interface VoiceFigureProps {
   traits: Traits
@@ -23,7 +23,7 @@ export const VoiceFigure = memo(function VoiceFigure({
       aria-hidden
       width={size}
       height={size}
-      viewBox={`${-EXTENT} ${-EXTENT} ${2 * EXTENT} ${2 * EXTENT}`}
+      viewBox={`${-VIEW_BOX_EXTENT} ${-VIEW_BOX_EXTENT} ${2 * VIEW_BOX_EXTENT} ${2 * VIEW_BOX_EXTENT}`}
     >
       {createFigureRings(traits).map(({ path, opacity }, index) => (
         <Path
@@ -32,7 +32,7 @@ export const VoiceFigure = memo(function VoiceFigure({
           fill="none"
           stroke={color}
           strokeOpacity={opacity}
-          strokeWidth={(STROKE_WIDTH * 2 * EXTENT) / size}
+          strokeWidth={(STROKE_WIDTH * 2 * VIEW_BOX_EXTENT) / size}
           strokeLinejoin="round"
         />
       ))}

@@ -6,13 +6,11 @@ import { replaceTranscript } from '@/database/repositories/analysisRepository'
 import type { TranscriptStatus } from '@/domain/transcript'
 import { RESUME_DELAY_MS } from '@/features/transcript/useFollowing'
 
-import { CANNED_TEXTS } from '../../../../../dev/fakes/transcript'
-import {
-  openViewer,
-  pressControl,
-} from '../../../../../test/support/viewerFixture'
+import { FAKE_LINE_TEXTS } from '../../../../../dev/fakes/transcript'
+import { pressControl } from '../../../../../test/support/screenControls'
+import { openViewer } from '../../../../../test/support/viewerFixture'
 
-const THIRD_LINE = new RegExp(CANNED_TEXTS[2])
+const THIRD_LINE = new RegExp(FAKE_LINE_TEXTS[2])
 
 async function openTranscript(status?: TranscriptStatus) {
   const viewer = await openViewer(undefined, ({ database }, [soundId]) => {
@@ -109,7 +107,7 @@ describe('sharing', () => {
     await pressControl('Share the transcript')
     await pressControl('Text')
     expect(controls.calls.sharedTexts[0]).toContain(
-      `Speaker 1:\n${CANNED_TEXTS[0]}`
+      `Speaker 1:\n${FAKE_LINE_TEXTS[0]}`
     )
   })
 

@@ -5,7 +5,7 @@ import {
   type ExampleName,
 } from '@/features/launch/exampleFormat'
 
-import { BUNDLED_ASSET_DIRECTORY } from '../../dev/node/projectPaths'
+import { BUNDLED_ASSET_DIRECTORY } from './projectPaths'
 
 type AssetKind = keyof ReturnType<typeof getExampleAssetPaths>
 

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react'
 
 import { useServices } from '@/services/ServicesContext'
 
-import { type Notices, NOTICES_PATH } from './noticesFormat'
+import { type Notices, NOTICES_PATH } from '@/features/licenses/noticesFormat'
 
 type NoticesState =
   { status: 'loading' } | { status: 'failed' } | ({ status: 'ready' } & Notices)
