@@ -32,7 +32,7 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{src,dev,scripts,test}/**/*.test.ts'],
-          exclude: ['test/browser/**', 'test/contracts/**'],
+          exclude: [...BROWSER_TEST_PATTERNS, 'test/contracts/**'],
         },
       },
       {

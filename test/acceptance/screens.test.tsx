@@ -20,8 +20,8 @@ import { createBlankGraphics } from '../../dev/fakes/blankGraphics'
 import type { FakeServices } from '../../dev/fakes/fakeServices'
 import { seedLibrary } from '../../dev/fakes/seedLibrary'
 import { createBundledAssets } from '../../dev/node/bundledAssets'
+import { resolveExamplePath } from '../../dev/node/examplePaths'
 import { createNodeServices } from '../../dev/node/nodeServices'
-import { getExampleAudioPath } from '../support/exampleAudio'
 import { generateMediaFile, probeStreams } from '../support/mediaFiles'
 import { renderApp } from '../support/renderApp'
 import { describeWithSpeechModel } from '../support/speechModel'
@@ -128,7 +128,7 @@ describeWithSpeechModel('video import', () => {
       services,
       await generateMediaFile(
         'Clip.mp4',
-        `-f lavfi -i color=red:size=64x64 -i ${getExampleAudioPath('dialogue')} -t 8`
+        `-f lavfi -i color=red:size=64x64 -i ${resolveExamplePath('dialogue', 'audio')} -t 8`
       )
     )
     await pressControl('Transcript')
@@ -235,6 +235,8 @@ test('check 12: a deleted sound disappears and the storage used drops', async ()
   await pressControl('Delete')
   await pressControl('Delete')
 
-  await waitFor(() => expect(screen.queryByText('Harbor')).toBeNull())
+  await waitFor(() =>
+    expect(screen.queryByText('Harbor')).not.toBeOnTheScreen()
+  )
   expect((await readUsedKilobytes()) / kilobytesBefore).toBeCloseTo(0.5, 1)
 })
