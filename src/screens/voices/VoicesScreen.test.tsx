@@ -128,7 +128,9 @@ describe('number of voices', () => {
 
     await pressButton('Cancel')
 
-    await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull())
+    await waitFor(() =>
+      expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen()
+    )
     expect(countCards()).toBe(2)
     expect(screen.queryByText(/Nothing was changed/)).toBeNull()
   })
