@@ -1,9 +1,13 @@
 import { describe, expect, it } from 'vitest'
 
 import { createSoundAnalysis } from '../../dev/fakes/soundAnalysis'
-import { createScene } from '../../test/support/scenes'
+import { countPrimitives, createScene } from '../../test/support/scenes'
 import { PALETTES } from './palettes'
+import { LABEL_BUDGET, POINT_BUDGET } from './scene'
+import { VISUALIZATIONS } from './visualizations/registry'
 import { soundRings } from './visualizations/soundRings'
+
+const dialogue = createSoundAnalysis({ durationMs: 30_000, speakerCount: 2 })
 
 describe('a scene with a layer', () => {
   const scene = createScene(
@@ -25,6 +29,38 @@ describe('a scene with a layer', () => {
       PALETTES[3].layerColors[0],
     ])
   })
+})
+
+describe.each(Object.values(VISUALIZATIONS))(
+  'the stage of $id',
+  (visualization) => {
+    it.each(['square', 'wide'] as const)(
+      'is within budget in a %s frame',
+      (shape) => {
+        const scene = createScene(visualization, dialogue, {
+          style: 'instrument',
+        })
+        const objects = scene.objects.map(
+          (object) => object.getVariant?.(shape) ?? object
+        )
+        const { pointCount, labelCount } = countPrimitives({
+          ...scene,
+          objects,
+        })
+        expect(pointCount).toBeLessThanOrEqual(POINT_BUDGET)
+        expect(labelCount).toBeLessThanOrEqual(LABEL_BUDGET)
+      }
+    )
+  }
+)
+
+it('widens the Instrument stage for a wide frame', () => {
+  const [object] = createScene(soundRings, dialogue, {
+    style: 'instrument',
+  }).objects
+  expect(object.getVariant?.('wide').bounds.radius).toBeGreaterThan(
+    1.4 * object.bounds.radius
+  )
 })
 
 it('names a renamed speaker in the Instrument legend', () => {

@@ -1,30 +1,30 @@
 import type { SoundAnalysis } from '@/domain/sound'
-import type { Mapping, ViewState, VisualProperty } from '@/domain/viewState'
+import type { ViewState } from '@/domain/viewState'
 
 import { measureBounds } from './bounds'
 import { findPauses, findSpeakerChanges, findStrikes } from './cues'
 import { createOverlay } from './overlay'
 import { PALETTES } from './palettes'
-import type { Scene, SceneObject, SceneTexts, Sculpture } from './scene'
+import { createPropertyTrack } from './propertyTrack'
+import type {
+  FrameShape,
+  Scene,
+  SceneObject,
+  SceneTexts,
+  Sculpture,
+} from './scene'
 import { createSceneColors } from './toolkit/colors'
-import { getFeatures, resampleFrames, type Features } from './toolkit/features'
+import { getFeatures, resampleFrames } from './toolkit/features'
+import { mergeGeometry } from './toolkit/geometry'
 import { createPath } from './toolkit/points'
-import {
-  sampleTrack,
-  scaleTrack,
-  smoothTrack,
-  TRACK_LENGTH,
-  type Track,
-} from './toolkit/tracks'
+import { sampleTrack, smoothTrack } from './toolkit/tracks'
 import type { BuildContext, Visualization } from './visualization'
 
 const PAPER_COLOR = '#F5EFE3'
 const INSTRUMENT_BACKGROUND_COLOR = '#0A0B0D'
-const DEFAULT_PREVIEW_GAIN = 0.025
+const DEFAULT_PREVIEW_GAIN = 0.05
 const FOCUS_SMOOTHING_MS = 800
 const FOCUS_POINT_COUNT = 1_024
-/** Limits how far smoothing may amplify a nearly constant feature. */
-const MIN_PROPERTY_RANGE = 0.2
 
 export interface SceneInput {
   sound: SoundAnalysis
@@ -34,24 +34,6 @@ export interface SceneInput {
     'visualization' | 'paletteIndex' | 'style' | 'mappings'
   >
   texts: SceneTexts
-}
-
-function createPropertyTrack(
-  features: Features,
-  mappings: Mapping[],
-  property: VisualProperty,
-  sigma: number
-): Track {
-  const mapping = mappings.find((entry) => entry.property === property)
-  if (!mapping) {
-    const neutralValue = property === 'turbulence' ? 0 : 0.5
-    return new Float32Array(TRACK_LENGTH).fill(neutralValue)
-  }
-  const track = features.getTrack(mapping.feature, sigma)
-  // A track of zeros, such as the loudness of silence, stays at 0.
-  return sigma > 0 && track.some((value) => value > 0)
-    ? scaleTrack(track, MIN_PROPERTY_RANGE)
-    : track
 }
 
 function smoothPath(path: Float32Array, sigma: number): Float32Array {
@@ -74,28 +56,38 @@ function smoothPath(path: Float32Array, sigma: number): Float32Array {
 
 function createSceneObject(
   sculpture: Sculpture,
-  { sound, colors, features }: BuildContext
+  { sound, style, colors, features }: BuildContext
 ): SceneObject {
-  const { view, playheadPath } = sculpture
-  const geometry = {
-    ribbons: sculpture.ribbons ?? [],
-    meshes: sculpture.meshes ?? [],
-    sprites: sculpture.sprites ?? [],
-    planes: sculpture.planes ?? [],
-    labels: sculpture.labels ?? [],
+  const { view, playheadPath, createStage } = sculpture
+  const focusPath = smoothPath(
+    sculpture.focusPath ?? playheadPath,
+    FOCUS_SMOOTHING_MS / sound.durationMs
+  )
+  const variants: Partial<Record<FrameShape, SceneObject>> = {}
+
+  function createVariant(shape: FrameShape): SceneObject {
+    const geometry = mergeGeometry(sculpture, createStage?.(shape) ?? {})
+    return {
+      ...geometry,
+      view: style === 'instrument' ? { ...view, snapsToLandscape: true } : view,
+      fog: sculpture.fog ?? 0,
+      previewGain: sculpture.previewGain ?? DEFAULT_PREVIEW_GAIN,
+      sound,
+      colors,
+      levelRangeDb: features.levelRangeDb,
+      playheadPath,
+      focusPath,
+      bounds: measureBounds(geometry),
+      stageShape: shape,
+      getVariant: createStage && getVariant,
+    }
   }
-  return {
-    ...geometry,
-    view,
-    fog: sculpture.fog ?? 0,
-    previewGain: sculpture.previewGain ?? DEFAULT_PREVIEW_GAIN,
-    sound,
-    colors,
-    levelRangeDb: features.levelRangeDb,
-    playheadPath,
-    focusPath: smoothPath(playheadPath, FOCUS_SMOOTHING_MS / sound.durationMs),
-    bounds: measureBounds(geometry),
+
+  function getVariant(shape: FrameShape): SceneObject {
+    return (variants[shape] ??= createVariant(shape))
   }
+
+  return getVariant('portrait')
 }
 
 /** Builds the scene of one visualization for a sound and its layer. */
@@ -105,8 +97,8 @@ export function composeScene(
 ): Scene {
   const { style } = viewState
   const palette = PALETTES[viewState.paletteIndex]
-  const mappings =
-    viewState.mappings[visualization.id] ?? visualization.defaultMappings
+  const { defaultMappings } = visualization
+  const mappings = viewState.mappings[visualization.id] ?? defaultMappings
   const hasPaperBackground =
     style === 'glow' && visualization.hasPaperBackground === true
   const sounds = layer ? [sound, layer] : [sound]
@@ -123,7 +115,12 @@ export function composeScene(
       budgetShare: 1 / sounds.length,
       seed: source.durationMs + 31 * source.climaxMs,
       getPropertyTrack: (property, sigma = 0) =>
-        createPropertyTrack(features, mappings, property, sigma),
+        createPropertyTrack(
+          features,
+          { mappings, defaultMappings },
+          property,
+          sigma
+        ),
     }
   })
   const sculptures = contexts.map(visualization.buildSculpture)

@@ -101,6 +101,12 @@ describe('getDirectorCamera', () => {
     )
   })
 
+  it('opens on the whole sculpture', () => {
+    const { zoom, yaw } = getDirectorCamera(scenes[1], 0)
+    expect(zoom).toBeCloseTo(HOME_CAMERA.zoom)
+    expect(yaw).toBeCloseTo(HOME_CAMERA.yaw)
+  })
+
   it('ends on the whole sculpture', () => {
     expect(getDirectorCamera(scenes[1], 30_000)).toEqual(HOME_CAMERA)
   })

@@ -13,12 +13,18 @@ const SWING_YAW = 0.5
 const SWING_MS = 1_400
 const ORBIT_YAW = 0.2
 const ORBIT_PERIOD_MS = 23_000
-const DRIFT_PITCH = 0.1
+const DRIFT_PITCH = 0.16
 const DRIFT_MS = 2_500
+const MAX_OPENING_MS = 2_200
 const MAX_ENDING_MS = 2_500
 /** Scales and a second sculpture stay readable only with less movement. */
 const INSTRUMENT_MOTION = 0.3
 const LAYERED_CLOSE_UP = 0.4
+
+/** Falls from 1 to 0 over the first seconds. */
+export function getOpening(durationMs: number, timeMs: number): number {
+  return smoothstep(Math.min(MAX_OPENING_MS, durationMs * 0.3), 0, timeMs)
+}
 
 /** Rises from 0 to 1 over the last seconds, and is 1 from `durationMs` on. */
 export function getCompletion(durationMs: number, timeMs: number): number {
@@ -59,8 +65,9 @@ function getCloseUpZoom(scene: Scene, timeMs: number): number {
 }
 
 /**
- * The automatic camera, continuous in `timeMs`. From `scene.durationMs` on it
- * is `HOME_CAMERA`. `reduceMotion` removes strikes and swings.
+ * The automatic camera, continuous in `timeMs`. At time 0 and from
+ * `scene.durationMs` on it is `HOME_CAMERA`, so a video loops without a cut.
+ * `reduceMotion` removes strikes and swings.
  */
 export function getDirectorCamera(
   scene: Scene,
@@ -92,5 +99,6 @@ export function getDirectorCamera(
     zoom: closeUpZoom * (CLIMAX_ZOOM / closeUpZoom) ** climax,
     follow: 1 - climax,
   }
-  return blendCameras(camera, HOME_CAMERA, completion)
+  const opening = getOpening(scene.durationMs, timeMs)
+  return blendCameras(camera, HOME_CAMERA, opening + completion)
 }

@@ -25,23 +25,32 @@ export interface HomeView {
   distance: number
   /** Replaces `roll` in a landscape frame, to lay a tall form on its side. */
   landscapeRoll?: number
-  /** Switches to the landscape view at once, for plates that must not lean. */
+  /** Switches to the landscape view at once, as the Instrument style always does. */
   snapsToLandscape?: boolean
   /** Replace `yaw` and `pitch` in a landscape frame, for a form that must stay upright. */
   landscapeYaw?: number
   landscapePitch?: number
-  /** The director's zoom at time 0, default 1.5. */
+  /** The director's zoom after the opening, default 1.5. */
   startZoom?: number
 }
+
+/** The class of the rectangle in which a sculpture is framed. */
+export type FrameShape = 'portrait' | 'square' | 'wide'
+
+/** Builds the plates around a sculpture, arranged to fill `shape`. */
+export type CreateStage = (shape: FrameShape) => Geometry
 
 /** What a visualization builds for one sound. */
 export interface Sculpture extends Geometry {
   view: HomeView
+  createStage?: CreateStage
   /** Positions at equal time steps from 0 to the duration; see `createPath`. */
   playheadPath: Float32Array
+  /** What a close-up centers, in the same form; default the playhead. */
+  focusPath?: Float32Array
   /** Light falls off as exp(-fog * depth); default 0. */
   fog?: number
-  /** Gain of geometry before its birth time; default 0.025. */
+  /** Gain of geometry before its birth time; default 0.05. */
   previewGain?: number
   /** Shown in the header of the Instrument style, such as "160 rings". */
   summary?: string
@@ -57,9 +66,12 @@ export interface SceneObject extends Required<Geometry> {
   /** The `rmsDb` values that map to loudness 0 and 1. */
   levelRangeDb: [floor: number, ceiling: number]
   playheadPath: Float32Array
-  /** The smoothed `playheadPath`, which the camera follows. */
+  /** The smoothed path that the camera follows. */
   focusPath: Float32Array
   bounds: Bounds
+  stageShape: FrameShape
+  /** This object with its stage arranged for `shape`, built on the first call. */
+  getVariant?: (shape: FrameShape) => SceneObject
 }
 
 export interface Bounds {
@@ -95,7 +107,7 @@ export interface Scene {
   style: SceneStyle
   backgroundColor: string
   hasPaperBackground: boolean
-  /** The sound, then its layer if there is one. */
+  /** The sound, then its layer if there is one, with portrait stages. */
   objects: SceneObject[]
   overlay: Overlay | null
   /** Sorted, at most three in any second. */

@@ -23,8 +23,9 @@ export interface BuildContext {
   /** Differs between sounds and is constant for one sound. */
   seed: number
   /**
-   * The feature mapped to `property`, in [0, 1]. A positive `sigma` (a fraction
-   * of the duration) smooths it and restores its range. An unmapped property is
+   * The feature mapped to `property`: in [0, 1] for a default mapping, and in
+   * `AMPLIFIED_RANGES` for another. A positive `sigma` (a fraction of the
+   * duration) smooths it and restores its range. An unmapped property is
    * constant: 0 for turbulence, 0.5 for the others.
    */
   getPropertyTrack(property: VisualProperty, sigma?: number): Track

@@ -6,6 +6,7 @@ import type {
   SkVertices,
 } from '@shopify/react-native-skia'
 
+import type { Reveal } from '../reveal'
 import type { SceneObject } from '../scene'
 import type { Projection } from './projection'
 import { BLEND_MODULATE, type Resource, type SkiaApi } from './skia'
@@ -20,25 +21,22 @@ export interface RetainContext {
 }
 
 /** What a primitive needs to draw one frame of one scene object. */
-export interface DrawContext {
+export interface DrawContext extends Reveal {
   canvas: SkCanvas
   /** Blends with `Screen`. */
   paint: SkPaint
   object: SceneObject
   projection: Projection
-  timeMs: number
-  /** From `getCompletion`, for the object's own duration. */
-  completion: number
 }
 
 export type DrawFunction = (context: DrawContext) => void
 
 /** The values of the uniforms that every geometry shader declares first. */
 export function getCommonUniforms(
-  { timeMs, completion, object }: DrawContext,
+  { timeMs, completion, previewGain, waves }: DrawContext,
   gain: number
 ): number[] {
-  return [timeMs, completion, object.previewGain, gain]
+  return [timeMs, completion, previewGain, ...waves, gain]
 }
 
 /** Draws and then disposes `vertices` and `shader`. */

@@ -4,16 +4,11 @@ import type {
   SkVertices,
 } from '@shopify/react-native-skia'
 
-import { lerp } from '../math'
-import {
-  ALWAYS_VISIBLE_MS,
-  type Plane,
-  type PlanePose,
-  type PlaneShape,
-} from '../primitives'
+import type { Plane, PlanePose, PlaneShape } from '../primitives'
+import { getRevealGain } from '../reveal'
 import type { DrawContext, DrawFunction, RetainContext } from './context'
 import { getDot } from './projection'
-import { DIM_GAIN, FADE_MS, FRESH_GAIN, PLANE_PREAMBLE } from './shaders'
+import { PLANE_PREAMBLE } from './shaders'
 import {
   BLEND_DESTINATION,
   BLEND_MODULATE,
@@ -23,7 +18,7 @@ import {
 } from './skia'
 
 /** The number of floats that `PLANE_PREAMBLE` declares. */
-const PREAMBLE_UNIFORM_COUNT = 12
+const PREAMBLE_UNIFORM_COUNT = 16
 const MAX_GAIN = 1.5
 
 interface RetainedShape {
@@ -40,17 +35,9 @@ interface PosedPlane {
   depth: number
 }
 
-/** The script's counterpart of `getRevealGain` in the shaders. */
-function getRevealGain(context: DrawContext, birthMs: number): number {
-  if (birthMs === ALWAYS_VISIBLE_MS || context.completion === 1) return 1
-  const ageMs = context.timeMs - birthMs
-  if (ageMs < 0) return context.object.previewGain
-  const gain = DIM_GAIN + FRESH_GAIN * Math.exp(-ageMs / FADE_MS)
-  return lerp(gain, 1, context.completion)
-}
-
 function drawPlanes(context: DrawContext, planes: PosedPlane[]): void {
-  const { canvas, projection, object, timeMs, completion } = context
+  const { canvas, projection, object, timeMs, completion, previewGain, waves } =
+    context
   const [xx, xy, xz, x0] = projection.x
   const [yx, yy, yz, y0] = projection.y
   const [wx, wy, wz, w0] = projection.w
@@ -89,16 +76,20 @@ function drawPlanes(context: DrawContext, planes: PosedPlane[]): void {
       if (shapeGain === 0) continue
       uniforms[0] = timeMs
       uniforms[1] = completion
-      uniforms[2] = object.previewGain
-      uniforms[3] = shapeGain < MAX_GAIN ? shapeGain : MAX_GAIN
-      uniforms[4] = (matrix[0] - screenX * matrix[6]) / w
-      uniforms[5] = (matrix[3] - screenY * matrix[6]) / w
-      uniforms[6] = (matrix[1] - screenX * matrix[7]) / w
-      uniforms[7] = (matrix[4] - screenY * matrix[7]) / w
-      uniforms[8] = projection.lineScale
-      uniforms[9] = projection.lineGain
-      uniforms[10] = signals ? signals[0] : 0
-      uniforms[11] = signals ? signals[1] : 0
+      uniforms[2] = previewGain
+      uniforms[3] = waves[0]
+      uniforms[4] = waves[1]
+      uniforms[5] = waves[2]
+      uniforms[6] = waves[3]
+      uniforms[7] = shapeGain < MAX_GAIN ? shapeGain : MAX_GAIN
+      uniforms[8] = (matrix[0] - screenX * matrix[6]) / w
+      uniforms[9] = (matrix[3] - screenY * matrix[6]) / w
+      uniforms[10] = (matrix[1] - screenX * matrix[7]) / w
+      uniforms[11] = (matrix[4] - screenY * matrix[7]) / w
+      uniforms[12] = projection.lineScale
+      uniforms[13] = projection.lineGain
+      uniforms[14] = signals ? signals[0] : 0
+      uniforms[15] = signals ? signals[1] : 0
       const shader = effect.makeShader(uniforms)
       paint.setShader(shader)
       canvas.drawVertices(vertices, BLEND_MODULATE, paint)

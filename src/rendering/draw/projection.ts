@@ -4,7 +4,7 @@ import type { SceneStyle } from '@/domain/viewState'
 
 import { HOME_CAMERA, type Camera } from '../camera'
 import { lerp, smoothstep, type Vector3 } from '../math'
-import type { Bounds, HomeView, SceneObject } from '../scene'
+import type { Bounds, FrameShape, HomeView, SceneObject } from '../scene'
 import { samplePath } from '../toolkit/points'
 
 export interface Rectangle {
@@ -16,16 +16,24 @@ export interface Rectangle {
 
 /** The frame in which widths and sizes are specified. */
 export const REFERENCE_WIDTH = 720
-const REFERENCE_FRAME = { width: REFERENCE_WIDTH, height: 1280 }
-const SNAP_ASPECT_RATIO = 1.15
+const REFERENCE_FRAMES = {
+  portrait: { width: REFERENCE_WIDTH, height: 1280 },
+  square: { width: REFERENCE_WIDTH, height: REFERENCE_WIDTH },
+  wide: { width: 1280, height: REFERENCE_WIDTH },
+}
+/** Ratios of a subject rectangle, which excludes the header and the legend. */
+const MIN_ASPECT_RATIOS = { square: 1.15, wide: 1.85 }
 const FILL_WIDTH = 0.86
 const FILL_HEIGHT = 0.82
 /** How far an orbited sculpture may exceed its fitted size. */
 const ORBIT_TOLERANCE = 1.04
 /** In bounding radii; keeps all geometry in front of the camera. */
 const MIN_DISTANCE = 2
-/** Each sculpture's share of the long side; plates must not overlap. */
-const LAYER_SHARES = { glow: 0.62, instrument: 0.51 }
+/** Each sculpture's share of each side; plates must not overlap. */
+const LAYER_SHARES = {
+  glow: { long: 0.62, short: 0.8 },
+  instrument: { long: 0.5, short: 1 },
+}
 
 /** A row of a matrix: the weights of x, y and z, then a constant. */
 export type MatrixRow = [number, number, number, number]
@@ -136,13 +144,18 @@ function getFitScale(
   )
 }
 
+export function getFrameShape({ width, height }: Rectangle): FrameShape {
+  if (width / height > MIN_ASPECT_RATIOS.wide) return 'wide'
+  return width / height > MIN_ASPECT_RATIOS.square ? 'square' : 'portrait'
+}
+
 /** 0 for a portrait or square rectangle, 1 at 16:9, continuous between. */
 function getLandscapeWeight(
-  { width, height }: Rectangle,
+  subject: Rectangle,
   { snapsToLandscape }: HomeView
 ): number {
-  if (snapsToLandscape) return width / height > SNAP_ASPECT_RATIO ? 1 : 0
-  return smoothstep(1, 1.75, width / height)
+  if (snapsToLandscape) return getFrameShape(subject) === 'portrait' ? 0 : 1
+  return smoothstep(1, 1.75, subject.width / subject.height)
 }
 
 function getOrientedView(view: HomeView, subject: Rectangle): HomeView {
@@ -162,10 +175,12 @@ export function splitSubject(
   subject: Rectangle,
   style: SceneStyle
 ): [Rectangle, Rectangle] {
-  const weight = smoothstep(-0.6, 0.6, Math.log(subject.width / subject.height))
-  const share = LAYER_SHARES[style]
-  const width = subject.width * lerp(0.8, share, weight)
-  const height = subject.height * lerp(share, 0.96, weight)
+  const logRatio = Math.log(subject.width / subject.height)
+  const weight =
+    style === 'glow' ? smoothstep(-0.6, 0.6, logRatio) : Number(logRatio > 0)
+  const { long, short } = LAYER_SHARES[style]
+  const width = subject.width * lerp(short, long, weight)
+  const height = subject.height * lerp(long, Math.max(short, 0.96), weight)
   const x = subject.x + subject.width - width
   const y = subject.y + subject.height - height
   return [
@@ -202,13 +217,13 @@ export function createProjection(
   )
   const scale = fitScale * camera.zoom
 
-  // The zoom leaves this point where the fitted view has it.
+  // A slight zoom leaves this point where it is; a close-up centers it.
   const focusPoint = samplePath(
     object.focusPath,
     timeMs / object.sound.durationMs
   )
   const focus = measureExtent(focusPoint, bounds, axes, distance)
-  const pan = camera.follow * (1 - 1 / camera.zoom)
+  const pan = camera.follow * (1 - camera.zoom ** -camera.zoom)
   const targetX = lerp(extent.centerX, focus.centerX, pan)
   const targetY = lerp(extent.centerY, focus.centerY, pan)
   const originX = subject.x + subject.width / 2 - scale * targetX
@@ -225,8 +240,9 @@ export function createProjection(
     return [x, y, z, origin - getDot([x, y, z], bounds.center)]
   }
 
+  const referenceFrame = REFERENCE_FRAMES[object.stageShape]
   const proportionalScale =
-    (fitScale / getFitScale(referenceExtent, REFERENCE_FRAME, bounds)) *
+    (fitScale / getFitScale(referenceExtent, referenceFrame, bounds)) *
     Math.sqrt(camera.zoom)
   return {
     x: createRow(right, scale, originX),

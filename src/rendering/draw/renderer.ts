@@ -2,8 +2,8 @@ import type { SkCanvas, SkRuntimeEffect } from '@shopify/react-native-skia'
 
 import type { Camera } from '../camera'
 import { getStrikeEnvelope } from '../cues'
-import { getCompletion } from '../director'
 import { clamp } from '../math'
+import { getReveal } from '../reveal'
 import type { Scene, SceneObject } from '../scene'
 import { drawCallouts, retainCallouts, type RetainedCallout } from './callouts'
 import type { DrawContext, DrawFunction, RetainContext } from './context'
@@ -16,6 +16,7 @@ import { retainPlayhead, type DrawPlayhead } from './playhead'
 import { retainPostProcessing, type DrawPostProcessed } from './postProcessing'
 import {
   createProjection,
+  getFrameShape,
   REFERENCE_WIDTH,
   scaleRectangle,
   splitSubject,
@@ -71,7 +72,8 @@ interface RetainedObject {
 
 interface RetainedScene {
   resources: Resource[]
-  objects: RetainedObject[]
+  /** Retains `object` on the first call. */
+  getObject(object: SceneObject): RetainedObject
   overlay: RetainedOverlay | null
   drawPlayhead: DrawPlayhead
   drawPostProcessed: DrawPostProcessed
@@ -129,11 +131,15 @@ export function createRenderer(skia: SkiaApi, fonts: SceneFonts): Renderer {
         return resource
       },
     }
+    const objects = new Map<SceneObject, RetainedObject>()
     return {
       resources,
-      objects: scene.objects.map((object) =>
-        retainObject(context, fonts, object)
-      ),
+      getObject(object) {
+        const retained =
+          objects.get(object) ?? retainObject(context, fonts, object)
+        objects.set(object, retained)
+        return retained
+      },
       overlay: scene.overlay && retainOverlay(context, fonts, scene.overlay),
       drawPlayhead: retainPlayhead(context),
       drawPostProcessed: retainPostProcessing(context, scene),
@@ -167,14 +173,17 @@ export function createRenderer(skia: SkiaApi, fonts: SceneFonts): Renderer {
       strike: getStrikeEnvelope(scene.strikes, timeMs),
       glow: scene.style === 'glow' ? 1 : 0.2,
     }
-    const contexts = scene.objects.map((object, i): DrawContext => ({
-      canvas,
-      paint,
-      object,
-      projection: createProjection(object, camera, areas[i], timeMs),
-      timeMs,
-      completion: getCompletion(object.sound.durationMs, timeMs),
-    }))
+    const contexts = scene.objects.map((source, i): DrawContext => {
+      const object = source.getVariant?.(getFrameShape(areas[i])) ?? source
+      return {
+        ...getReveal(object, scene.strikes, timeMs),
+        canvas,
+        paint,
+        object,
+        projection: createProjection(object, camera, areas[i], timeMs),
+      }
+    })
+    const objects = contexts.map(({ object }) => retained.getObject(object))
 
     canvas.save()
     canvas.scale(1 / pixelRatio, 1 / pixelRatio)
@@ -183,7 +192,7 @@ export function createRenderer(skia: SkiaApi, fonts: SceneFonts): Renderer {
       { ...frame, timeMs, grain, bloom },
       () => {
         contexts.forEach((context, i) =>
-          retained.objects[i].drawGeometry(context, stride)
+          objects[i].drawGeometry(context, stride)
         )
         for (const context of contexts) {
           retained.drawPlayhead(context, playheadOptions)
@@ -192,10 +201,10 @@ export function createRenderer(skia: SkiaApi, fonts: SceneFonts): Renderer {
     )
     const labelBoxes: Rectangle[] = []
     contexts.forEach((context, i) =>
-      retained.objects[i].drawLabels(context, textScale, labelBoxes)
+      objects[i].drawLabels(context, textScale, labelBoxes)
     )
     const calloutGroups = contexts.map((context, i) => ({
-      callouts: retained.objects[i].callouts,
+      callouts: objects[i].callouts,
       context,
       subject: areas[i],
     }))

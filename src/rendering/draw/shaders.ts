@@ -3,6 +3,7 @@
  * color. Gains stay near or below 1, because `Screen` inverts above 1. Clamp the
  * base of `pow`: on a phone a negative one gives NaN, which bloom spreads.
  */
+import { REVEAL_SHADER } from '../reveal'
 
 /** A triangle around the unit circle. */
 export const SPRITE_CORNERS = [0, -2, 1.7321, 1, -1.7321, 1]
@@ -11,24 +12,8 @@ export const SPRITE_CELL_SIZE = 8
 /** Log2 of a mesh's row spacing is stored in [-MESH_SPACING_OCTAVES, 0]. */
 export const MESH_SPACING_OCTAVES = 12
 
-/** During playback, geometry fades from DIM_GAIN + FRESH_GAIN to DIM_GAIN. */
-export const DIM_GAIN = 0.55
-export const FRESH_GAIN = 0.8
-export const FADE_MS = 1_200
-
-const PREAMBLE = `
-uniform float timeMs;
-uniform float completion;
-uniform float previewGain;
+const PREAMBLE = `${REVEAL_SHADER}
 uniform float gain;
-
-// Faint before birthMs, bright after it, then dim until the sculpture is complete.
-float getRevealGain(float birthMs) {
-  float ageMs = timeMs - birthMs;
-  if (birthMs < -5e5) return 1.0;
-  if (ageMs < 0.0) return mix(previewGain, 1.0, step(1.0, completion));
-  return mix(${DIM_GAIN} + ${FRESH_GAIN} * exp(-ageMs / ${FADE_MS}.0), 1.0, completion);
-}
 
 float getLineProfile(float offset) {
   float value = max(0.0, 1.0 - offset * offset);

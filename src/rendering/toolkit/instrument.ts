@@ -4,6 +4,7 @@ import { FRAME_HOP_MS, UNVOICED_PITCH_HZ } from '@/domain/frames'
 
 import { clamp, type Vector3 } from '../math'
 import type { Geometry, Label, PlanePose } from '../primitives'
+import type { FrameShape } from '../scene'
 import type { BuildContext } from '../visualization'
 import { resampleFrames } from './features'
 import { createFloorDial } from './floorDial'
@@ -21,6 +22,12 @@ import { createRectangle, createStroke, type Polyline } from './shapes'
 export const PLATE_POINT_COUNT = 400
 const LEVEL_RANGE_DB = 60
 const LEVEL_STEP_DB = 20
+/** The width of a stage relative to its height, and its gap around the sculpture. */
+const STAGE_PROPORTIONS = {
+  portrait: { aspectRatio: 0, gap: 0 },
+  square: { aspectRatio: 1.2, gap: 0.03 },
+  wide: { aspectRatio: 1.9, gap: 0.14 },
+}
 const PITCH_OCTAVES_HZ = [25, 50, 100, 200, 400, 800, 1600, 3200]
 
 /** A plate spans x in [0, width] (the value) and y in [0, height] (time). */
@@ -101,10 +108,11 @@ function createPlate(
     })
   }
 
+  const tickLength = Math.min(0.12 * width, 0.04 * height)
   const lines: Polyline[] = [
     ...createTimeLines(8, width, grid),
-    ...createTimeLines(8, 0.12 * width, tick),
-    ...createTimeLines(70, 0.06 * width, edge),
+    ...createTimeLines(8, tickLength, tick),
+    ...createTimeLines(70, tickLength / 2, edge),
     ...ticks.map(({ fraction }) => ({
       points: [fraction * width, 0, fraction * width, height],
       colors: grid,
@@ -207,7 +215,7 @@ export function createPitchPlate(
     dots.addPoint(...point, 2.4, color, timeMs)
   }
 
-  const x = 1.08 * layout.width
+  const x = layout.width + Math.min(0.08 * layout.width, 0.025 * layout.height)
   const scale = layout.height / durationMs
   const phraseBars = sound.phrases.map(({ startMs, endMs, speakerIndex }) => ({
     points: [x, startMs * scale, x, endMs * scale],
@@ -246,11 +254,16 @@ export interface StageLayout {
 /** Both plates, either side of a sculpture. */
 export function createSidePlates(
   context: BuildContext,
-  { bottom, top, radius }: StageLayout
+  { bottom, top, radius }: StageLayout,
+  shape: FrameShape
 ): Required<Geometry> {
   const height = top - bottom
-  const width = 0.3 * radius + 0.1 * height
-  const innerX = 1.08 * radius
+  const { aspectRatio, gap } = STAGE_PROPORTIONS[shape]
+  const innerX = 1.08 * radius + gap * height
+  const width = Math.max(
+    0.3 * radius + 0.1 * height,
+    (aspectRatio * height) / 2 - innerX
+  )
   const [cos, sin] = [Math.cos(0.3), Math.sin(0.3)]
   const yAxis: Vector3 = [0, 1, 0]
   return mergeGeometry(
@@ -277,10 +290,11 @@ export function createSidePlates(
  */
 export function createInstrumentStage(
   context: BuildContext,
-  layout: StageLayout
+  layout: StageLayout,
+  shape: FrameShape
 ): Required<Geometry> {
   return mergeGeometry(
-    createSidePlates(context, layout),
+    createSidePlates(context, layout, shape),
     createFloorDial(context, { y: layout.bottom, radius: layout.radius })
   )
 }

@@ -1,7 +1,7 @@
 /** The Instrument style's stage for a sculpture that has no time axis. */
 import type { Vector3 } from '../math'
 import type { Geometry, Label, Plane, PointList } from '../primitives'
-import type { HomeView } from '../scene'
+import type { FrameShape, HomeView } from '../scene'
 import type { BuildContext } from '../visualization'
 import { createFloorDial } from './floorDial'
 import { mergeGeometry } from './geometry'
@@ -25,16 +25,33 @@ export const READOUT_VIEW: HomeView = {
   distance: 20,
 }
 
-/** Lengths are relative to the radius of the floor dial. */
-const PLATE_WIDTH = 0.46
-const READOUT_WIDTH = 0.94
-const PLATE_HEIGHT = 0.95
-const PLATE_GAP = 0.07
-const PLATE_DROP = 0.68
+/** Relative to the floor dial: lengths to its radius, positions to its center. */
+type PlateBox = [left: number, bottom: number, width: number, height: number]
+
+const PLATE_BOXES: Record<
+  FrameShape,
+  Record<'level' | 'readout' | 'pitch', PlateBox>
+> = {
+  portrait: {
+    level: [-1, -1.63, 0.46, 0.95],
+    readout: [-0.47, -1.63, 0.94, 0.95],
+    pitch: [0.54, -1.63, 0.46, 0.95],
+  },
+  square: {
+    level: [1.5, 1.15, 0.68, 1],
+    readout: [1.5, -0.45, 1.45, 1.2],
+    pitch: [2.27, 1.15, 0.68, 1],
+  },
+  wide: {
+    level: [1.6, -0.2, 1, 2.1],
+    readout: [3.9, -0.2, 1.3, 2.1],
+    pitch: [2.72, -0.2, 1, 2.1],
+  },
+}
 const BAR_INSET = 0.05
 const MIN_ROW_COUNT = 3
-/** More would be closer than a pixel on the short plate. */
-const LEVEL_POINT_COUNT = 110
+/** Per radius of plate height; more would be closer than a pixel. */
+const LEVEL_POINT_DENSITY = 116
 
 /** A range on a scale from 0 to 1, in the color of a speaker. */
 export interface ReadoutBar {
@@ -73,7 +90,7 @@ function createReadoutPlate(
   const barLines: Polyline[] = []
   const labels: Label[] = [
     createScaleLabel(title, getPoint(width / 2, height), {
-      offset: [0, -42],
+      offset: [0, -18],
       color: INSTRUMENT_COLORS.title,
     }),
   ]
@@ -137,44 +154,46 @@ function measureFootprint(lists: PointList[]): { y: number; radius: number } {
 }
 
 /**
- * A floor dial under `meshes`, and below it a row of plates: level, `readout`
- * and pitch. For `READOUT_VIEW`. Times `budgetShare`, it takes 510 points and
- * 40 labels.
+ * A floor dial under `meshes`, and below or beside it three plates: level,
+ * `readout` and pitch. For `READOUT_VIEW`. Times `budgetShare`, it takes up to
+ * 650 points and 40 labels.
  */
 export function createReadoutStage(
   context: BuildContext,
   meshes: PointList[],
-  readout: Readout
+  readout: Readout,
+  shape: FrameShape
 ): Geometry {
   const { y, radius } = measureFootprint(meshes)
 
-  function createLayout(left: number, width: number): PlateLayout {
+  function createLayout([left, bottom, width, height]: PlateBox): PlateLayout {
     return {
-      origin: [left * radius, y - (PLATE_DROP + PLATE_HEIGHT) * radius, 0],
+      origin: [left * radius, y + bottom * radius, 0],
       xAxis: [1, 0, 0],
       yAxis: [0, 1, 0],
       width: width * radius,
-      height: PLATE_HEIGHT * radius,
+      height: height * radius,
     }
   }
 
-  const innerX = READOUT_WIDTH / 2 + PLATE_GAP
+  const boxes = PLATE_BOXES[shape]
+  const [, , , levelHeight] = boxes.level
   const dial = createFloorDial(context, { y, radius })
   const plate = createReadoutPlate(
     context,
     readout,
-    createLayout(-READOUT_WIDTH / 2, READOUT_WIDTH)
+    createLayout(boxes.readout)
   )
-  // With a layer, the plates are too small for these labels.
+  // With a layer, the row labels would exceed `LABEL_BUDGET`.
   const isLayered = context.budgetShare < 1
   return mergeGeometry(
     createLevelPlate(
       context,
-      createLayout(-innerX - PLATE_WIDTH, PLATE_WIDTH),
-      LEVEL_POINT_COUNT
+      createLayout(boxes.level),
+      2 * Math.round((LEVEL_POINT_DENSITY * levelHeight) / 2)
     ),
-    createPitchPlate(context, createLayout(innerX, PLATE_WIDTH)),
-    isLayered ? { planes: plate.planes } : plate,
+    createPitchPlate(context, createLayout(boxes.pitch)),
+    isLayered ? { ...plate, labels: plate.labels?.slice(0, 1) } : plate,
     dial
   )
 }

@@ -58,13 +58,17 @@ function blendPlacements(
   }
 }
 
-/** Applies the figure's height, size and twist to a step of the stair. */
+/** Applies the figure's height, size, turbulence and twist to a step of the stair. */
 function adjustStep(step: Placement, figure: Figure): Placement {
-  const { height, size, twist } = figure.properties
+  const { height, size, turbulence, twist } = figure.properties
   const [x, y, z] = step.center
   const durationScale = smoothstep(0, 4_000, figure.endMs - figure.startMs)
   return {
-    center: [x, y + 0.85 * step.halfSize * (height - 0.5), z],
+    center: [
+      x + 0.5 * step.halfSize * (turbulence - 0.5),
+      y + 0.85 * step.halfSize * (height - 0.5),
+      z,
+    ],
     halfSize:
       step.halfSize * (0.92 + 0.08 * durationScale) * (0.7 + 0.6 * size),
     turn: step.turn + 1.3 * (twist - 0.5),

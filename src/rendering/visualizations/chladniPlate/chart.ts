@@ -1,7 +1,7 @@
 /** The Instrument layout: plates that face the camera, at the height of their time. */
 import { countUntil, type Vector3 } from '../../math'
 import type { Geometry, Label, Plane, PlanePose } from '../../primitives'
-import { LABEL_BUDGET } from '../../scene'
+import { LABEL_BUDGET, type CreateStage, type FrameShape } from '../../scene'
 import { mergeGeometry } from '../../toolkit/geometry'
 import { createSidePlates } from '../../toolkit/instrument'
 import { createScaleLabel } from '../../toolkit/instrumentStyle'
@@ -21,6 +21,7 @@ const COLUMN_DEPTH = 0.45
 const UNPLAYED_GAIN = 0.3
 
 export interface Chart extends Geometry {
+  createStage: CreateStage
   getPlayheadPosition(timeMs: number): Vector3
 }
 
@@ -101,18 +102,25 @@ export function createChart(context: BuildContext, figures: Figure[]): Chart {
   const plates = figures.map((figure, index) =>
     createPlate(context, figure, placements[index])
   )
-  const scales = createSidePlates(context, {
-    bottom: 0,
-    top: CHART_HEIGHT,
-    radius: CHART_RADIUS,
-  })
-  const hasModeLabels =
-    scales.labels.length + figures.length <= LABEL_BUDGET * context.budgetShare
-  const modeLabels = (hasModeLabels ? figures : []).map((figure, index) =>
-    createModeLabel(context, figure, placements[index])
-  )
+
+  function createStage(shape: FrameShape): Geometry {
+    const scales = createSidePlates(
+      context,
+      { bottom: 0, top: CHART_HEIGHT, radius: CHART_RADIUS },
+      shape
+    )
+    const hasModeLabels =
+      scales.labels.length + figures.length <=
+      LABEL_BUDGET * context.budgetShare
+    const modeLabels = (hasModeLabels ? figures : []).map((figure, index) =>
+      createModeLabel(context, figure, placements[index])
+    )
+    return mergeGeometry(scales, { labels: modeLabels })
+  }
+
   return {
-    ...mergeGeometry(scales, { planes: plates, labels: modeLabels }),
+    planes: plates,
+    createStage,
     getPlayheadPosition(timeMs) {
       const count = countUntil(figures, timeMs, (figure) => figure.startMs)
       const { center, halfSize } = placements[Math.max(0, count - 1)]

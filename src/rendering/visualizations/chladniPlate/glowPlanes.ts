@@ -1,5 +1,5 @@
 import { getDot } from '../../draw/projection'
-import { smoothstep, type Vector3 } from '../../math'
+import { lerp, smoothstep, type Vector3 } from '../../math'
 import {
   HIDDEN_POSE,
   type FrameContext,
@@ -51,13 +51,15 @@ export function createGlowPlanes(
   const figure = figures[index]
   const finalPose = getPlatePose(getPlacement(index, figures.length - 1))
   const reach = 0.7 + 0.45 * figure.properties.intensity
+  const brightness = lerp(0.55, 1.3, figure.properties.intensity)
 
   function getPose({ timeMs, towardCamera }: FrameContext): PlanePose {
     const topIndex = getTopIndex(timeMs)
     const age = topIndex - index
     if (age <= -1) return HIDDEN_POSE
     const pose = getPlatePose(getPlacement(index, topIndex))
-    pose.gain = age < 0 ? 1 + age : MIN_GAIN + (1 - MIN_GAIN) * 0.22 ** age
+    pose.gain =
+      brightness * (age < 0 ? 1 + age : MIN_GAIN + (1 - MIN_GAIN) * 0.22 ** age)
     pose.signals = getSandSignals(context, figure, timeMs)
     pose.sortDepth = getSortDepth(pose.origin[1], towardCamera)
     return pose

@@ -25,7 +25,7 @@ export interface Placement {
 }
 
 export function getHueShift({ properties }: Figure): number {
-  return 2.4 * (properties.hue - 0.5)
+  return 3 * (properties.hue - 0.5)
 }
 
 /** Scales `color` to a peak of 1; the shader divides by each channel. */
@@ -46,7 +46,7 @@ export function createPlateShapes(
   const hueShift = getHueShift(figure)
   const tint = getTint(colors.getLinearColor(speakerIndex, hueShift - 0.6))
   const looseness = lerp(0.3, 2.5, properties.turbulence)
-  const exposure = (isGlow ? 1 : 0.5) * lerp(3.4, 10, properties.intensity)
+  const exposure = (isGlow ? 1 : 0.5) * lerp(1.4, 11, properties.intensity)
   return [
     createRectangle(UNIT_SQUARE, isGlow ? packOpaqueColor(tint) : GREY_METAL, {
       isOpaque: true,

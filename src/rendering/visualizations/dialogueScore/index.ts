@@ -38,7 +38,7 @@ function buildGlowSculpture(context: BuildContext): Sculpture {
     },
     playheadPath,
     fog: 0.45,
-    previewGain: 0.012,
+    previewGain: 0.04,
   }
 }
 

@@ -30,9 +30,9 @@ function addFilament(
   const { lane, timeMs, hueShift, isNote } = stem
   // A layer halves the stem count, so each stem carries more light.
   const gain =
-    ((isAccented || isNote ? 2 : 0.6) * (0.16 + 1.75 * stem.intensity ** 1.7)) /
+    ((isAccented || isNote ? 2 : 0.6) * (0.08 + 1.9 * stem.intensity ** 1.7)) /
     budgetShare
-  const halfWidth = 0.65 + 0.95 * stem.size
+  const halfWidth = 0.45 + 1.3 * stem.size
   const rootHueShift = lerp(lane.hueShift, hueShift, 0.6) - 1.3
   const tipHueShift = hueShift + 0.95
   const fractions = isNote ? NOTE_FRACTIONS : STEM_FRACTIONS

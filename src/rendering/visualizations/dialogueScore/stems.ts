@@ -116,9 +116,14 @@ function createLaneStems(
       root: helix.getPosition(progress),
       sin: Math.sin(angle),
       cos: Math.cos(angle),
-      length: maxLength * share * rise * (1 - unevenness * random() ** 2),
-      flare: 0.24 + 0.2 * bend,
-      sweep: 0.48 + 0.7 * bend,
+      length:
+        maxLength *
+        share *
+        rise *
+        (0.6 + 0.5 * sampleTrack(size, progress)) *
+        (1 - unevenness * random() ** 2),
+      flare: 0.24 + 0.4 * bend,
+      sweep: 0.48 + 1.3 * bend,
       wave: 0.3 * sampleTrack(turbulence, progress),
       size: sampleTrack(size, progress),
       intensity: sampleTrack(intensity, progress),

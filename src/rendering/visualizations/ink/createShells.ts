@@ -71,7 +71,7 @@ export function createShells(
       height: heightRanks[i] + jitter * (random() - 0.5),
       size: sizeRanks[i],
       density:
-        lerp(0.4, 1.9, intensityRanks[i] ** 1.6) / Math.sqrt(budgetShare),
+        lerp(0.25, 2.2, intensityRanks[i] ** 1.6) / Math.sqrt(budgetShare),
       turbulence: turbulences[i],
       twist: twists[i],
       pigment: createPigment(context, source, hues[i]),

@@ -6,7 +6,6 @@
 import type { Geometry } from '../../primitives'
 import type { HomeView, Sculpture } from '../../scene'
 import { mergeGeometry } from '../../toolkit/geometry'
-
 import { createPath } from '../../toolkit/points'
 import { createRandom } from '../../toolkit/random'
 import type { BuildContext, Visualization } from '../../visualization'
@@ -67,9 +66,12 @@ function buildSculpture(context: BuildContext): Sculpture {
       { ribbons: [createPondRibbons(context, sources)] },
       ...sources.map((source, i) =>
         createSourceGeometry(context, source, shellLists[i], random)
-      ),
-      style === 'instrument' ? createStage(context, shells) : {}
+      )
     ),
+    createStage:
+      style === 'instrument'
+        ? (shape) => createStage(context, shells, shape)
+        : undefined,
     view: VIEWS[style],
     playheadPath: createPath(PATH_POINT_COUNT, (progress) =>
       getPondPoint(progress, PLAYHEAD_RADIUS)

@@ -1,3 +1,4 @@
+import { getOpening } from '../../director'
 import { clamp, countUntil, lerp, smoothstep, type Vector3 } from '../../math'
 import {
   HIDDEN_POSE,
@@ -47,7 +48,8 @@ export function createShellPlane(shell: Shell, durationMs: number): Plane {
     return applyGain(
       pose,
       ageMs < 0
-        ? PREVIEW_GAIN * smoothstep(0, PREVIEW_FADE_MS, -ageMs)
+        ? lerp(PREVIEW_GAIN, 1, getOpening(durationMs, timeMs)) *
+            smoothstep(0, PREVIEW_FADE_MS, -ageMs)
         : lerp(FRESH_GAIN, 1, growth)
     )
   }

@@ -1,5 +1,6 @@
 /** The Instrument style: the pond is a dial of time, between the two plates. */
 import type { Geometry, Plane } from '../../primitives'
+import type { FrameShape } from '../../scene'
 import { mergeGeometry } from '../../toolkit/geometry'
 import { createSidePlates } from '../../toolkit/instrument'
 import {
@@ -76,16 +77,24 @@ function createTimeDial({ sound, texts, budgetShare }: BuildContext): Geometry {
   return { planes: [plane], labels }
 }
 
-export function createStage(context: BuildContext, shells: Shell[]): Geometry {
+export function createStage(
+  context: BuildContext,
+  shells: Shell[],
+  shape: FrameShape
+): Geometry {
   const heights = shells.map(
     ({ tip, radius }) => tip[1] + Math.sign(tip[1]) * radius
   )
   return mergeGeometry(
-    createSidePlates(context, {
-      bottom: Math.min(-MIN_HALF_HEIGHT, ...heights),
-      top: Math.max(MIN_HALF_HEIGHT, ...heights),
-      radius: DIAL_RADIUS,
-    }),
+    createSidePlates(
+      context,
+      {
+        bottom: Math.min(-MIN_HALF_HEIGHT, ...heights),
+        top: Math.max(MIN_HALF_HEIGHT, ...heights),
+        radius: DIAL_RADIUS,
+      },
+      shape
+    ),
     createTimeDial(context)
   )
 }

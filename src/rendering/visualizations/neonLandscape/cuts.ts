@@ -2,6 +2,7 @@
  * Ridges cross the terrain, one for each time step. They are edge-on from the
  * side, so lengthwise slices replace them there.
  */
+import { getOpening } from '../../director'
 import { clamp, lerp, smoothstep, type Vector3 } from '../../math'
 import { HIDDEN_POSE, type FrameContext, type Plane } from '../../primitives'
 import type { BuildContext } from '../../visualization'
@@ -80,10 +81,14 @@ export function createRidges(
         const { timeMs, right } = frame
         const age = timeMs / stepMs - row
         const { ridgeWeight, yAxis, opacity } = getCutView(frame)
-        if (age <= -RISING_COUNT || ridgeWeight === 0) return HIDDEN_POSE
-        const isNew = age < RISING_COUNT && timeMs < durationMs
+        // The opening shows the whole terrain, which then sinks into the grid.
+        const rise = Math.max(
+          smoothstep(-RISING_COUNT, 0, age),
+          getOpening(durationMs, timeMs)
+        )
+        if (rise === 0 || ridgeWeight === 0) return HIDDEN_POSE
+        const isNew = Math.abs(age) < RISING_COUNT && timeMs < durationMs
         const energy = isNew ? context.features.getEnvelope(timeMs) ** 3 : 0
-        const rise = smoothstep(-RISING_COUNT, 0, age)
         const swell = SWELL * energy * smoothstep(RISING_COUNT, 0, age)
         const scale = (0.15 + 0.85 * rise) * (1 + swell)
         const flare = isNew ? smoothstep(1.5, 0, Math.abs(age)) : 0

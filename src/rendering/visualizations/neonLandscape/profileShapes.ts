@@ -16,7 +16,7 @@ half4 main(float2 point) {
 const CREST_SHADER = `${STROKE_COVERAGE}
 half4 main(float2 point) {
   float coverage = getStrokeCoverage(float2(0.0, point.y / (1.0 + signals.x)));
-  float reveal = point.x > timeMs ? previewGain : mix(getRevealGain(point.x), 1.0, 0.65);
+  float reveal = mix(getRevealGain(point.x), 1.0, 0.4 * step(point.x, timeMs));
   return half4(gain * coverage * reveal * (1.0 + 0.2 * signals.x));
 }`
 

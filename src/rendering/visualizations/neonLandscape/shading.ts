@@ -43,9 +43,9 @@ export function shadeTerrain(
     const speakerIndex = colors.getDominantSpeakerIndex(
       progress * sound.durationMs
     )
-    const hueShift = 1.4 * sampleTrack(hue, progress) - 2.2
+    const hueShift = 1.8 * sampleTrack(hue, progress) - 2.4
     const brightness =
-      (0.25 + 1.15 * sampleTrack(intensity, progress)) *
+      (0.16 + 1.4 * sampleTrack(intensity, progress)) *
       smoothstep(1.01, 0.92, progress)
     slopeColors.fill(
       packOpaqueColor(

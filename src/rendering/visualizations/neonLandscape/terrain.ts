@@ -150,7 +150,7 @@ export function createTerrain(context: BuildContext): Terrain {
       style === 'glow' ? 0.5 + 0.5 * Math.sin(Math.PI * progress) ** 0.6 : 0.8
     const halfWidth =
       TERRAIN_HALF_WIDTH * outline * (0.6 + 0.8 * sampleTrack(size, progress))
-    const bend = 0.7 * (sampleTrack(twist, progress) - 0.5)
+    const bend = 1.1 * (sampleTrack(twist, progress) - 0.5)
     for (let column = 0; column < columnCount; column++, i++) {
       const across = (2 * column) / (columnCount - 1) - 1
       const crag = lerp(crags[key][column], crags[key + 1][column], weight)

@@ -7,7 +7,6 @@ import { HARMONIC_COUNT } from '@/domain/frames'
 
 import { lerp, type Vector3 } from '../../math'
 import type { HomeView, Sculpture } from '../../scene'
-import { mergeGeometry } from '../../toolkit/geometry'
 import { createPath, samplePath } from '../../toolkit/points'
 import {
   createReadoutStage,
@@ -98,20 +97,20 @@ function buildSculpture(context: BuildContext): Sculpture {
   const form = getForm(context)
   const shells = createShells(context, form)
   const meshes = shells.map((shell) => shell.mesh)
-  const stage =
-    style === 'instrument'
-      ? createReadoutStage(context, meshes, createReadout(context, shells))
-      : {}
-
   return {
-    ...mergeGeometry(
-      {
-        meshes,
-        ribbons: shells.map((shell) => shell.rim),
-        planes: shells.flatMap((shell) => createLiveTrace(context, shell)),
-      },
-      stage
-    ),
+    meshes,
+    ribbons: shells.map((shell) => shell.rim),
+    planes: shells.flatMap((shell) => createLiveTrace(context, shell)),
+    createStage:
+      style === 'instrument'
+        ? (shape) =>
+            createReadoutStage(
+              context,
+              meshes,
+              createReadout(context, shells),
+              shape
+            )
+        : undefined,
     view: style === 'glow' ? GLOW_VIEW : READOUT_VIEW,
     playheadPath: createPath(PLAYHEAD_POINT_COUNT, (progress) => {
       const timeMs = progress * sound.durationMs
@@ -123,7 +122,7 @@ function buildSculpture(context: BuildContext): Sculpture {
       )
     }),
     fog: style === 'glow' ? 0.55 : 0,
-    previewGain: 0.012,
+    previewGain: 0.016,
     summary: texts('phaseAttractor.summary', { order: form.order }),
   }
 }

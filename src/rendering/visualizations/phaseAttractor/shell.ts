@@ -117,7 +117,7 @@ function createLoopLayout(
       angle: finalAngle + form.turn * turn,
       lift: 0.8 * (sampleTrack(height, progress) - 0.5),
       depth: 0.35 * (progress - 0.4),
-      ripple: 0.06 * sampleTrack(turbulence, progress),
+      ripple: 0.14 * sampleTrack(turbulence, progress),
     }
   }
 }
@@ -142,7 +142,7 @@ function createLoopShading(
     return colors.getColor(
       clock.speakerIndex,
       HUE_RANGES[style] * hueShift,
-      exposure * (0.25 + 1.7 * level * level)
+      exposure * (0.11 + 1.9 * level * level)
     )
   }
 }

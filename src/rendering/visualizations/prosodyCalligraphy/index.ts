@@ -124,7 +124,7 @@ function buildSculpture(context: BuildContext): Sculpture {
     ...mergeGeometry(createInk(context, scripts), ...styleParts),
     view: VIEWS[context.style],
     playheadPath,
-    previewGain: 0.022,
+    previewGain: 0.05,
     summary: context.texts('prosodyCalligraphy.summary', { strokeCount }),
   }
 }

@@ -1,5 +1,5 @@
 /** The path and pressure of the brush down one column. */
-import { clamp, lerp, smoothstep } from '../../math'
+import { clamp, lerp, smoothstep, TAU } from '../../math'
 import { sampleTrack, smoothTrack, type Track } from '../../toolkit/tracks'
 import type { BuildContext } from '../../visualization'
 import type { BrushPoint } from './brush'
@@ -8,6 +8,9 @@ import { createGesture } from './gesture'
 import type { Handwriting } from './handwriting'
 import type { ColumnLayout } from './layout'
 
+/** Relative to the reach of a loop, at a turbulence of 1. */
+const TREMOR_AMPLITUDE = 0.035
+const TREMORS_PER_LOOP = 6
 /** Radians from the x axis, before twist. */
 const NIB_ANGLE = -0.75
 const PROPERTY_SIGMA = 1 / 1000
@@ -101,11 +104,17 @@ export function createScript(
     const spine = layout.getSpinePoint(fraction)
     const swing = reach * real[i]
     const lift = reach * imaginary[i]
+    const tremor = TREMOR_AMPLITUDE * reach * turbulence[i] ** 2
+    const tremorPhase = TAU * TREMORS_PER_LOOP * loopCount * fraction
     const nibAngle = NIB_ANGLE + 2.2 * (twist[i] - 0.5)
     const nibLength = layout.brushWidth * pressure[i] * taper
     return {
-      x: spine[0] + swing,
-      y: spine[1] + (slant + 0.6 * (twist[i] - 0.5)) * swing + roundness * lift,
+      x: spine[0] + swing + tremor * Math.sin(tremorPhase),
+      y:
+        spine[1] +
+        (slant + 1.1 * (twist[i] - 0.5)) * swing +
+        roundness * lift +
+        tremor * Math.cos(tremorPhase),
       z: spine[2] + 0.8 * lift,
       nibX: nibLength * Math.cos(nibAngle),
       nibY: nibLength * Math.sin(nibAngle),

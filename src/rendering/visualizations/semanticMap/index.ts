@@ -76,7 +76,7 @@ function buildSculpture(context: BuildContext): Sculpture {
       ringLayouts,
       routes
     ),
-    previewGain: 0.05,
+    previewGain: 0.1,
     summary: texts(
       sound.transcript.lines.length > 0
         ? 'semanticMap.meaningSummary'

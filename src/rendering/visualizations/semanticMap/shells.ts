@@ -15,7 +15,7 @@ const RING_ASPECT = 1.7
 const MAX_RING_COUNT = 64
 const INNER_SCALE = 0.16
 const HARMONICS = [2, 3, 4]
-const WOBBLE = 0.85
+const WOBBLE = 1.15
 const SHADE_COUNT = 10
 const EXPOSURES = { glow: 1, instrument: 0.6 }
 
@@ -103,7 +103,7 @@ export function createShellRibbons(
     const { xAxis, yAxis, timeMs } = ring
     const { center, radius } = node
     const progress = timeMs / sound.durationMs
-    const wobble = WOBBLE * (0.05 + sampleTrack(turbulence, progress))
+    const wobble = WOBBLE * (0.05 + sampleTrack(turbulence, progress) ** 1.5)
     const [a, b, c] = timbres.map(
       (track) => wobble * Math.tanh(sampleTrack(track, progress))
     )
@@ -116,7 +116,7 @@ export function createShellRibbons(
       Math.min(timeMs, node.endMs - 1)
     )
     const brightness =
-      EXPOSURES[style] * (0.16 + 1.2 * level * level) * lerp(0.95, 0.65, growth)
+      EXPOSURES[style] * (0.08 + 1.4 * level * level) * lerp(0.95, 0.65, growth)
     // From the far side of the shell to the near side.
     const shades = Array.from({ length: SHADE_COUNT + 1 }, (_, i) => {
       const nearness = (2 * i) / SHADE_COUNT - 1

@@ -31,7 +31,7 @@ export function createGlassWall(
     const section = getSection(progress)
     const speakerIndex = colors.getDominantSpeakerIndex(birthMs)
     const hueShift = 1.55 * sampleTrack(hue, progress) - 1.55
-    const brightness = 0.13 + 0.47 * sampleTrack(intensity, progress) ** 1.5
+    const brightness = 0.07 + 0.58 * sampleTrack(intensity, progress) ** 1.5
     for (let row = 0; row <= meridianCount; row++) {
       const angle = (TAU * row) / meridianCount
       const rib = Math.cos(form.ribCount * angle)

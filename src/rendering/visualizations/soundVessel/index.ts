@@ -19,7 +19,7 @@ import {
 } from './rings'
 import { createSurface, VESSEL_HEIGHT, type Surface } from './surface'
 
-const STAGE_RADIUS = 0.42
+const STAGE_LAYOUT = { bottom: 0, top: VESSEL_HEIGHT, radius: 0.42 }
 const PLAYHEAD_PERIOD_MS = 5_000
 const PLAYHEAD_STEP_MS = 200
 const MIN_PATH_LENGTH = 100
@@ -56,18 +56,14 @@ function buildSculpture(context: BuildContext): Sculpture {
       ...mergeGeometry(buildGlass(context, surface), rims),
       view: { yaw: 0, pitch: 0.34, roll: 0, distance: 9, startZoom: 1.15 },
       playheadPath,
-      previewGain: 0.03,
+      previewGain: 0.06,
     }
   }
 
   const contours = createContours(context, surface)
-  const stage = createInstrumentStage(context, {
-    bottom: 0,
-    top: VESSEL_HEIGHT,
-    radius: STAGE_RADIUS,
-  })
   return {
-    ...mergeGeometry({ planes: contours }, rims, stage),
+    ...mergeGeometry({ planes: contours }, rims),
+    createStage: (shape) => createInstrumentStage(context, STAGE_LAYOUT, shape),
     view: { yaw: 0, pitch: 0.36, roll: 0, distance: 16 },
     playheadPath,
     summary: context.texts('soundVessel.summary', {

@@ -120,7 +120,7 @@ export function createSurface(context: BuildContext): Surface {
         MAX_TILT *
         (sampleTrack(height, progress) - 0.5) *
         smoothstep(0, 0.4, progress),
-      ribDepth: 0.022 + 0.046 * sampleTrack(turbulence, progress),
+      ribDepth: 0.01 + 0.075 * sampleTrack(turbulence, progress),
       lobes: [offset, oval, trefoil],
     }
   }

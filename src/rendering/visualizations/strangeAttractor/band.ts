@@ -88,14 +88,14 @@ function bendOrbit(
     const u = source[i] + ripple * sin(RIPPLE_FREQUENCY * source[i + 1])
     const y = source[i + 1] + ripple * sin(RIPPLE_FREQUENCY * source[i])
     const twisting = sampleTrack(twist, progress[point]) - 0.5
-    const turn = yaw + 1.1 * y * twisting
+    const turn = yaw + 1.6 * y * twisting
     const turnCos = cos(turn)
     const turnSin = sin(turn)
     const x = u * turnCos + source[i + 2] * turnSin
     const z = source[i + 2] * turnCos - u * turnSin
     const curl =
-      roll + (swirl + 0.8 * twisting) * (Math.tanh(x * x + y * y) - 0.45)
-    const swell = scale * (0.8 + 0.3 * sampleTrack(size, progress[point]))
+      roll + (swirl + 1.4 * twisting) * (Math.tanh(x * x + y * y) - 0.45)
+    const swell = scale * (0.68 + 0.5 * sampleTrack(size, progress[point]))
     const rise = stretch * (0.88 + 0.24 * sampleTrack(height, progress[point]))
     const curlCos = swell * cos(curl)
     const curlSin = swell * sin(curl)
@@ -154,10 +154,10 @@ function shadeOrbit(
       HUE_RANGES[style] * hueShift,
       fade *
         exposure *
-        (0.14 + 1.6 * level * level * level) *
+        (0.07 + 1.8 * level * level * level) *
         (0.3 + 0.7 * speed)
     )
-    halfWidths[point] = HALF_WIDTHS[style] * (0.5 + 0.7 * level)
+    halfWidths[point] = HALF_WIDTHS[style] * (0.3 + level)
   }
   return { pointColors, halfWidths }
 }

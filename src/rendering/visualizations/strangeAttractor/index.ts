@@ -6,7 +6,6 @@ import { estimatePercentiles } from '@/analysis/statistics'
 
 import { clamp, countUntil, lerp, type Vector3 } from '../../math'
 import type { HomeView, Sculpture } from '../../scene'
-import { mergeGeometry } from '../../toolkit/geometry'
 import { createPlayheadRings } from '../../toolkit/playheadRings'
 import { createPath, samplePath } from '../../toolkit/points'
 import { createRandom } from '../../toolkit/random'
@@ -25,7 +24,7 @@ import type { BuildContext, Visualization } from '../../visualization'
 import { createBand, type Band } from './band'
 import { integrateOrbit, sampleOrbit, STEP_COUNT } from './orbit'
 import { getPlacement } from './placement'
-import { SYSTEMS, type ChaoticSystem } from './systems'
+import { selectSystem, type ChaoticSystem } from './systems'
 
 const SAMPLE_COUNT = 7_500
 /** A faster playhead could not be followed by eye. */
@@ -61,7 +60,7 @@ function createAttractor(
 ): Attractor {
   const { sound, budgetShare, seed, getPropertyTrack } = context
   const speaker = sound.speakers[clock.speakerIndex]
-  const system = SYSTEMS[speaker.archetype]
+  const system = selectSystem(speaker)
   const share = budgetShare / clocks.length
   // Smaller attractors need fewer points a loop.
   const orbitShare = budgetShare / clocks.length ** 0.65
@@ -148,10 +147,6 @@ function buildSculpture(context: BuildContext): Sculpture {
     (clock, index, clocks) => createAttractor(context, clock, index, clocks)
   )
   const meshes = attractors.flatMap((attractor) => attractor.meshes)
-  const stage =
-    style === 'instrument'
-      ? createReadoutStage(context, meshes, createReadout(context, attractors))
-      : {}
 
   const playheadPath = createPath(PLAYHEAD_POINT_COUNT, (progress) => {
     const timeMs = progress * sound.durationMs
@@ -162,12 +157,22 @@ function buildSculpture(context: BuildContext): Sculpture {
   const planes = isSlow ? createPlayheadRings(context, playheadPath) : []
 
   return {
-    ...mergeGeometry({ meshes, planes }, stage),
+    meshes,
+    planes,
+    createStage:
+      style === 'instrument'
+        ? (shape) =>
+            createReadoutStage(
+              context,
+              meshes,
+              createReadout(context, attractors),
+              shape
+            )
+        : undefined,
     view: style === 'glow' ? GLOW_VIEW : READOUT_VIEW,
     playheadPath,
     fog: style === 'glow' ? 1.3 : 0,
-    previewGain: 0.035,
-
+    previewGain: 0.06,
     summary: texts('strangeAttractor.summary', {
       stepCount: attractors.reduce((sum, { stepCount }) => sum + stepCount, 0),
     }),

@@ -10,7 +10,7 @@ import {
 import { createRandom } from '../../toolkit/random'
 import { strangeAttractor } from '.'
 import { integrateOrbit, sampleOrbit, STEP_COUNT } from './orbit'
-import { SYSTEMS } from './systems'
+import { selectSystem, STONE_VARIANTS, SYSTEMS } from './systems'
 
 /** A periodic orbit visits about 55 cells. */
 const MIN_CHAOTIC_CELL_COUNT = 100
@@ -34,19 +34,35 @@ describe('Strange Attractor', () => {
     expect(new Set(names).size).toBe(ARCHETYPES.length)
   })
 
-  describe.each(Object.values(SYSTEMS))('$name', (system) => {
-    it.each([0, 0.5, 1])('fills space at a constant pitch of %d', (pitch) => {
-      const orbit = integrateOrbit(
-        system,
-        STEP_COUNT,
-        () => pitch,
-        createRandom(1)
-      )
-      const { positions } = sampleOrbit(system, orbit, 4_000)
-      expect(countVisitedCells(positions)).toBeGreaterThan(
-        MIN_CHAOTIC_CELL_COUNT
-      )
-    })
+  describe.each(Object.values({ ...SYSTEMS, ...STONE_VARIANTS }))(
+    '$name',
+    (system) => {
+      it.each([0, 0.5, 1])('fills space at a constant pitch of %d', (pitch) => {
+        const orbit = integrateOrbit(
+          system,
+          STEP_COUNT,
+          () => pitch,
+          createRandom(1)
+        )
+        const { positions } = sampleOrbit(system, orbit, 4_000)
+        expect(countVisitedCells(positions)).toBeGreaterThan(
+          MIN_CHAOTIC_CELL_COUNT
+        )
+      })
+    }
+  )
+
+  it('chooses among the systems of stone by range and pitch', () => {
+    const [speaker] = createSoundAnalysis().speakers
+    const names = [
+      { range: 0.1, medianPitchHz: 100 },
+      { range: 0.6, medianPitchHz: 100 },
+      { range: 0.1, medianPitchHz: 300 },
+    ].map(
+      (traits) =>
+        selectSystem({ ...speaker, ...traits, archetype: 'stone' }).name
+    )
+    expect(names).toEqual(['Halvorsen', 'Dadras', 'Arneodo'])
   })
 
   it('changes the sculpture with the archetype', () => {

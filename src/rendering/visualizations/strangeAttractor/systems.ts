@@ -1,6 +1,9 @@
-import type { Archetype } from '@/domain/speaker'
+import type { Archetype, Speaker } from '@/domain/speaker'
 
 import type { Vector3 } from '../../math'
+
+const WIDE_RANGE = 0.33
+const HIGH_PITCH_HZ = 180
 
 /** A chaotic flow in three dimensions, with one free parameter. */
 export interface ChaoticSystem {
@@ -146,4 +149,48 @@ export const SYSTEMS: Record<Archetype, ChaoticSystem> = {
       velocity[2] = c * z + x * y - 0.65 * x * x
     },
   },
+}
+
+/** Most music has the archetype `stone`, which therefore has two more systems. */
+export const STONE_VARIANTS: Record<'wide' | 'high', ChaoticSystem> = {
+  wide: {
+    name: 'Dadras',
+    parameterSymbol: 'c',
+    parameterRange: [1.6, 1.8],
+    timeSpan: 170,
+    loopCount: 80,
+    up: [1, 0.3, 0.2],
+    towardCamera: [-0.2, 1, 0.5],
+    getVelocity(x, y, z, c, velocity) {
+      velocity[0] = y - 3 * x + 2.7 * y * z
+      velocity[1] = c * y - x * z + z
+      velocity[2] = 2 * x * y - 9 * z
+    },
+  },
+  high: {
+    name: 'Arneodo',
+    parameterSymbol: 'a',
+    parameterRange: [5.3, 5.5],
+    timeSpan: 260,
+    loopCount: 75,
+    up: [1, 0.3, -0.2],
+    towardCamera: [0.3, 0.2, 1],
+    getVelocity(x, y, z, a, velocity) {
+      velocity[0] = y
+      velocity[1] = z
+      velocity[2] = a * x - 3.5 * y - z - x * x * x
+    },
+  },
+}
+
+export function selectSystem({
+  archetype,
+  range,
+  medianPitchHz,
+}: Speaker): ChaoticSystem {
+  if (archetype !== 'stone') return SYSTEMS[archetype]
+  if (range > WIDE_RANGE) return STONE_VARIANTS.wide
+  return (medianPitchHz ?? 0) > HIGH_PITCH_HZ
+    ? STONE_VARIANTS.high
+    : SYSTEMS.stone
 }

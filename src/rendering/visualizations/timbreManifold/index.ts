@@ -5,7 +5,6 @@
  */
 
 import type { HomeView, Sculpture } from '../../scene'
-import { mergeGeometry } from '../../toolkit/geometry'
 import { createPlayheadRings } from '../../toolkit/playheadRings'
 import {
   createReadoutStage,
@@ -50,23 +49,25 @@ function buildSculpture(context: BuildContext): Sculpture {
   const axes = getTimbreAxes(context, FINE_SIGMA)
   const traces = createTraces(context, axes, TRACE_COUNT)
   const { mesh, edge } = createPetals(context, traces)
-  const decoration =
-    style === 'glow'
-      ? { sprites: [createSparks(context, edge.positions)] }
-      : createReadoutStage(context, [mesh], createReadout(context, axes))
   return {
-    ...mergeGeometry(
-      {
-        meshes: [mesh],
-        ribbons: [edge],
-        planes: createPlayheadRings(context, edge.positions),
-      },
-      decoration
-    ),
+    meshes: [mesh],
+    ribbons: [edge],
+    planes: createPlayheadRings(context, edge.positions),
+    sprites: style === 'glow' ? [createSparks(context, edge.positions)] : [],
+    createStage:
+      style === 'instrument'
+        ? (shape) =>
+            createReadoutStage(
+              context,
+              [mesh],
+              createReadout(context, axes),
+              shape
+            )
+        : undefined,
     view: style === 'glow' ? GLOW_VIEW : READOUT_VIEW,
     playheadPath: edge.positions,
     fog: style === 'glow' ? 0.6 : 0,
-    previewGain: 0.035,
+    previewGain: 0.06,
     summary: texts('timbreManifold.summary', {
       coefficientCount: COEFFICIENT_COUNT,
     }),

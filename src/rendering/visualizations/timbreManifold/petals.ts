@@ -109,7 +109,7 @@ export function createPetals(
     const speakerIndex = speakers.indexes[column]
     const level =
       speakers.fades[column] *
-      (0.3 + 1.6 * sampleTrack(intensity, progress) ** 2)
+      (0.14 + 1.85 * sampleTrack(intensity, progress) ** 2)
     const hueShift = 2.5 * sampleTrack(hue, progress) - 1.2
     const ripple = RIPPLE_AMPLITUDE * sampleTrack(turbulence, progress)
     for (let row = 0; row < traces.length; row++) {

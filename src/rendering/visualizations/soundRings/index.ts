@@ -3,140 +3,57 @@
  * leans about an axis that turns from ring to ring, which folds the disc into a
  * spiral.
  */
-import { estimatePercentiles } from '@/analysis/statistics'
-
-import { clamp, lerp, smoothstep, TAU, type Vector3 } from '../math'
-import type { Plane, PlanePose } from '../primitives'
-import type { HomeView, Sculpture } from '../scene'
-import { mergeGeometry } from '../toolkit/geometry'
-import { createInstrumentStage } from '../toolkit/instrument'
-import { createPath } from '../toolkit/points'
-import { createRandom } from '../toolkit/random'
-import { createDots, createStroke, type Dot } from '../toolkit/shapes'
+import { lerp, smoothstep, TAU, type Vector3 } from '../../math'
+import type { Plane } from '../../primitives'
+import type { HomeView, Sculpture } from '../../scene'
+import { createInstrumentStage } from '../../toolkit/instrument'
+import { createPath, samplePath } from '../../toolkit/points'
+import { createRandom } from '../../toolkit/random'
+import { createDots, createStroke, type Dot } from '../../toolkit/shapes'
 import {
   getMean,
-  integrateTrack,
   sampleTrack,
   scaleTrack,
   standardizeTrack,
-} from '../toolkit/tracks'
-import type { BuildContext, Visualization } from '../visualization'
+} from '../../toolkit/tracks'
+import type { BuildContext, Visualization } from '../../visualization'
+import {
+  createRingLayout,
+  getForm,
+  STACK_HEIGHT,
+  type Form,
+  type Ring,
+} from './layout'
+import { createLiveRings } from './liveRings'
+import {
+  COSINES,
+  createOutline,
+  RIPPLE_ORDER,
+  SEGMENT_COUNT,
+  SINES,
+  type Lobe,
+} from './outline'
 
 const RING_COUNTS = { glow: 160, instrument: 110 }
 const STROKE_MARGINS = { glow: 0.024, instrument: 0.05 }
-const SEGMENT_COUNT = 150
 /** Colors are computed for every this many points of a ring. */
 const COLOR_STRIDE = 3
 const LOBE_ORDERS = [2, 3, 4, 5]
-const RIPPLE_ORDER = 17
 const MAX_SPARK_COUNT = 130
-const STACK_HEIGHT = 5
+const STAGE_LAYOUT = { bottom: 0, top: STACK_HEIGHT, radius: 1.02 }
 const PLAYHEAD_PERIOD_MS = 8_000
 const PLAYHEAD_STEP_MS = 160
 
 const VIEWS: Record<'glow' | 'instrument', HomeView> = {
   glow: {
     yaw: 0,
-    pitch: 0.66,
+    pitch: 0.72,
     roll: 1,
     landscapeRoll: 0.2,
     distance: 3.5,
-    startZoom: 3.2,
+    startZoom: 4,
   },
   instrument: { yaw: 0, pitch: 0.36, roll: 0, distance: 20 },
-}
-
-const ANGLES = Array.from(
-  { length: SEGMENT_COUNT + 1 },
-  (_, i) => (TAU * i) / SEGMENT_COUNT
-)
-const COSINES = ANGLES.map(Math.cos)
-const SINES = ANGLES.map(Math.sin)
-/** Indexed by order; the phases differ so that lobes do not align. */
-const WAVES = Array.from({ length: RIPPLE_ORDER + 1 }, (_, order) =>
-  ANGLES.map((angle) => Math.cos(order * (angle + order)))
-)
-
-interface Ring extends PlanePose {
-  radius: number
-}
-
-/** Properties of the whole sound, which make its sculpture recognizable. */
-interface Form {
-  /** Radians that the leaning axis turns; higher voices wind tighter. */
-  winding: number
-  /** The lean of the innermost ring; melodic sounds lean more. */
-  lean: number
-  /** Lobes around a ring; one more for each onset per second. */
-  petalCount: number
-  /** Relative to the radius; sustained sounds have deeper petals. */
-  petalDepth: number
-}
-
-function getForm({ sound, features }: BuildContext): Form {
-  const [low, median, high] = estimatePercentiles(
-    features.getLogPitchTrack(),
-    [0.1, 0.5, 0.9]
-  )
-  const onsetsPerSecond = (1000 * sound.onsetsMs.length) / sound.durationMs
-  const sustain = getMean(features.getTrack('rmsDb'))
-  return {
-    winding: lerp(2.2, 7.5, smoothstep(6.5, 8.6, median)),
-    lean: lerp(0.7, 1.3, smoothstep(0.2, 1.2, high - low)),
-    petalCount: clamp(Math.round(2 + onsetsPerSecond), 3, 9),
-    petalDepth: lerp(0.01, 0.12, smoothstep(0.45, 0.8, sustain)),
-  }
-}
-
-/** Returns the pose and radius of the ring at a progress in [0, 1]. */
-function createRingLayout(
-  { getPropertyTrack, style }: BuildContext,
-  form: Form
-): (progress: number) => Ring {
-  const height = getPropertyTrack('height', 1 / 18)
-  const size = getPropertyTrack('size', 1 / 120)
-  const twist = getPropertyTrack('twist', 1 / 24)
-  const growth = integrateTrack(size.map((value) => 0.25 + value))
-  const turn = integrateTrack(twist.map((value) => 0.4 + value))
-  const totalGrowth = sampleTrack(growth, 1)
-  // In the Instrument style, time also rises along the plates.
-  const isStacked = style === 'instrument'
-
-  return (progress) => {
-    const extent = sampleTrack(growth, progress) / totalGrowth
-    const lean =
-      form.lean * (1 - progress) ** 0.8 +
-      0.3 * (sampleTrack(twist, progress) - 0.5)
-    const tilt = isStacked ? 0.3 * lean : lean
-    const axisAngle = form.winding * sampleTrack(turn, progress)
-    const cos = Math.cos(axisAngle)
-    const sin = Math.sin(axisAngle)
-    const lift = (sampleTrack(height, progress) - 0.5) * (0.05 + 0.13 * extent)
-    return {
-      radius: 0.06 + 0.94 * extent ** (isStacked ? 0.6 : 1.1),
-      origin: [0, lift + (isStacked ? STACK_HEIGHT * progress : 0), 0],
-      xAxis: [cos, 0, sin],
-      yAxis: [-sin * Math.cos(tilt), -Math.sin(tilt), cos * Math.cos(tilt)],
-    }
-  }
-}
-
-/** A cosine around a ring; `amplitude` is relative to the radius. */
-type Lobe = [order: number, amplitude: number]
-
-function createOutline(radius: number, lobes: Lobe[]): number[] {
-  const pointCount = SEGMENT_COUNT + 1
-  const radii = new Array<number>(pointCount).fill(1)
-  for (const [order, amplitude] of lobes) {
-    const wave = WAVES[order]
-    for (let i = 0; i < pointCount; i++) radii[i] += amplitude * wave[i]
-  }
-  const points = new Array<number>(2 * pointCount).fill(0)
-  for (let i = 0; i < pointCount; i++) {
-    points[2 * i] = radius * radii[i] * COSINES[i]
-    points[2 * i + 1] = radius * radii[i] * SINES[i]
-  }
-  return points
 }
 
 function createRingPlanes(
@@ -153,7 +70,7 @@ function createRingPlanes(
   const swell = scaleTrack(features.getTrack('rmsDb', 1 / 20))
   // Equalizes sounds that are loud throughout and sounds with rare peaks.
   const exposure =
-    0.62 / (0.14 + 0.6 * getMean(intensity.map((value) => value ** 4)))
+    0.85 / (0.14 + 0.6 * getMean(intensity.map((value) => value ** 4)))
   const onsets = features.getTrack('onsetStrength')
   const lobeTracks = LOBE_ORDERS.map((_, j) =>
     standardizeTrack(features.getMfccTrack(j + 1, 1 / 25))
@@ -170,19 +87,19 @@ function createRingPlanes(
     const points = createOutline(ring.radius, [
       ...lobeTracks.map((track, j): Lobe => [
         LOBE_ORDERS[j],
-        ((0.005 + 0.016 * ripple) * sampleTrack(track, progress)) /
+        ((0.003 + 0.02 * ripple) * sampleTrack(track, progress)) /
           (1 + 0.7 * j),
       ]),
       [form.petalCount, form.petalDepth * sampleTrack(swell, progress)],
-      [RIPPLE_ORDER, 0.006 * ripple ** 3],
+      [RIPPLE_ORDER, 0.008 * ripple ** 3],
     ])
 
     const speakerIndex = colors.getDominantSpeakerIndex(birthMs)
     const hueShift = 0.7 * level + 2.1 * sampleTrack(hue, progress) - 1.85
     const brightness = isGlow
       ? exposure *
-        (0.07 + 0.6 * level ** 4 + 1.5 * strike) *
-        (0.4 + 0.6 * ring.radius)
+        (0.1 + 0.6 * level ** 4 + 1.5 * strike) *
+        (0.55 + 0.45 * ring.radius)
       : 0.16 + 0.7 * level ** 2
     const pointColors = new Uint32Array(SEGMENT_COUNT + 1)
     for (let i = 0; i <= SEGMENT_COUNT; i += COLOR_STRIDE) {
@@ -224,14 +141,6 @@ function buildSculpture(context: BuildContext): Sculpture {
   const form = getForm(context)
   const getRing = createRingLayout(context, form)
   const planes = createRingPlanes(context, form, getRing)
-  const stage =
-    style === 'instrument'
-      ? createInstrumentStage(context, {
-          bottom: 0,
-          top: STACK_HEIGHT,
-          radius: 1.02,
-        })
-      : {}
 
   const pathLength = Math.max(
     100,
@@ -243,17 +152,37 @@ function buildSculpture(context: BuildContext): Sculpture {
     const x = radius * Math.cos(angle)
     const y = radius * Math.sin(angle)
     return [
-      x * xAxis[0] + y * yAxis[0],
+      origin[0] + x * xAxis[0] + y * yAxis[0],
       origin[1] + y * yAxis[1],
-      x * xAxis[2] + y * yAxis[2],
+      origin[2] + x * xAxis[2] + y * yAxis[2],
+    ]
+  })
+
+  // A close-up centers the rings, then follows the playhead once they outgrow it.
+  const focusPath = createPath(pathLength, (progress): Vector3 => {
+    const { origin } = getRing(progress)
+    const [x, y, z] = samplePath(playheadPath, progress)
+    const weight = smoothstep(0.05, 0.5, progress)
+    return [
+      lerp(origin[0], x, weight),
+      lerp(origin[1], y, weight),
+      lerp(origin[2], z, weight),
     ]
   })
 
   return {
-    ...mergeGeometry({ planes }, stage),
+    planes:
+      style === 'glow'
+        ? [...planes, ...createLiveRings(context, form, getRing)]
+        : planes,
+    createStage:
+      style === 'instrument'
+        ? (shape) => createInstrumentStage(context, STAGE_LAYOUT, shape)
+        : undefined,
     view: VIEWS[style],
     playheadPath,
-    previewGain: 0.018,
+    focusPath,
+    previewGain: 0.04,
     summary: texts('soundRings.summary', { ringCount: planes.length }),
   }
 }
