@@ -1,3 +1,6 @@
+import { once } from 'node:events'
+import { readdir } from 'node:fs/promises'
+
 import { execa } from 'execa'
 import { expect, test } from 'vitest'
 
@@ -5,6 +8,7 @@ import {
   createTemporaryFile,
   generateToneFile,
 } from '../../test/support/mediaFiles'
+import { createTemporaryDirectory } from '../../test/support/temporaryDirectory'
 
 const runCommand = execa({ reject: false })
 
@@ -37,4 +41,19 @@ test('exits with 1 and an error code for a refused file', async () => {
     exitCode: 1,
     stdout: '{"errorCode":"empty_file"}',
   })
+})
+
+test('leaves no temporary directory after Ctrl-C', async () => {
+  const directory = await createTemporaryDirectory()
+  const filePath = await generateToneFile('tone.wav', 60)
+  const subprocess = runCommand({
+    env: { TMPDIR: directory },
+  })`node --import tsx dev/commands/analyze.ts ${filePath} --no-transcript`
+  await once(subprocess.stderr, 'data')
+  subprocess.kill('SIGINT')
+  await subprocess
+
+  expect(await readdir(directory)).not.toContainEqual(
+    expect.stringMatching(/^phonolith-/)
+  )
 })

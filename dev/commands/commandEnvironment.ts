@@ -15,8 +15,9 @@ export function createProcessDirectory(): string {
   process.once('exit', () =>
     rmSync(directory, { recursive: true, force: true })
   )
+  // Not `once`: npm forwards a second signal, which would interrupt the removal.
   for (const signal of ['SIGINT', 'SIGTERM'] as const) {
-    process.once(signal, () => process.exit(128 + constants.signals[signal]))
+    process.on(signal, () => process.exit(128 + constants.signals[signal]))
   }
   return directory
 }

@@ -1,4 +1,5 @@
-import { mkdtemp, rm } from 'node:fs/promises'
+import { rmSync } from 'node:fs'
+import { mkdtemp } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
@@ -7,9 +8,14 @@ export async function withTemporaryDirectory<Value>(
   action: (directory: string) => Promise<Value>
 ): Promise<Value> {
   const directory = await mkdtemp(join(tmpdir(), 'phonolith-'))
+  const removeDirectory = (): void =>
+    rmSync(directory, { recursive: true, force: true })
+  // `finally` does not run after Ctrl-C.
+  process.once('exit', removeDirectory)
   try {
     return await action(directory)
   } finally {
-    await rm(directory, { recursive: true })
+    process.off('exit', removeDirectory)
+    removeDirectory()
   }
 }
