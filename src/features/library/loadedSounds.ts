@@ -125,6 +125,17 @@ export function retainSound(app: AppInstance, soundId: string): Unsubscribe {
   return () => addReferences(app, soundId, -1)
 }
 
+/** Prefers the shared copy, which saves parsing the rows. Throws as `getAnalysis` does. */
+export function getCurrentAnalysis(
+  app: AppInstance,
+  soundId: string
+): StoredAnalysis {
+  const state = app.loadedSounds.getState()[soundId]?.state
+  return state?.status === 'ready'
+    ? state.analysis
+    : getAnalysis(app.services.database, soundId)
+}
+
 /** Applies a stored change to the shared copy; does nothing if it is not loaded. */
 export function updateLoadedSound(
   app: AppInstance,

@@ -3,7 +3,6 @@ import {
   correctLineText,
 } from '@/analysis/transcript/editLines'
 import {
-  getAnalysis,
   replaceTranscript,
   updateSpeakerLabel,
 } from '@/database/repositories/analysisRepository'
@@ -23,7 +22,11 @@ import {
   patchLibraryItem,
   commitSoundChange,
 } from './libraryStore'
-import { updateLoadedAnalysis, updateLoadedSound } from './loadedSounds'
+import {
+  getCurrentAnalysis,
+  updateLoadedAnalysis,
+  updateLoadedSound,
+} from './loadedSounds'
 import { runDatabaseTask, runStorageTask } from './storageErrors'
 import {
   MAX_SPEAKER_LABEL_LENGTH,
@@ -128,10 +131,10 @@ export function correctLine(
   lineId: string,
   { text, speakerIndex }: LineCorrection
 ): Promise<Result> {
-  const { database, fileSystem, transcriber } = app.services
+  const { fileSystem, transcriber } = app.services
   return app.processing.transcriptQueue.runTask(() =>
     runStorageTask(fileSystem, async () => {
-      let { lines } = getAnalysis(database, soundId).transcript
+      let { lines } = getCurrentAnalysis(app, soundId).transcript
       if (speakerIndex !== undefined)
         lines = correctLineSpeaker(lines, lineId, speakerIndex)
       if (text !== undefined)
