@@ -113,3 +113,16 @@ test('a cue stays after its last word', () => {
   const words = createWords('hello')
   expect(createCues([words])[0].endMs).toBe(words[0].endMs + HOLD_MS)
 })
+
+test('a dash marks a change of speaker', () => {
+  const words = createWords('hello hi there')
+  const lines = [0, 1, 1].map(
+    (speakerIndex, index) =>
+      ({ speakerIndex, words: [words[index]] }) as TranscriptLine
+  )
+  expect(createSubtitleCues(lines, WHOLE_SOUND).map(getText)).toEqual([
+    'hello',
+    '\u2013\u00a0hi',
+    'there',
+  ])
+})

@@ -7,6 +7,8 @@ import { countUntil, lerp } from '../math'
 export const MAX_CUE_COLUMN_COUNT = 60
 /** A cue stays this long after its last word, unless the next cue starts. */
 export const HOLD_MS = 900
+/** A dash and a no-break space, so that color is not the only sign of a new speaker. */
+const SPEAKER_CHANGE_MARK = '\u2013\u00a0'
 /** From the CJK blocks on, a character is about twice as wide as a letter. */
 const FIRST_WIDE_CODE_POINT = 0x2e80
 
@@ -62,6 +64,16 @@ function isMostlyInside(word: TranscriptWord, range: TimeRange): boolean {
   return middleMs >= range.startMs && middleMs < range.endMs
 }
 
+function markSpeakerChanges(lines: TranscriptLine[]): TranscriptLine[] {
+  return lines.map((line, index) => {
+    if (index === 0 || lines[index - 1].speakerIndex === line.speakerIndex)
+      return line
+    const [firstWord, ...otherWords] = line.words
+    const text = SPEAKER_CHANGE_MARK + firstWord.text
+    return { ...line, words: [{ ...firstWord, text }, ...otherWords] }
+  })
+}
+
 /**
  * Returns sorted cues without overlap, which hold only the words heard within
  * `trim`. A long line becomes several cues.
@@ -70,16 +82,22 @@ export function createSubtitleCues(
   lines: TranscriptLine[],
   trim: TimeRange
 ): SubtitleCue[] {
-  const cues = lines.flatMap(({ words, speakerIndex }) =>
-    splitEvenly(
-      words.flatMap(splitLongWord).filter((word) => isMostlyInside(word, trim)),
-      (word) => countColumns(word.text) + 1
-    ).map((run) => ({
-      speakerIndex,
-      words: run,
-      startMs: Math.max(run[0].startMs, trim.startMs),
-      endMs: Math.min(run[run.length - 1].endMs + HOLD_MS, trim.endMs),
+  const heardLines = lines
+    .map((line) => ({
+      ...line,
+      words: line.words
+        .flatMap(splitLongWord)
+        .filter((word) => isMostlyInside(word, trim)),
     }))
+    .filter((line) => line.words.length > 0)
+  const cues = markSpeakerChanges(heardLines).flatMap(
+    ({ words, speakerIndex }) =>
+      splitEvenly(words, (word) => countColumns(word.text) + 1).map((run) => ({
+        speakerIndex,
+        words: run,
+        startMs: Math.max(run[0].startMs, trim.startMs),
+        endMs: Math.min(run[run.length - 1].endMs + HOLD_MS, trim.endMs),
+      }))
   )
   return cues.map((cue, index) => ({
     ...cue,
