@@ -47,7 +47,7 @@ test('pads the AAC track to the last frame', async () => {
 test.each([
   ['rgba', [230, 120, 40, 255]],
   ['bgra', [40, 120, 230, 255]],
-] as const)('keeps a %s colour within 3 of 255', async (pixelFormat, pixel) => {
+] as const)('keeps a %s color within 3 of 255', async (pixelFormat, pixel) => {
   const path = await encodeVideo({ pixelFormat }, [...pixel])
   const { stdout } = await execa({
     encoding: 'buffer',

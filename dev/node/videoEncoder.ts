@@ -55,7 +55,7 @@ function createSession(
   })
 
   const converter = run`${executable} convert-pixels ${width} ${height} ${request.pixelFormat}`
-  // The input carries the same tags as the output, so that ffmpeg converts no colour.
+  // The input carries the same tags as the output, so that ffmpeg converts no color.
   const encoder = run`ffmpeg ${FFMPEG_LOG_ARGUMENTS} -y
     -f rawvideo -pixel_format yuv420p -video_size ${width}x${height} -framerate ${fps} ${BT709_ARGUMENTS} -i -
     -i ${formatFileArgument(mixPath)}

@@ -1,4 +1,4 @@
-import catalogue from '@/i18n/locales/en/licenses.json'
+import catalog from '@/i18n/locales/en/licenses.json'
 import {
   NOTICE_CATEGORIES,
   type Notice,
@@ -15,7 +15,7 @@ export function formatNoticesMarkdown({ notices, texts }: Notices): string {
     '# Third-party notices',
     'Phonolith ships the works below. `npm run generate:notices` generates this file.',
     ...NOTICE_CATEGORIES.flatMap((category) => [
-      `## ${catalogue.categories[category]}`,
+      `## ${catalog.categories[category]}`,
       notices
         .filter((notice) => notice.category === category)
         .map(formatNotice)

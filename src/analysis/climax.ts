@@ -21,7 +21,7 @@ export function findClimaxMs({ rmsDb }: FrameFeatures): number {
   for (let index = 1; index < loudness.length; index++) {
     if (loudness[index] > loudness[peakIndex]) peakIndex = index
   }
-  // An event shorter than the window gives a plateau that is centred on it.
+  // An event shorter than the window gives a plateau that is centered on it.
   const plateauLevel = loudness[peakIndex] * PLATEAU_RATIO
   let start = peakIndex
   let end = peakIndex

@@ -52,7 +52,7 @@ interface WaveformProps extends Omit<BarGraphProps, 'bars'> {
   highlight: TimeRange
 }
 
-/** The loudness of a sound as bars in its speakers' colours. */
+/** The loudness of a sound as bars in its speakers' colors. */
 export function Waveform({
   analysis,
   durationMs,

@@ -36,7 +36,7 @@ describe('createWaveformBars', () => {
     expect(Math.max(...bars.map(({ level }) => level))).toBeLessThan(0.01)
   })
 
-  it('keeps the colour of the latest speaker through a pause', () => {
+  it('keeps the color of the latest speaker through a pause', () => {
     const analysis = createAnalysis([-20, -20, -20, -60])
     const bars = createWaveformBars(analysis, 4000, 4)
     expect(bars.map(({ colorIndex }) => colorIndex)).toEqual([0, 0, 3, 3])

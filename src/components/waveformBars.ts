@@ -57,7 +57,7 @@ export function createWaveformBars(
   })
 }
 
-/** Returns SVG path data with one vertical stroke a bar, centred in `size`. */
+/** Returns SVG path data with one vertical stroke a bar, centered in `size`. */
 export function createBarPaths(
   bars: WaveformBar[],
   size: { width: number; height: number },

@@ -6,7 +6,7 @@ export const HARMONIC_COUNT = 5
 export const UNVOICED_PITCH_HZ = 0
 
 /**
- * Acoustic features of a sound. Frame `n` is centred at `n * FRAME_HOP_MS`.
+ * Acoustic features of a sound. Frame `n` is centered at `n * FRAME_HOP_MS`.
  * Every value is finite.
  */
 export interface FrameFeatures {

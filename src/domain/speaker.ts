@@ -29,9 +29,9 @@ export type VoiceWeight = (typeof VOICE_WEIGHTS)[number]
 
 export interface VoiceProfile extends Traits {
   archetype: Archetype
-  /** Keys under `voices:adjectives` in the i18next catalogue. */
+  /** Keys under `voices:adjectives` in the i18next catalog. */
   adjectives: [string, string, string]
-  /** A key under `voices:metaphors` in the i18next catalogue. */
+  /** A key under `voices:metaphors` in the i18next catalog. */
   metaphor: string
   weight: VoiceWeight
   /** Null if the speaker has no voiced frame. */

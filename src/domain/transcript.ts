@@ -19,7 +19,7 @@ export interface TranscriptLine extends SpeakerRange {
   /** Equal to the texts of `words` joined by single spaces. */
   text: string
   words: TranscriptWord[]
-  /** Centred over the sound's lines; all zeros if no word has a vector. */
+  /** Centered over the sound's lines; all zeros if no word has a vector. */
   embedding: number[]
   isTextEdited: boolean
   isSpeakerEdited: boolean

@@ -1,10 +1,10 @@
 import 'i18next'
 
-import type { englishCatalogue } from './resources'
+import type { englishCatalog } from './resources'
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common'
-    resources: typeof englishCatalogue
+    resources: typeof englishCatalog
   }
 }

@@ -1,6 +1,6 @@
 import { createInstance } from 'i18next'
 
-import { englishCatalogue } from './resources'
+import { englishCatalog } from './resources'
 
 export const i18n = createInstance()
 
@@ -8,7 +8,7 @@ void i18n.init({
   lng: 'en',
   fallbackLng: 'en',
   defaultNS: 'common',
-  resources: { en: englishCatalogue },
+  resources: { en: englishCatalog },
   initAsync: false,
   // Values are shown in Text components and on canvases, never as HTML.
   interpolation: { escapeValue: false },

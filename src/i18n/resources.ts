@@ -12,7 +12,7 @@ import transcript from './locales/en/transcript.json'
 import viewer from './locales/en/viewer.json'
 import voices from './locales/en/voices.json'
 
-export const englishCatalogue = {
+export const englishCatalog = {
   capture,
   common,
   export: exportTexts,

@@ -1,4 +1,4 @@
-/** Returns `key` if the catalogue `section` has it, else `fallbackKey`. */
+/** Returns `key` if the catalog `section` has it, else `fallbackKey`. */
 export function selectKey<Section extends object>(
   section: Section,
   key: string | null,

@@ -53,6 +53,6 @@ export interface Transcriber {
     request: TranscriptionRequest,
     options?: TaskOptions
   ): Promise<Result<Transcript>>
-  /** Returns the uncentred embedding of each text, for corrected lines. */
+  /** Returns the uncentered embedding of each text, for corrected lines. */
   embedTexts(texts: string[]): Promise<number[][]>
 }

@@ -52,7 +52,7 @@ vi.mock('@shopify/flash-list', async () => {
   }
 })
 
-// These two are native views with no JavaScript behaviour of their own.
+// These two are native views with no JavaScript behavior of their own.
 vi.mock('@react-native-community/slider', () => ({ default: 'Slider' }))
 vi.mock('@react-native-picker/picker', async () => {
   const { createElement } = await import('react')

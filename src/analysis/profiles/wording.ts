@@ -5,12 +5,12 @@ import {
   type Traits,
   type VoiceProfile,
 } from '@/domain/speaker'
-import type { englishCatalogue } from '@/i18n/resources'
+import type { englishCatalog } from '@/i18n/resources'
 
 import { PROTOTYPES } from './archetypes'
 import { TRAIT_MIDPOINT } from './traits'
 
-export type AdjectiveKey = keyof typeof englishCatalogue.voices.adjectives
+export type AdjectiveKey = keyof typeof englishCatalog.voices.adjectives
 export type MetaphorKey = `${Archetype}.${TraitName}`
 
 /** Each list divides the scores from 0 to 1 into equal intervals. */

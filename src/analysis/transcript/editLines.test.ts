@@ -154,7 +154,7 @@ describe('correctLineText', () => {
     expect(words.map((word) => word.startMs)).toEqual([0, 300, 600, 700, 900])
   })
 
-  it('centres the embeddings again', async () => {
+  it('centers the embeddings again', async () => {
     const lines = await correctFirstLine('Hi')
     expect(lines.map((line) => line.embedding)).toEqual([[-4], [1], [3]])
   })

@@ -43,7 +43,7 @@ describe('embeddings', () => {
     expect(getNorm('the')).toBeLessThan(getNorm('harbor') / 10)
   })
 
-  it('centres the lines on zero', async () => {
+  it('centers the lines on zero', async () => {
     const [first, second] = await getEmbeddings(['Rain', 'Piano'])
     expect(computeCosine(first, second)).toBeCloseTo(-1)
   })

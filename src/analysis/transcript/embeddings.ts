@@ -32,7 +32,7 @@ export function embedText(
   return Array.from(embedding)
 }
 
-/** Recomputes every embedding, because each is centred over all of `lines`. */
+/** Recomputes every embedding, because each is centered over all of `lines`. */
 export async function embedLines(
   lines: TranscriptLine[],
   embedder: TextEmbedder

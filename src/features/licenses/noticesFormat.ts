@@ -1,4 +1,4 @@
-import type catalogue from '@/i18n/locales/en/licenses.json'
+import type catalog from '@/i18n/locales/en/licenses.json'
 
 /** For `BundledAssets`; `npm run generate:notices` writes the file. */
 export const NOTICES_PATH = 'notices.json'
@@ -20,7 +20,7 @@ export interface Notice {
   license: string
   /** Absent if the license text names the holder. */
   copyright?: string
-  descriptionKey?: keyof (typeof catalogue)['descriptions']
+  descriptionKey?: keyof (typeof catalog)['descriptions']
   /** An index into `Notices.texts`. */
   textIndex: number
 }

@@ -7,13 +7,13 @@ import { darkenForPaper } from './readableColors'
 
 const PAPER_COLOR = '#F5EFE3'
 
-it('gives every speaker colour a contrast of 4.5:1 on paper', () => {
+it('gives every speaker color a contrast of 4.5:1 on paper', () => {
   const contrasts = PALETTES.flatMap(({ speakerColors }) => speakerColors).map(
     (color) => wcagContrast(darkenForPaper(color, PAPER_COLOR), PAPER_COLOR)
   )
   expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5)
 })
 
-it('keeps a colour that is already readable', () => {
+it('keeps a color that is already readable', () => {
   expect(darkenForPaper('#203080', PAPER_COLOR)).toBe('#203080')
 })

@@ -7,10 +7,10 @@ import { Button } from '@/components/Button'
 import type { IconName } from '@/components/Icon'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import type { ErrorCode } from '@/domain/result'
-import { englishCatalogue } from '@/i18n/resources'
+import { englishCatalog } from '@/i18n/resources'
 import { selectKey } from '@/i18n/selectKey'
 
-const { failures } = englishCatalogue.capture
+const { failures } = englishCatalog.capture
 
 const ICONS_BY_ERROR_CODE: Record<keyof typeof failures, IconName> = {
   too_short: 'timer',

@@ -13,7 +13,7 @@ import { useColors } from '@/components/useColors'
 import { MAX_DURATION_MS } from '@/domain/sound'
 import type { CaptureSession } from '@/features/capture/captureSession'
 import type { CaptureState } from '@/features/capture/captureState'
-import { englishCatalogue } from '@/i18n/resources'
+import { englishCatalog } from '@/i18n/resources'
 import { formatTime } from '@/i18n/format'
 import { selectKey } from '@/i18n/selectKey'
 
@@ -34,11 +34,7 @@ export function RecorderView({
   const { t } = useTranslation('capture')
   const colors = useColors()
   const marginBottom = useBottomMargin()
-  const phase = selectKey(
-    englishCatalogue.capture.phases,
-    state.phase,
-    'saving'
-  )
+  const phase = selectKey(englishCatalog.capture.phases, state.phase, 'saving')
   // Announcing the start would be recorded by the microphone.
   useAnnouncement(phase === 'paused' ? t('phases.paused') : null)
   const isRecording = phase === 'recording'

@@ -7,12 +7,12 @@ import { Button } from '@/components/Button'
 import type { IconName } from '@/components/Icon'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import type { ErrorCode } from '@/domain/result'
-import { englishCatalogue } from '@/i18n/resources'
+import { englishCatalog } from '@/i18n/resources'
 import { selectKey } from '@/i18n/selectKey'
 
 import { usePickFile } from '../usePickFile'
 
-const { refusals } = englishCatalogue.import
+const { refusals } = englishCatalog.import
 
 const ICONS_BY_ERROR_CODE: Record<keyof typeof refusals, IconName> = {
   too_long: 'timer-off',

@@ -8,7 +8,7 @@ import { ScreenHeader } from '@/components/ScreenHeader'
 import { useAppInstance } from '@/features/launch/appInstance'
 import type { LibraryItem } from '@/features/library/libraryStore'
 import { processSound } from '@/features/processing/processSound'
-import { englishCatalogue } from '@/i18n/resources'
+import { englishCatalog } from '@/i18n/resources'
 import { selectKey } from '@/i18n/selectKey'
 
 interface ProcessingFailureProps {
@@ -24,7 +24,7 @@ export function ProcessingFailure({
   const app = useAppInstance()
   const navigation = useNavigation()
   const reason = selectKey(
-    englishCatalogue.processing.failures,
+    englishCatalog.processing.failures,
     item.errorCode,
     'interrupted'
   )

@@ -12,7 +12,7 @@ import { formatSpeakerLabel } from '@/i18n/format'
 
 import { SpokenText } from './SpokenText'
 
-/** An opacity of 70%, as the last two digits of a hex colour. */
+/** An opacity of 70%, as the last two digits of a hex color. */
 const PLATE_ALPHA = 'B3'
 
 interface LiveCaptionProps {

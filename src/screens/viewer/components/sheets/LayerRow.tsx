@@ -20,7 +20,7 @@ interface LayerRowProps {
   onSelect: () => void
 }
 
-/** A sound that can be layered, with the colours that it would play in. */
+/** A sound that can be layered, with the colors that it would play in. */
 export function LayerRow({
   item,
   layerColors,
