@@ -5,6 +5,18 @@ import { buildScene, type Scene, type SceneInput } from '@/rendering'
 
 type SceneRequest = Omit<SceneInput, 'texts'>
 
+/**
+ * Unlike `useMemo`, this outlives a deferred render that React discards, as it
+ * does whenever the playhead moves before the render commits.
+ */
+const scenesByInput = new WeakMap<SceneInput, Scene>()
+
+function getScene(input: SceneInput): Scene {
+  const scene = scenesByInput.get(input) ?? buildScene(input)
+  scenesByInput.set(input, scene)
+  return scene
+}
+
 /** The result keeps its identity until a value that affects the geometry changes. */
 function useSceneInput({
   sound,
@@ -24,8 +36,7 @@ function useSceneInput({
 }
 
 export function useScene(request: SceneRequest): Scene {
-  const input = useSceneInput(request)
-  return useMemo(() => buildScene(input), [input])
+  return getScene(useSceneInput(request))
 }
 
 /**
@@ -39,7 +50,7 @@ export function useDeferredScene(request: SceneRequest): {
   const input = useSceneInput(request)
   const deferredInput = useDeferredValue(input)
   return {
-    scene: useMemo(() => buildScene(deferredInput), [deferredInput]),
+    scene: getScene(deferredInput),
     isBuildingScene: deferredInput !== input,
   }
 }

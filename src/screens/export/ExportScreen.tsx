@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useDeferredValue } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { useTranslation } from 'react-i18next'
 
@@ -21,6 +21,8 @@ export function ExportScreen({
   const layer = useLoadedSound(
     loaded.status === 'ready' ? loaded.viewState.layerSoundId : null
   )
+  // The indicator is on screen before the scene's build blocks the JS thread.
+  const isFirstRender = useDeferredValue(false, true)
   const header = <ScreenHeader title={t('title')} onBack={navigation.goBack} />
   const failure = (
     <BlockingState
@@ -34,7 +36,11 @@ export function ExportScreen({
   )
 
   if (loaded.status === 'failed') return failure
-  if (loaded.status === 'loading' || layer?.status === 'loading') {
+  if (
+    isFirstRender ||
+    loaded.status === 'loading' ||
+    layer?.status === 'loading'
+  ) {
     return (
       <Screen>
         {header}

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
 import { Icon } from '@/components/Icon'
 import { ProgressRing } from '@/components/ProgressRing'
 import { FIXED_COLORS } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import { ColorSchemeContext } from '@/components/useColors'
+import { useThumbnailRequest } from '@/features/library/libraryHooks'
 import type { LibraryItem } from '@/features/library/libraryStore'
 import { useProcessingJob } from '@/features/processing/processingHooks'
 import { formatPercent } from '@/i18n/format'
@@ -61,17 +62,20 @@ function FailedStatus(): ReactElement {
   )
 }
 
-/** Covers the picture of a sound that is not ready or has no thumbnail yet. */
+/** Covers the picture of a sound that is not ready or whose thumbnail is absent or being drawn. */
 export function TileStatus({
   item,
 }: {
   item: LibraryItem
 }): ReactElement | null {
-  if (item.status === 'ready' && item.thumbnailUri !== null) return null
+  const isCapturing = useThumbnailRequest()?.soundId === item.id
+  if (item.status === 'ready' && item.thumbnailUri !== null && !isCapturing)
+    return null
   return (
     <ColorSchemeContext value="dark">
       <View style={styles.overlay}>
-        {item.status === 'ready' && (
+        {isCapturing && <ActivityIndicator color={FIXED_COLORS.white} />}
+        {item.status === 'ready' && !isCapturing && (
           <Icon name="audio-lines" size={36} color="accent" />
         )}
         {item.status === 'failed' && <FailedStatus />}

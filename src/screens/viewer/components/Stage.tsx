@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
 
+import { FIXED_COLORS } from '@/components/theme'
 import type { SoundAnalysis } from '@/domain/sound'
 import { useIsScreenVisible } from '@/features/playback/usePlayback'
 import type { SceneInsets } from '@/features/scene/frameSource'
@@ -16,6 +17,7 @@ import type { ViewerSession } from '@/features/viewer/useViewerSession'
 /** One screen reader action equals a drag by this many points. */
 const TURN_DISTANCE = 65
 const ZOOM_FACTOR = 1.3
+const INDICATOR_SIZE = 44
 const CAMERA_ACTIONS = ['turnLeft', 'turnRight', 'zoomIn', 'zoomOut'] as const
 
 interface StageProps {
@@ -76,7 +78,32 @@ export function Stage({
           }
           style={[StyleSheet.absoluteFill, insets]}
         />
+        {session.isBuildingScene && (
+          <View aria-hidden style={[styles.indicatorArea, insets]}>
+            <ActivityIndicator
+              color={FIXED_COLORS.white}
+              style={styles.indicator}
+            />
+          </View>
+        )}
       </View>
     </GestureDetector>
   )
 }
+
+const styles = StyleSheet.create({
+  indicatorArea: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  indicator: {
+    width: INDICATOR_SIZE,
+    height: INDICATOR_SIZE,
+    borderRadius: INDICATOR_SIZE / 2,
+    backgroundColor: FIXED_COLORS.pictureBadge,
+  },
+})
