@@ -1,11 +1,10 @@
-import type { Vector3 } from './math'
+import { GOLDEN_ANGLE, type Vector3 } from './math'
 import type { Geometry, Plane } from './primitives'
 import type { Bounds } from './scene'
 
 const HULL_DIRECTION_COUNT = 48
 const POINT_SAMPLE_COUNT = 700
 const PLANE_SAMPLE_COUNT = 900
-const GOLDEN_ANGLE = 2.399963
 const MIN_RADIUS = 0.1
 
 function samplePlane(plane: Plane, count: number, samples: number[]): void {

@@ -21,7 +21,7 @@ export const HOME_CAMERA: Camera = {
   follow: 0,
 }
 
-export const MIN_ZOOM = 0.6
+const MIN_ZOOM = 0.6
 export const MAX_ZOOM = 4
 export const MAX_PITCH = 1.3
 

@@ -32,6 +32,11 @@ export function getCompletion(durationMs: number, timeMs: number): number {
   return smoothstep(durationMs - endingMs, durationMs, timeMs)
 }
 
+/** 1 at `climaxMs`, and 0 from `CLIMAX_RADIUS_MS` before and after it. */
+export function getClimaxWeight(climaxMs: number, timeMs: number): number {
+  return smoothstep(CLIMAX_RADIUS_MS, 0, Math.abs(timeMs - climaxMs))
+}
+
 /** Alternates between 0 and 1, easing across at each speaker change. */
 function getSwing(changesMs: number[], timeMs: number): number {
   const settledCount = countUntil(changesMs, timeMs - SWING_MS, Number)
@@ -84,11 +89,7 @@ export function getDirectorCamera(
     : getSwing(scene.speakerChangesMs, timeMs) -
       Math.min(scene.speakerChangesMs.length, 0.5)
   const orbit = Math.sin((TAU * timeMs) / ORBIT_PERIOD_MS)
-  const climax = smoothstep(
-    CLIMAX_RADIUS_MS,
-    0,
-    Math.abs(timeMs - scene.climaxMs)
-  )
+  const climax = getClimaxWeight(scene.climaxMs, timeMs)
   const closeUpZoom =
     getCloseUpZoom(scene, timeMs) * (1 + motion * STRIKE_ZOOM * strike)
 

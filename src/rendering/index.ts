@@ -4,7 +4,6 @@ export {
   HOME_CAMERA,
   MAX_PITCH,
   MAX_ZOOM,
-  MIN_ZOOM,
   type Camera,
 } from './camera'
 export type { SceneInput } from './composeScene'
@@ -13,13 +12,11 @@ export { loadSceneFonts, type SceneFonts } from './draw/fonts'
 export type { Rectangle } from './draw/projection'
 export {
   createRenderer,
-  type FrameOptions,
   type Renderer,
   type Viewport,
 } from './draw/renderer'
 export { PALETTES, type Palette } from './palettes'
-export type { Scene, SceneTexts, Strike } from './scene'
-export type { Visualization } from './visualization'
+export type { Scene, Strike } from './scene'
 export {
   buildScene,
   getMappings,

@@ -1,6 +1,7 @@
 export type Vector3 = [x: number, y: number, z: number]
 
 export const TAU = 2 * Math.PI
+export const GOLDEN_ANGLE = 2.399963
 
 export function clamp(value: number, minimum = 0, maximum = 1): number {
   return value < minimum ? minimum : value > maximum ? maximum : value

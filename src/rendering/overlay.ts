@@ -1,3 +1,5 @@
+import { sumDurationsMs } from '@/domain/time'
+
 import type { LegendEntry, Overlay, SceneObject, SceneTexts } from './scene'
 import { formatTime } from './toolkit/scales'
 import type { Visualization } from './visualization'
@@ -7,9 +9,7 @@ function createLegend(
   texts: SceneTexts
 ): LegendEntry[] {
   return sound.speakers.map(({ index, label, medianPitchHz }) => {
-    const totalMs = sound.segments
-      .filter((segment) => segment.speakerIndex === index)
-      .reduce((sum, segment) => sum + segment.endMs - segment.startMs, 0)
+    const totalMs = sumDurationsMs(sound.segments.filter((segment) => segment.speakerIndex === index))
     const duration = formatTime(totalMs, texts)
     const defaultLabel = sound.hasSpeech
       ? texts('speakerLabel', { ns: 'common', number: index + 1 })

@@ -143,7 +143,7 @@ export interface TextLine extends TextStyle {
 }
 
 /** Stacks lines around a label, and keeps the block outside a sphere. */
-export interface Callout {
+interface Callout {
   /** The radius of the sphere at the label's position, in scene units. */
   radius: number
   linesAbove: TextLine[]

@@ -9,6 +9,7 @@ import { soundRings } from './visualizations/soundRings'
 
 const DURATION_MS = 600_000
 const STRIKE_MS = 300_000
+const QUIET_CUES = { strikes: [], climaxMs: 50_000 }
 
 const [object] = createScene(
   soundRings,
@@ -18,20 +19,30 @@ const [object] = createScene(
 /** The gain at each 10 ms of the `seconds` after `STRIKE_MS`. */
 function sampleGains(strikes: Strike[], birthMs: number, seconds: number) {
   return Array.from({ length: 100 * seconds }, (_, i) =>
-    getRevealGain(getReveal(object, strikes, STRIKE_MS + 10 * i), birthMs)
+    getRevealGain(
+      getReveal(object, { ...QUIET_CUES, strikes }, STRIKE_MS + 10 * i),
+      birthMs
+    )
   )
 }
 
 describe('getRevealGain', () => {
   it('shows the whole sculpture at time 0', () => {
     expect(
-      getRevealGain(getReveal(object, [], 0), DURATION_MS)
+      getRevealGain(getReveal(object, QUIET_CUES, 0), DURATION_MS)
     ).toBeGreaterThan(0.7)
   })
 
   it('dims unplayed geometry after the opening', () => {
-    expect(getRevealGain(getReveal(object, [], 3_000), DURATION_MS)).toBe(
-      object.previewGain
+    expect(
+      getRevealGain(getReveal(object, QUIET_CUES, 3_000), DURATION_MS)
+    ).toBe(object.previewGain)
+  })
+
+  it('brightens unplayed geometry at the climax', () => {
+    const reveal = getReveal(object, QUIET_CUES, QUIET_CUES.climaxMs)
+    expect(getRevealGain(reveal, DURATION_MS)).toBeGreaterThan(
+      5 * object.previewGain
     )
   })
 

@@ -1,9 +1,9 @@
 /** How bright geometry is during playback, by its birth time. */
 import { MIN_STRIKE_INTERVAL_MS } from './cues'
-import { getCompletion, getOpening } from './director'
+import { getClimaxWeight, getCompletion, getOpening } from './director'
 import { countUntil, lerp, smoothstep } from './math'
 import { ALWAYS_VISIBLE_MS } from './primitives'
-import type { SceneObject, Strike } from './scene'
+import type { Scene, SceneObject, Strike } from './scene'
 
 /** After its birth, geometry fades from DIM_GAIN + FRESH_GAIN to DIM_GAIN. */
 const DIM_GAIN = 0.7
@@ -11,8 +11,9 @@ const FRESH_GAIN = 0.7
 const FADE_MS = 1_200
 /** `Screen` inverts a color whose product with the gain exceeds 1. */
 const MAX_REVEAL_GAIN = 1.45
-/** At time 0, `previewGain` is raised to this power. */
+/** The wide shots raise `previewGain` to these powers, to show the whole form. */
 const OPENING_EXPONENT = 0.08
+const CLIMAX_EXPONENT = 0.4
 
 /** With this lifetime, at most two waves exist at once. */
 const WAVE_MS = 2 * MIN_STRIKE_INTERVAL_MS
@@ -53,15 +54,18 @@ function getWave(
 
 export function getReveal(
   { sound: { durationMs }, previewGain }: SceneObject,
-  strikes: Strike[],
+  { strikes, climaxMs }: Pick<Scene, 'strikes' | 'climaxMs'>,
   timeMs: number
 ): Reveal {
   const count = countUntil(strikes, timeMs, (strike) => strike.timeMs)
-  const opening = getOpening(durationMs, timeMs)
+  const exponent = Math.min(
+    lerp(1, OPENING_EXPONENT, getOpening(durationMs, timeMs)),
+    lerp(1, CLIMAX_EXPONENT, getClimaxWeight(climaxMs, timeMs))
+  )
   return {
     timeMs,
     completion: getCompletion(durationMs, timeMs),
-    previewGain: previewGain ** lerp(1, OPENING_EXPONENT, opening),
+    previewGain: previewGain ** exponent,
     waves: [
       ...getWave(strikes[count - 1], timeMs, durationMs),
       ...getWave(strikes[count - 2], timeMs, durationMs),

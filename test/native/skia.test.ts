@@ -16,7 +16,7 @@ describe('Skia calls in src/', () => {
     expect(calls).toContainEqual(
       expect.objectContaining({
         methodName: 'MakeBlur',
-        arity: { min: 3, max: 5 },
+        arity: { minCount: 3, maxCount: 5 },
       })
     )
   })

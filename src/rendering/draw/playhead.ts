@@ -42,7 +42,7 @@ const SPARK_VELOCITIES = Array.from({ length: SPARK_DIRECTION_COUNT }, () => {
   return [speed * Math.cos(angle), speed * Math.sin(angle)]
 }).flat()
 
-export interface PlayheadOptions {
+interface PlayheadOptions {
   /** Pixels per nominal pixel. */
   scale: number
   /** From `getStrikeEnvelope`. */
@@ -57,7 +57,7 @@ export type DrawPlayhead = (
 ) => void
 
 /** Loudness in [0, 1] of the feature frame at `timeMs`. */
-export function getLoudness(
+function getLoudness(
   { sound, levelRangeDb }: SceneObject,
   timeMs: number
 ): number {
@@ -133,19 +133,28 @@ export function retainPlayhead({
       const y = from[1] + stepY * (i % FRAMES_PER_KNOT)
       const loudness = getLoudness(object, frame * FRAME_HOP_MS)
       const energy = loudness * loudness
-      const life = 1 - (timeMs / FRAME_HOP_MS - frame) / HISTORY_FRAME_COUNT
-      const color = packColor(tint, (0.1 + 3.5 * energy) * life * life)
+      const remainingFraction =
+        1 - (timeMs / FRAME_HOP_MS - frame) / HISTORY_FRAME_COUNT
+      const color = packColor(
+        tint,
+        (0.1 + 3.5 * energy) * remainingFraction * remainingFraction
+      )
 
       // A longer step is a jump of the path, which leaves no trail.
       const step = Math.sqrt(stepX * stepX + stepY * stepY)
       if (step > 0.2 * scale && step < 12 * scale) {
-        const width = (1.3 + 3.2 * energy * life) * scale
+        const width = (1.3 + 3.2 * energy * remainingFraction) * scale
         addEllipse(x, y, 2 * stepX, 2 * stepY, width, color)
       }
 
       const sparkCount = Math.round(SPARKS_PER_FRAME * energy)
-      const distance = SPARK_RANGE * scale * energy * (1 - life * life)
-      const length = (1.8 + 7 * energy * life * life) * scale
+      const distance =
+        SPARK_RANGE *
+        scale *
+        energy *
+        (1 - remainingFraction * remainingFraction)
+      const length =
+        (1.8 + 7 * energy * remainingFraction * remainingFraction) * scale
       for (let spark = 0; spark < sparkCount; spark++) {
         const j =
           2 * ((frame * SPARKS_PER_FRAME + spark) % SPARK_DIRECTION_COUNT)
@@ -196,12 +205,13 @@ export function retainPlayhead({
     ripplePaint.setColor(new Float32Array([...tint, 1]))
     ripplePaint.setStrokeWidth(1.3 * scale)
     for (let i = Math.max(0, count - MAX_RIPPLE_COUNT); i < count; i++) {
-      const life = 1 - (timeMs - onsetsMs[i]) / RIPPLE_MS
-      if (life <= 0) continue
+      const remainingFraction = 1 - (timeMs - onsetsMs[i]) / RIPPLE_MS
+      if (remainingFraction <= 0) continue
       const loudness = getLoudness(object, onsetsMs[i] + 3 * FRAME_HOP_MS)
       const [x, y] = projectPlayhead(context, onsetsMs[i])
-      const radius = RIPPLE_RADIUS * (0.3 + 0.7 * loudness) * (1 - life ** 2)
-      ripplePaint.setAlphaf(0.7 * gain * life ** 3)
+      const radius =
+        RIPPLE_RADIUS * (0.3 + 0.7 * loudness) * (1 - remainingFraction ** 2)
+      ripplePaint.setAlphaf(0.7 * gain * remainingFraction ** 3)
       canvas.drawCircle(x, y, radius * scale, ripplePaint)
     }
   }

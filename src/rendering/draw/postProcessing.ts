@@ -18,7 +18,7 @@ const PAPER_BLEED_SIGMA = 0.65
 const GRAIN_FRAME_MS = 1000 / 24
 const GRAIN_SEED_COUNT = 97
 /** The effect strengths at a slider value of 1. */
-const STRENGTHS = {
+const EFFECT_STRENGTHS = {
   glow: { bloom: 0.3, grain: 0.07, vignette: 0.3 },
   instrument: { bloom: 0.07, grain: 0.035, vignette: 0.3 },
   paper: { bloom: 0.25, grain: 0.09, vignette: 0.07 },
@@ -31,7 +31,7 @@ const INVERSION_MATRIX = [
   0, 0, 0, 1, 0,
 ]
 
-export interface PostProcessingOptions {
+interface PostProcessingOptions {
   /** In pixels. */
   width: number
   height: number
@@ -51,7 +51,7 @@ export function retainPostProcessing(
   { skia, getEffect, retain }: RetainContext,
   { backgroundColor, hasPaperBackground, style }: Scene
 ): DrawPostProcessed {
-  const strengths = STRENGTHS[hasPaperBackground ? 'paper' : style]
+  const strengths = EFFECT_STRENGTHS[hasPaperBackground ? 'paper' : style]
   const [red, green, blue] = skia.Color(backgroundColor)
   const black = skia.Color('#000000')
   const backgroundEffect = getEffect(BACKGROUND_SHADER)

@@ -36,7 +36,7 @@ const LAYER_SHARES = {
 }
 
 /** A row of a matrix: the weights of x, y and z, then a constant. */
-export type MatrixRow = [number, number, number, number]
+type MatrixRow = [number, number, number, number]
 
 /** A point `p` maps to the pixel (x·p / w·p, y·p / w·p). */
 export interface Projection {
@@ -87,18 +87,18 @@ export function projectPoint(
 
 /** The camera's yaw turns about the upright axis, also in a rolled home view. */
 function getAxes(view: HomeView, camera: Camera): Axes {
-  const m = mat4.create()
-  mat4.rotateZ(m, m, camera.roll)
-  mat4.rotateX(m, m, camera.pitch + view.pitch)
-  mat4.rotateY(m, m, camera.yaw)
-  mat4.rotateX(m, m, -view.pitch)
-  mat4.rotateZ(m, m, view.roll)
-  mat4.rotateX(m, m, view.pitch)
-  mat4.rotateY(m, m, view.yaw)
+  const matrix = mat4.create()
+  mat4.rotateZ(matrix, matrix, camera.roll)
+  mat4.rotateX(matrix, matrix, camera.pitch + view.pitch)
+  mat4.rotateY(matrix, matrix, camera.yaw)
+  mat4.rotateX(matrix, matrix, -view.pitch)
+  mat4.rotateZ(matrix, matrix, view.roll)
+  mat4.rotateX(matrix, matrix, view.pitch)
+  mat4.rotateY(matrix, matrix, view.yaw)
   return [
-    [m[0], m[4], m[8]],
-    [m[1], m[5], m[9]],
-    [m[2], m[6], m[10]],
+    [matrix[0], matrix[4], matrix[8]],
+    [matrix[1], matrix[5], matrix[9]],
+    [matrix[2], matrix[6], matrix[10]],
   ]
 }
 

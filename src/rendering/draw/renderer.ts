@@ -176,7 +176,7 @@ export function createRenderer(skia: SkiaApi, fonts: SceneFonts): Renderer {
     const contexts = scene.objects.map((source, i): DrawContext => {
       const object = source.getVariant?.(getFrameShape(areas[i])) ?? source
       return {
-        ...getReveal(object, scene.strikes, timeMs),
+        ...getReveal(object, scene, timeMs),
         canvas,
         paint,
         object,

@@ -34,7 +34,7 @@ export interface SceneColors {
   ): PackedColor
   /** The speaker of the latest turn that has started. */
   getSpeakerIndex(timeMs: number): number
-  /** The main speaker around `timeMs`; avoids mixing short turns to grey. */
+  /** The main speaker around `timeMs`; avoids mixing short turns to gray. */
   getDominantSpeakerIndex(timeMs: number): number
 }
 
@@ -82,7 +82,7 @@ export function packOpaqueColor(
 }
 
 /** Rotates the OKLab hue; a positive `shift` also lightens and desaturates. */
-export function shiftHue([r, g, b]: LinearColor, shift: number): LinearColor {
+function shiftHue([r, g, b]: LinearColor, shift: number): LinearColor {
   const lab = convertLrgbToOklab({ r, g, b })
   const hue = (Math.atan2(lab.b, lab.a) + 2 * Math.PI) % (2 * Math.PI)
   const isCool = hue > COOL_HUES[0] && hue < COOL_HUES[1]

@@ -3,17 +3,7 @@ import type { Geometry, Plane } from '../primitives'
 import type { BuildContext } from '../visualization'
 import { createScaleLabel, INSTRUMENT_PAINTS } from './instrumentStyle'
 import { getTicks } from './scales'
-import { createFill, createStroke, type Polyline } from './shapes'
-
-const DIAL_SEGMENT_COUNT = 120
-
-function createCircle(radius: number, colors: number): Polyline {
-  const points = Array.from({ length: DIAL_SEGMENT_COUNT + 1 }, (_, i) => {
-    const angle = (TAU * i) / DIAL_SEGMENT_COUNT
-    return [radius * Math.sin(angle), radius * Math.cos(angle)]
-  })
-  return { points: points.flat(), colors }
-}
+import { createCircle, createFill, createStroke, type Polyline } from './shapes'
 
 /** A horizontal disc around the y axis, with a tick every 3 degrees. */
 export function createFloorDial(

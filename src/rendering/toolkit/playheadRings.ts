@@ -1,8 +1,7 @@
-import { TAU } from '../math'
 import type { Plane } from '../primitives'
 import type { BuildContext } from '../visualization'
 import { createPlayheadMark } from './playheadMark'
-import { createStroke, type Polyline } from './shapes'
+import { createCircle, createStroke, type Polyline } from './shapes'
 
 const RING_COUNT = 7
 const SEGMENT_COUNT = 40
@@ -16,16 +15,9 @@ export function createPlayheadRings(
   const { sound, colors } = context
 
   function createRing(speakerIndex: number, fraction: number): Polyline {
-    const points = Array.from({ length: SEGMENT_COUNT + 1 }, (_, i) => {
-      const angle = (TAU * i) / SEGMENT_COUNT
-      const radius = MAX_RADIUS * fraction
-      return [radius * Math.cos(angle), radius * Math.sin(angle)]
-    })
     const intensity = 0.3 + 3 * (1 - fraction) ** 2
-    return {
-      points: points.flat(),
-      colors: colors.getColor(speakerIndex, 0.6 - fraction, intensity),
-    }
+    const color = colors.getColor(speakerIndex, 0.6 - fraction, intensity)
+    return createCircle(MAX_RADIUS * fraction, color, SEGMENT_COUNT)
   }
 
   return sound.speakers.map(({ index }) => {

@@ -54,7 +54,7 @@ const MIN_ROW_COUNT = 3
 const LEVEL_POINT_DENSITY = 116
 
 /** A range on a scale from 0 to 1, in the color of a speaker. */
-export interface ReadoutBar {
+interface ReadoutBar {
   start: number
   end: number
   speakerIndex: number

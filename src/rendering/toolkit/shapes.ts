@@ -184,3 +184,16 @@ export function createDots(
     birthMs,
   }
 }
+
+/** A closed circle around the origin of its plane. */
+export function createCircle(
+  radius: number,
+  colors: PackedColor,
+  segmentCount = 120
+): Polyline {
+  const points = Array.from({ length: segmentCount + 1 }, (_, i) => {
+    const angle = (TAU * i) / segmentCount
+    return [radius * Math.cos(angle), radius * Math.sin(angle)]
+  })
+  return { points: points.flat(), colors }
+}

@@ -2,7 +2,13 @@
  * The Glow layout. Each phrase arrives on top and pushes the earlier plates
  * down a winding stair; the oldest of a long sound tile a disc at its foot.
  */
-import { countUntil, lerp, smoothstep, type Vector3 } from '../../math'
+import {
+  countUntil,
+  GOLDEN_ANGLE,
+  lerp,
+  smoothstep,
+  type Vector3,
+} from '../../math'
 import type { Figure } from './figures'
 import type { Placement } from './plateShapes'
 
@@ -10,11 +16,10 @@ import type { Placement } from './plateShapes'
 const MAX_STAIR_COUNT = 16
 const STAIR_COUNT_ABOVE_DISC = 5
 /** The ratio by which a plate approaches MIN_HALF_SIZE on each step. */
-const SHRINKAGE = 0.69
+const SIZE_DECAY_RATIO = 0.69
 const MIN_HALF_SIZE = 0.13
 const STEP_TURN = 0.26
 const DISC_RADIUS = 1.25
-const GOLDEN_ANGLE = 2.399963
 const ARRIVAL_MS = 650
 const ARRIVAL_HEIGHT = 0.35
 
@@ -32,7 +37,7 @@ function createSteps(count: number): Placement[] {
   let x = 0
   let descent = 0
   return Array.from({ length: count + 1 }, (_, age) => {
-    const halfSize = lerp(MIN_HALF_SIZE, 1, SHRINKAGE ** age)
+    const halfSize = lerp(MIN_HALF_SIZE, 1, SIZE_DECAY_RATIO ** age)
     const center: Vector3 = [x, -0.8 * descent, 0.55 * descent]
     // Measured from straight down; the swing grows toward the small plates.
     const heading = (0.3 + 0.11 * age) * Math.cos(0.58 * age + 0.5)
@@ -98,7 +103,7 @@ export function createCascade(figures: Figure[]): Cascade {
   const stairCount = length > MAX_STAIR_COUNT ? STAIR_COUNT_ABOVE_DISC : length
   const steps = createSteps(stairCount)
   const tiles = createTiles(length - stairCount, steps[stairCount].center)
-  const entrance: Placement = {
+  const initialPlacement: Placement = {
     center: [steps[0].center[0], ARRIVAL_HEIGHT, 0],
     halfSize: 1.08 * steps[0].halfSize,
     turn: steps[0].turn - STEP_TURN,
@@ -119,7 +124,7 @@ export function createCascade(figures: Figure[]): Cascade {
 
   function getRestingPlacement(index: number, age: number): Placement {
     if (age >= stairCount) return tiles[index]
-    return adjustStep(age < 0 ? entrance : steps[age], figures[index])
+    return adjustStep(age < 0 ? initialPlacement : steps[age], figures[index])
   }
 
   function getPlacement(index: number, topIndex: number): Placement {

@@ -26,7 +26,7 @@ const MIN_GAIN = 0.53
 function getSpillPose(
   plate: PlanePose,
   axis: 'xAxis' | 'yAxis',
-  reach: number,
+  spillLength: number,
   towardCamera: Vector3
 ): PlanePose {
   const outward = axis === 'xAxis' ? plate.yAxis : plate.xAxis
@@ -35,7 +35,7 @@ function getSpillPose(
   return {
     origin: [x + side * outward[0], y, z + side * outward[2]],
     xAxis: plate[axis],
-    yAxis: [0, -reach * Math.hypot(outward[0], outward[2]), 0],
+    yAxis: [0, -spillLength * Math.hypot(outward[0], outward[2]), 0],
     gain: plate.gain,
     sortDepth: getSortDepth(y - 0.01, towardCamera),
   }
@@ -50,7 +50,7 @@ export function createGlowPlanes(
 ): Plane[] {
   const figure = figures[index]
   const finalPose = getPlatePose(getPlacement(index, figures.length - 1))
-  const reach = 0.7 + 0.45 * figure.properties.intensity
+  const spillLength = 0.7 + 0.45 * figure.properties.intensity
   const brightness = lerp(0.55, 1.3, figure.properties.intensity)
 
   function getPose({ timeMs, towardCamera }: FrameContext): PlanePose {
@@ -72,7 +72,7 @@ export function createGlowPlanes(
       1.2
     )
     return {
-      ...getSpillPose(finalPose, axis, 0.6 * reach, [0, 0, 1]),
+      ...getSpillPose(finalPose, axis, 0.6 * spillLength, [0, 0, 1]),
       shapes: [
         createRectangle([-1, 0, 1, 1], color, {
           shader: SPILL_SHADER,
@@ -85,7 +85,7 @@ export function createGlowPlanes(
         const plate = getPose(frame)
         const vibration = plate.signals?.[1] ?? 0
         const length =
-          reach *
+          spillLength *
           (1 + 0.5 * vibration) *
           smoothstep(stairCount, stairCount - 1, age)
         return getSpillPose(plate, axis, length, frame.towardCamera)

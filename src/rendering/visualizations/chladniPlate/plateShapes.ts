@@ -14,7 +14,7 @@ import { METAL_SHADER, SAND_SHADER } from './shaders'
 const SETTLING_MS = 900
 const MIN_TINT = 0.06
 const UNIT_SQUARE: [number, number, number, number] = [-1, -1, 1, 1]
-const GREY_METAL = packOpaqueColor(parseLinearColor(INSTRUMENT_COLORS.tick))
+const GRAY_METAL = packOpaqueColor(parseLinearColor(INSTRUMENT_COLORS.tick))
 
 /** Where a horizontal plate lies. */
 export interface Placement {
@@ -45,17 +45,17 @@ export function createPlateShapes(
   const isGlow = style === 'glow'
   const hueShift = getHueShift(figure)
   const tint = getTint(colors.getLinearColor(speakerIndex, hueShift - 0.6))
-  const looseness = lerp(0.3, 2.5, properties.turbulence)
+  const grainScatter = lerp(0.3, 2.5, properties.turbulence)
   const exposure = (isGlow ? 1 : 0.5) * lerp(1.4, 11, properties.intensity)
   return [
-    createRectangle(UNIT_SQUARE, isGlow ? packOpaqueColor(tint) : GREY_METAL, {
+    createRectangle(UNIT_SQUARE, isGlow ? packOpaqueColor(tint) : GRAY_METAL, {
       isOpaque: true,
       shader: METAL_SHADER,
       uniforms: isGlow ? [0.007, 0] : [0.05, 0.06],
     }),
     createRectangle(UNIT_SQUARE, packOpaqueColor(tint), {
       shader: SAND_SHADER,
-      uniforms: [m, n, symmetry, blend, looseness, exposure, ...tint],
+      uniforms: [m, n, symmetry, blend, grainScatter, exposure, ...tint],
     }),
   ]
 }

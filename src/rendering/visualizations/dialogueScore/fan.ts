@@ -6,18 +6,19 @@ import type { BuildContext } from '../../visualization'
 import { getLanes, type Lane } from './lanes'
 
 const STEM_COUNT = 11
-const FRACTIONS = [0, 0.2, 0.4, 0.55, 0.7, 0.85, 1]
-const LENGTH = 0.5
+const POINT_FRACTIONS = [0, 0.2, 0.4, 0.55, 0.7, 0.85, 1]
+const STEM_LENGTH = 0.5
 const HALF_WIDTH = 0.22
 
 function createFanShapes({ colors }: BuildContext, lane: Lane): PlaneShape[] {
   const { speakerIndex, hueShift } = lane
   const tips = Array.from({ length: STEM_COUNT }, (_, i) => {
     const offset = (2 * i) / (STEM_COUNT - 1) - 1
-    const length = LENGTH * (1 - 0.45 * offset * offset) * (i % 2 ? 1 : 0.8)
+    const length =
+      STEM_LENGTH * (1 - 0.45 * offset * offset) * (i % 2 ? 1 : 0.8)
     return { x: HALF_WIDTH * offset, y: length }
   })
-  const stemColors = FRACTIONS.map((fraction) =>
+  const stemColors = POINT_FRACTIONS.map((fraction) =>
     colors.getColor(
       speakerIndex,
       hueShift + 2 * fraction - 1,
@@ -28,7 +29,7 @@ function createFanShapes({ colors }: BuildContext, lane: Lane): PlaneShape[] {
   return [
     createStroke(
       tips.map(({ x, y }) => ({
-        points: FRACTIONS.flatMap((fraction) => [
+        points: POINT_FRACTIONS.flatMap((fraction) => [
           x * fraction ** 2,
           y * fraction,
         ]),

@@ -26,7 +26,7 @@ uniform float pitches[${BARS_PER_FACET + 1}];
 const float AXIS = ${AXIS_EXTENT};
 const float HEIGHT = ${PLATE_HEIGHT};
 const float BAR_COUNT = ${BARS_PER_FACET}.0;
-const float3 GREY = float3(0.9, 0.97, 1.1);
+const float3 GRAY = float3(0.9, 0.97, 1.1);
 
 float getLine(float pixels, float halfWidth) {
   return getLineGain() * getLineProfile(pixels / (halfWidth * getLineScale()));
@@ -84,6 +84,6 @@ half4 main(float2 point) {
   // The outer face is lit from the camera, and the inner face is in shade.
   float facing = saturate(area / (chordLength * dot(jacobian[1], jacobian[1]) + 1e-4));
   float shade = 0.0035 + 0.013 * facing * facing * facing;
-  float3 color = GREY * (coverage * mix(0.0015, shade, onPlate) + 0.8 * lines) + data * reveal;
+  float3 color = GRAY * (coverage * mix(0.0015, shade, onPlate) + 0.8 * lines) + data * reveal;
   return half4(saturate(color * min(gain * gain, 1.15)), coverage);
 }`

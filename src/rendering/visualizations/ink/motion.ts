@@ -14,7 +14,7 @@ import type { InkSource } from './sources'
 const PREVIEW_GAIN = 0.12
 const PREVIEW_FADE_MS = 400
 /** Ink is denser before it has spread. */
-const FRESH_GAIN = 1.5
+const RELEASE_GAIN = 1.5
 const MAX_GROWTH_MS = 2_200
 const WISP_COUNT = 8
 const WISP_MS = 1_500
@@ -27,7 +27,7 @@ export function getGrowthMs(birthMs: number, durationMs: number): number {
 }
 
 /** Fast at first, like a drop that the water slows. */
-export function easeGrowth(age: number): number {
+function easeGrowth(age: number): number {
   return 1 - (1 - clamp(age)) ** 3
 }
 
@@ -50,7 +50,7 @@ export function createShellPlane(shell: Shell, durationMs: number): Plane {
       ageMs < 0
         ? lerp(PREVIEW_GAIN, 1, getOpening(durationMs, timeMs)) *
             smoothstep(0, PREVIEW_FADE_MS, -ageMs)
-        : lerp(FRESH_GAIN, 1, growth)
+        : lerp(RELEASE_GAIN, 1, growth)
     )
   }
 
@@ -90,9 +90,13 @@ export function createWispPlanes(
       if (age >= 1) return HIDDEN_POSE
       const root = getPondPoint(releaseMs / durationMs, PLAYHEAD_RADIUS)
       const loudness = features.getEnvelope(releaseMs + ONSET_PEAK_DELAY_MS)
-      const reach = lerp(0.15, 0.5, loudness)
-      const pose = shell.getPose(root, reach * easeGrowth(age), towardCamera)
-      return applyGain(pose, FRESH_GAIN * (1 - age) ** 1.3)
+      const travelDistance = lerp(0.15, 0.5, loudness)
+      const pose = shell.getPose(
+        root,
+        travelDistance * easeGrowth(age),
+        towardCamera
+      )
+      return applyGain(pose, RELEASE_GAIN * (1 - age) ** 1.3)
     }
 
     return {

@@ -30,14 +30,14 @@ interface PetalForm {
 function createPetal(form: PetalForm): Surface {
   const { length, width, bend, twist, phase } = form
   const { sin, cos } = Math
-  const acrosses = Array.from(
+  const lateralPositions = Array.from(
     { length: COLUMN_COUNT },
     (_, column) => (2 * column) / (COLUMN_COUNT - 1) - 1
   )
-  const depths = acrosses.map(
+  const depths = lateralPositions.map(
     (across) => 0.55 * across * across + 0.2 * sin(4.2 * across + 3 * phase)
   )
-  const shortenings = acrosses.map(
+  const lengthFactors = lateralPositions.map(
     (across) => 0.11 * across ** 4 + 0.03 * sin(5 * across + 2 * phase)
   )
   const points = new Float32Array(3 * ROW_COUNT * COLUMN_COUNT)
@@ -52,11 +52,12 @@ function createPetal(form: PetalForm): Surface {
     const centerX = bend * (0.4 * along * along + 0.6 * curl)
     const centerY = length * (1.14 * along - 0.14 * curl * along * along)
     for (let column = 0; column < COLUMN_COUNT; column++, i += 3) {
-      const across = acrosses[column]
+      const across = lateralPositions[column]
       const depth = depths[column]
       const x = across * cosine - depth * sine
       points[i] = centerX + x
-      points[i + 1] = centerY - curl * (length * shortenings[column] + bend * x)
+      points[i + 1] =
+        centerY - curl * (length * lengthFactors[column] + bend * x)
       points[i + 2] = across * sine + depth * cosine
     }
   }
@@ -92,11 +93,11 @@ export function createPetalShell(parameters: ShellParameters): Shell {
   const { direction, scale } = source
   const root = getPondPoint(progress, lerp(0.12, 0.42, random()))
   const outward = getPondPoint(progress, 1)
-  const lean = (lerp(0.34, 0.07, height) + 0.08 * random()) / stretch
+  const tiltAngle = (lerp(0.34, 0.07, height) + 0.08 * random()) / stretch
   const axis: Vector3 = [
-    Math.sin(lean) * outward[0],
-    Math.cos(lean) * direction,
-    Math.sin(lean) * outward[2],
+    Math.sin(tiltAngle) * outward[0],
+    Math.cos(tiltAngle) * direction,
+    Math.sin(tiltAngle) * outward[2],
   ]
   const length = stretch * scale * lerp(0.7, 2, height)
   const width = Math.sqrt(scale) * lerp(0.07, 0.33, size)

@@ -23,7 +23,7 @@ const MAX_DENSITY = 1.6
 /** Time starts at the front left, and passes the front first. */
 const START_ANGLE = -TAU / 8
 /** Radians. */
-const SWIRL = 1.3
+const SWIRL_STRENGTH = 1.3
 /** In segments; interleaves the colors of neighboring turns. */
 const COLOR_JITTER = 7
 
@@ -58,11 +58,11 @@ function createSpokes(context: BuildContext, sources: InkSource[]): Spoke[] {
     const index = sources.findIndex((source) => source.containsTime(birthMs))
     const level = index < 0 ? 0 : sampleTrack(loudness, progress)
     // Fades out where the end of the sound meets its start.
-    const swell =
+    const radialOffset =
       0.09 * (level - 0.5) * smoothstep(0.5, 0.47, Math.abs(progress - 0.5))
     const eddies = new Float32Array(EDDY_RING_COUNT).map((_, ring) => {
       const scale = 0.8 + 0.22 * ring
-      return swell + 0.085 * noise(scale * x, scale * z, 0.3 * ring)
+      return radialOffset + 0.085 * noise(scale * x, scale * z, 0.3 * ring)
     })
     return { loudness: level, eddies, colors: palettes[Math.max(0, index)] }
   })
@@ -86,7 +86,7 @@ export function createPondRibbons(
       smoothstep(-0.15, 0.45, extent)
     const phase = TAU * random()
     // Inner rings lag behind the rim, which combs the arcs into a swirl.
-    const firstAngle = START_ANGLE - SWIRL * (1 - extent) ** 2
+    const firstAngle = START_ANGLE - SWIRL_STRENGTH * (1 - extent) ** 2
     const colorOffset = SEGMENT_COUNT + round(COLOR_JITTER * (random() - 0.5))
     for (let i = 0; i <= SEGMENT_COUNT; i++) {
       const { loudness, eddies } = spokes[i % SEGMENT_COUNT]

@@ -8,14 +8,18 @@ import {
   INSTRUMENT_PAINTS,
 } from '../../toolkit/instrumentStyle'
 import { formatTime, getTicks, getTimeStepMs } from '../../toolkit/scales'
-import { createFill, createStroke, type Polyline } from '../../toolkit/shapes'
+import {
+  createCircle,
+  createFill,
+  createStroke,
+  type Polyline,
+} from '../../toolkit/shapes'
 import type { BuildContext } from '../../visualization'
 import { getPondPoint, POND_RADIUS } from './pond'
 import type { Shell } from './shell'
 
 const DIAL_RADIUS = 1.12 * POND_RADIUS
 const RIM_RADIUS = 0.86 * DIAL_RADIUS
-const SEGMENT_COUNT = 120
 const MINOR_TICK_COUNT = 150
 const MAJOR_TICK_COUNT = 10
 const MIN_HALF_HEIGHT = 1.6
@@ -23,13 +27,6 @@ const MIN_HALF_HEIGHT = 1.6
 function getDialPoint(progress: number, radius: number): number[] {
   const [x, , z] = getPondPoint(progress, radius)
   return [x, z]
-}
-
-function createCircle(radius: number, colors: number): Polyline {
-  const points = getTicks(0, SEGMENT_COUNT, 1).flatMap((i) =>
-    getDialPoint(i / SEGMENT_COUNT, radius)
-  )
-  return { points, colors }
 }
 
 function createTimeDial({ sound, texts, budgetShare }: BuildContext): Geometry {

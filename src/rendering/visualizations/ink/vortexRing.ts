@@ -47,9 +47,9 @@ function createVortexRing(form: RingForm): Surface {
     const forward = 1.15 * tubeRadius * sin(angle)
     for (let column = 0; column < COLUMN_COUNT; column++, i += 3) {
       const lobe = lobes[column]
-      const swell = 1 + 0.2 * lobe
-      const distance = 0.62 + 0.05 * lobe + outward * swell
-      const height = forward * swell + 0.13 * lobe * distance
+      const radiusScale = 1 + 0.2 * lobe
+      const distance = 0.62 + 0.05 * lobe + outward * radiusScale
+      const height = forward * radiusScale + 0.13 * lobe * distance
       const x = radius * distance * cosines[column]
       const z = distance * sines[column]
       const y = height * tiltCos - z * tiltSin

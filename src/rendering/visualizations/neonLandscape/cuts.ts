@@ -22,7 +22,7 @@ const MAX_APPARENT_PITCH = 0.95
 /** The number of ridges that are rising ahead of the playhead. */
 const RISING_COUNT = 4
 /** How far full loudness lifts the newest ridges, relative to their height. */
-const SWELL = 0.3
+const MAX_HEIGHT_BOOST = 0.3
 
 /** What the poses of all cuts share in one frame. */
 interface CutView {
@@ -89,8 +89,9 @@ export function createRidges(
         if (rise === 0 || ridgeWeight === 0) return HIDDEN_POSE
         const isNew = Math.abs(age) < RISING_COUNT && timeMs < durationMs
         const energy = isNew ? context.features.getEnvelope(timeMs) ** 3 : 0
-        const swell = SWELL * energy * smoothstep(RISING_COUNT, 0, age)
-        const scale = (0.15 + 0.85 * rise) * (1 + swell)
+        const heightBoost =
+          MAX_HEIGHT_BOOST * energy * smoothstep(RISING_COUNT, 0, age)
+        const scale = (0.15 + 0.85 * rise) * (1 + heightBoost)
         const flare = isNew ? smoothstep(1.5, 0, Math.abs(age)) : 0
         return {
           origin: [0, 0, z + getSlide(context, timeMs)],

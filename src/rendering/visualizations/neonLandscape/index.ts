@@ -44,14 +44,14 @@ function createSummitPath(
 ): Float32Array {
   const { rowCount, columnCount, xs, heights } = terrain
   const summitColumns = new Float32Array(rowCount).map((_, row) => {
-    let moment = 0
+    let weightedColumnSum = 0
     let total = 1e-30
     for (let column = 0; column < columnCount; column++) {
       const weight = heights[row * columnCount + column] ** SUMMIT_POWER
-      moment += weight * column
+      weightedColumnSum += weight * column
       total += weight
     }
-    return moment / total
+    return weightedColumnSum / total
   })
   const columns = smoothTrack(summitColumns, 1 / rowCount)
   return createPath(rowCount, (progress) => {

@@ -14,7 +14,7 @@ const MAX_HEIGHT = 1.9
 const MIN_SUMMIT = 0.2
 const ROW_COUNT = 200
 const COLUMN_COUNT = 128
-const SMOOTHING = 1 / 100
+const SMOOTHING_SIGMA = 1 / 100
 /** Removing this share of the mean spectrum lets peaks move between phrases. */
 const MEAN_SPECTRUM_SHARE = 0.85
 /** The mean range of the log spectrum within a row, after scaling. */
@@ -57,7 +57,7 @@ function createSpectra(
 ): Float32Array[] {
   const spectra = progresses.map(() => new Float32Array(columnCount))
   for (let order = 1; order < MFCC_COUNT; order++) {
-    const track = features.getMfccTrack(order, 2 * SMOOTHING)
+    const track = features.getMfccTrack(order, 2 * SMOOTHING_SIGMA)
     const offset = MEAN_SPECTRUM_SHARE * getMean(track)
     const wave = spectra[0].map((_, column) =>
       Math.cos((Math.PI * order * column) / (columnCount - 1))
@@ -123,7 +123,7 @@ export function createTerrain(context: BuildContext): Terrain {
   const { budgetShare, style, getPropertyTrack } = context
   const rowCount = Math.round(ROW_COUNT * (0.2 + 0.8 * budgetShare))
   const columnCount = Math.round(COLUMN_COUNT * (0.5 + 0.5 * budgetShare))
-  const height = getPropertyTrack('height', SMOOTHING)
+  const height = getPropertyTrack('height', SMOOTHING_SIGMA)
   const size = getPropertyTrack('size', 1 / 40)
   const turbulence = getPropertyTrack('turbulence', 1 / 40)
   const twist = getPropertyTrack('twist', 1 / 25)

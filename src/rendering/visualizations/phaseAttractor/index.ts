@@ -121,6 +121,7 @@ function buildSculpture(context: BuildContext): Sculpture {
         phase
       )
     }),
+    focusPath: createPath(2, () => [0, 0, 0]),
     fog: style === 'glow' ? 0.55 : 0,
     previewGain: 0.016,
     summary: texts('phaseAttractor.summary', { order: form.order }),

@@ -43,7 +43,7 @@ const HUE_RANGES = { glow: 1, instrument: 0.25 }
 const STRETCHES = { glow: 1.42, instrument: 1 }
 const FIRST_SCALE = 0.22
 /** Points further out turn further, which curves the petals. */
-const SWIRL = 0.38
+const SWIRL_STRENGTH = 0.38
 const RIPPLES_PER_PETAL = 7
 const RIM_HALF_WIDTH = 2
 const INNER_SIZE = 0.62
@@ -110,10 +110,10 @@ function createLoopLayout(
   const finalAngle = tip.angle + (TAU * index) / (form.order * shellCount)
 
   return (progress) => {
-    const swell = 0.6 + 0.8 * sampleTrack(size, progress)
+    const radiusScale = 0.6 + 0.8 * sampleTrack(size, progress)
     const turn = progress - 1 + 0.9 * (sampleTrack(twist, progress) - 0.5)
     return {
-      scale: finalScale * swell * lerp(FIRST_SCALE, 1, progress),
+      scale: finalScale * radiusScale * lerp(FIRST_SCALE, 1, progress),
       angle: finalAngle + form.turn * turn,
       lift: 0.8 * (sampleTrack(height, progress) - 0.5),
       depth: 0.35 * (progress - 0.4),
@@ -173,10 +173,10 @@ export function createShell(
     const { scale, angle, lift, depth, ripple } = getPose(progress)
     const color = getColor(progress)
     for (let column = 0; column < columnCount; column++) {
-      const swell = scale * (1 + ripple * Math.sin(rippleStep * column))
-      const u = swell * knot[3 * column]
-      const v = swell * knot[3 * column + 1]
-      const curl = angle + SWIRL * form.turn * (u * u + v * v - 0.7)
+      const radiusScale = scale * (1 + ripple * Math.sin(rippleStep * column))
+      const u = radiusScale * knot[3 * column]
+      const v = radiusScale * knot[3 * column + 1]
+      const curl = angle + SWIRL_STRENGTH * form.turn * (u * u + v * v - 0.7)
       const cos = Math.cos(curl)
       const sin = Math.sin(curl)
       const x = u * cos - v * sin

@@ -17,7 +17,7 @@ import {
 
 const SAMPLE_COUNT = 384
 /** A fraction of the speaker's time. */
-const SIGMA = 0.09
+const SMOOTHING_SIGMA = 0.09
 /** Unvoiced frames decide only where no voiced frame is near. */
 const UNVOICED_WEIGHT = 0.01
 /** Radians; where phases are incoherent, a faster drift would tear the loops. */
@@ -61,7 +61,7 @@ function trackPhase(real: Track, imaginary: Track): Track {
       phases[i] = previous + clamp(wrapped, -MAX_PHASE_STEP, MAX_PHASE_STEP)
     }
   }
-  return smoothTrack(phases, SIGMA)
+  return smoothTrack(phases, SMOOTHING_SIGMA)
 }
 
 /** The slowly changing waveform of one speaker, as its first harmonics. */
@@ -87,7 +87,7 @@ export function measureHarmonics(
   const weights = voicing.map((value) => value + UNVOICED_WEIGHT)
 
   function smoothValues(values: Track): Track {
-    return smoothWeightedTrack(values, weights, SIGMA)
+    return smoothWeightedTrack(values, weights, SMOOTHING_SIGMA)
   }
 
   return Array.from({ length: HARMONIC_COUNT }, (_, index) => {
@@ -98,7 +98,7 @@ export function measureHarmonics(
       )
     )
     return {
-      amplitudes: smoothTrack(smoothValues(shares), SIGMA / 2),
+      amplitudes: smoothTrack(smoothValues(shares), SMOOTHING_SIGMA / 2),
       phases: trackPhase(real, imaginary),
       voicedShare:
         getMean(shares.map((share, i) => share * voicing[i])) /

@@ -60,11 +60,12 @@ export function addStroke(
     for (let i = 0; i < points.length; i++) {
       const point = points[i]
       const { dryness } = point
-      const wander = Math.sin(phase + rate * i)
+      const lateralWave = Math.sin(phase + rate * i)
       const spread =
-        offset + wander * (0.06 * dryness + 0.3 * point.turbulence * dryness)
+        offset +
+        lateralWave * (0.06 * dryness + 0.3 * point.turbulence * dryness)
       const spacing = (PIXELS_PER_UNIT * halfWidths[i]) / tuftCount
-      const fill = 1.75 - dryness * (1.05 + 0.45 * wander)
+      const fill = 1.75 - dryness * (1.05 + 0.45 * lateralWave)
       // Tufts that overlap in a hairline share its light.
       const overlap = spacing < 0.8 ? 0.45 + 0.69 * spacing : 1
       ribbons.addPoint(
@@ -78,7 +79,7 @@ export function addStroke(
           point.intensity *
             overlap *
             (0.52 + 1.3 * (1 - dryness) ** 2) *
-            (1 + 0.3 * wander)
+            (1 + 0.3 * lateralWave)
         ),
         point.timeMs
       )

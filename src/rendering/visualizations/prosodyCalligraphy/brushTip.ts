@@ -6,23 +6,23 @@ import type { BuildContext } from '../../visualization'
 import { SPEAKER_LIMIT } from './columns'
 
 const HAIR_COUNT = 11
-const FRACTIONS = Array.from({ length: 12 }, (_, i) => i / 11)
-const LENGTH = 0.62
+const POINT_FRACTIONS = Array.from({ length: 12 }, (_, i) => i / 11)
+const HAIR_LENGTH = 0.62
 const HALF_WIDTH = 0.085
 
 function createHairs(
   { colors }: BuildContext,
   speakerIndex: number
 ): Polyline[] {
-  const hairColors = FRACTIONS.map((fraction) =>
+  const hairColors = POINT_FRACTIONS.map((fraction) =>
     colors.getColor(speakerIndex, 1.2 - 2 * fraction, 2.2 * (1 - fraction))
   )
   return Array.from({ length: HAIR_COUNT }, (_, i) => {
     const offset = (2 * i) / (HAIR_COUNT - 1) - 1
     return {
-      points: FRACTIONS.flatMap((fraction) => [
+      points: POINT_FRACTIONS.flatMap((fraction) => [
         HALF_WIDTH * offset * Math.sin(2.7 * fraction) - 0.14 * fraction ** 2,
-        LENGTH * fraction,
+        HAIR_LENGTH * fraction,
       ]),
       colors: hairColors,
     }

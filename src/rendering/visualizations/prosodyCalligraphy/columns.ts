@@ -16,7 +16,7 @@ const MIN_CENTER_SHARE = 0.3
 /** The brush slows in a pause, so that a column has no empty stretch. */
 const PAUSE_RATE = 0.08
 
-export interface Slot {
+interface Slot {
   /** 0 for the center column, 1 for its neighbors and 2 for the outer pair. */
   tier: number
   /** -1 left of the center, 1 right of it, and 0 for the center. */
@@ -49,8 +49,9 @@ const PANEL_SLOTS: Slot[] = [
 function getSlots({ sound, style }: BuildContext, clockCount: number): Slot[] {
   if (style === 'instrument') return PANEL_SLOTS
   if (sound.durationMs >= FIVE_COLUMNS_MS) return SCROLL_SLOTS
-  const isBrief = sound.durationMs < THREE_COLUMNS_MS && clockCount === 1
-  return SCROLL_SLOTS.slice(0, isBrief ? 1 : 3)
+  const isShortMonologue =
+    sound.durationMs < THREE_COLUMNS_MS && clockCount === 1
+  return SCROLL_SLOTS.slice(0, isShortMonologue ? 1 : 3)
 }
 
 function divideClock(clock: SpeakerClock, slots: Slot[]): Column[] {

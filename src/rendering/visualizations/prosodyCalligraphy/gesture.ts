@@ -22,7 +22,7 @@ const BANDS: Band[] = [
 /** The demodulation window of a band, in periods. */
 const WINDOW_PERIODS = 0.42
 /** Below 1, so that small inflections still make visible loops. */
-const COMPRESSION = 0.42
+const COMPRESSION_EXPONENT = 0.42
 /** The amplitude that a constant contour keeps. */
 const RESTING_AMPLITUDE = 0.004
 
@@ -67,7 +67,7 @@ function addBand(
     const b = quadrature[i]
     const power = (a * a + b * b) / meanPower + 0.08
     const scale =
-      (gain * power ** ((COMPRESSION - 1) / 2)) / Math.sqrt(meanPower)
+      (gain * power ** ((COMPRESSION_EXPONENT - 1) / 2)) / Math.sqrt(meanPower)
     gesture.real[i] += scale * (a * cosines[i] + b * sines[i])
     gesture.imaginary[i] += rotation * scale * (a * sines[i] - b * cosines[i])
   }

@@ -10,7 +10,7 @@ export interface ColumnLayout {
   /** The center line of the script, from 0 at the top to 1 at the bottom. */
   getSpinePoint(fraction: number): Vector3
   /** The half-width of the script. */
-  reach: number
+  halfWidth: number
   /** The half-width of the brush at full pressure. */
   brushWidth: number
   loopCount: number
@@ -29,11 +29,11 @@ const TIERS = [
 /** Indexed by tier. One speaker's columns need more contrast than two speakers'. */
 const HUE_SHIFTS = { solo: [0.15, -0.85, 0.2], dialogue: [0.1, 0.65, -0.45] }
 /** The amplitude of `Handwriting.sway`. */
-const SWAY = 0.1
+const SWAY_AMPLITUDE = 0.1
 /** Enlarges a column that has no neighbors. */
-const LONE_SCALE = 1.6
+const SINGLE_COLUMN_SCALE = 1.6
 
-export const PANEL_HEIGHT = 3.6
+const PANEL_HEIGHT = 3.6
 const PANEL_WIDTH = 1.02
 const PANEL_GAP = 0.32
 const PANEL_FOLD = 0.24
@@ -48,10 +48,10 @@ export function getScrollLayout(
   columnCount: number
 ): ColumnLayout {
   const { x, y, z, height, bow, ...script } = TIERS[tier]
-  const scale = columnCount === 1 ? LONE_SCALE : 1
+  const scale = columnCount === 1 ? SINGLE_COLUMN_SCALE : 1
   const isSolo = context.sound.speakers.length === 1
   return {
-    reach: scale * script.reach,
+    halfWidth: scale * script.reach,
     brushWidth: scale * script.brushWidth,
     loopCount: (density * script.loopCount) / scale,
     tuftCount: Math.floor(
@@ -62,7 +62,8 @@ export function getScrollLayout(
     getSpinePoint(fraction) {
       const spineY = stagger * side * y + height * (0.5 - fraction)
       const spineX = side * (x + bow * Math.sin(Math.PI * fraction))
-      const drift = SWAY * sampleTrack(sway, 0.5 - spineY / TIERS[0].height)
+      const drift =
+        SWAY_AMPLITUDE * sampleTrack(sway, 0.5 - spineY / TIERS[0].height)
       return [spineX + drift, spineY, z]
     },
   }
@@ -95,7 +96,7 @@ export function getPanelLayout(
   const { origin, xAxis } = getPanel(column)
   const x = (SCRIPT_SHARE * PANEL_WIDTH) / 2
   return {
-    reach: 0.215,
+    halfWidth: 0.215,
     brushWidth: 0.062,
     loopCount: 12 * density,
     tuftCount: Math.floor(7 * context.budgetShare ** 0.5),

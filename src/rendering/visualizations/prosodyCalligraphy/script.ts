@@ -97,14 +97,14 @@ export function createScript(
     const taper =
       smoothstep(0, 0.25, fraction * loopCount) *
       smoothstep(0, 0.6, (1 - fraction) * loopCount)
-    const reach =
-      layout.reach *
+    const loopAmplitude =
+      layout.halfWidth *
       (0.72 + 0.45 * emphasis[i]) *
       (0.6 + 0.4 * Math.sin(Math.PI * fraction))
     const spine = layout.getSpinePoint(fraction)
-    const swing = reach * real[i]
-    const lift = reach * imaginary[i]
-    const tremor = TREMOR_AMPLITUDE * reach * turbulence[i] ** 2
+    const swing = loopAmplitude * real[i]
+    const lift = loopAmplitude * imaginary[i]
+    const tremor = TREMOR_AMPLITUDE * loopAmplitude * turbulence[i] ** 2
     const tremorPhase = TAU * TREMORS_PER_LOOP * loopCount * fraction
     const nibAngle = NIB_ANGLE + 2.2 * (twist[i] - 0.5)
     const nibLength = layout.brushWidth * pressure[i] * taper

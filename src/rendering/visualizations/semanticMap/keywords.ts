@@ -41,10 +41,13 @@ export function findKeywords(passages: string[][]): string[][] {
       const passageCount = countsByPassage.filter((other) =>
         other.has(word)
       ).length
-      const rarity =
+      const inverseDocumentFrequency =
         Math.min(word.length, MAX_SCORED_LENGTH) *
         (WEAK_SUFFIX.test(word) ? WEAK_SUFFIX_WEIGHT : 1)
-      return { word, score: rarity * Math.sqrt(count / passageCount) }
+      return {
+        word,
+        score: inverseDocumentFrequency * Math.sqrt(count / passageCount),
+      }
     }).sort((a, b) => b.score - a.score)
   )
 

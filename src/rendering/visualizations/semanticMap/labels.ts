@@ -13,7 +13,7 @@ import { findQualities } from './qualities'
 const TITLE_WHITENESS = 0.72
 const DETAIL_WHITENESS = 0.18
 /** The wobble of a shell reaches beyond its radius. */
-const CLEARANCE = 1.05
+const CLEARANCE_SCALE = 1.05
 const DETAIL_SIZE = 16
 const FONTS = {
   glow: { font: 'regular', titleSize: 24 },
@@ -66,7 +66,7 @@ export function createNodeLabels(
       align: 'center',
       birthMs: i === 0 ? 0 : node.startMs,
       callout: {
-        radius: CLEARANCE * node.radius,
+        radius: CLEARANCE_SCALE * node.radius,
         linesAbove: title ? [time] : [],
         linesBelow: details.length > 0 && style === 'glow' ? [detail] : [],
       },

@@ -86,7 +86,7 @@ export function layOutNodes(
   passages: Passage[]
 ): MapNode[] {
   const { durationMs } = sound
-  const [meanings, xs, zs] = getCoordinates(
+  const [firstComponents, xs, zs] = getCoordinates(
     passages,
     sound.transcript.lines.length > 0
   )
@@ -97,7 +97,7 @@ export function layOutNodes(
   )
   const ys = spreadScores(
     new Float32Array(
-      meanings.map((value, i) => value + HEIGHT_WEIGHT * heights[i])
+      firstComponents.map((value, i) => value + HEIGHT_WEIGHT * heights[i])
     )
   )
   const meanDurationMs =

@@ -31,13 +31,13 @@ export function createPlayheadPath(
     const growth = clamp((timeMs - startMs) / (departureMs - startMs || 1))
     const { xAxis, yAxis } = ringLayouts[index](growth)
     const angle = (TAU * timeMs) / ORBIT_PERIOD_MS
-    const reach = smoothstep(
+    const orbitWeight = smoothstep(
       0,
       RETURN_MS,
       Math.min(timeMs - startMs, departureMs - timeMs)
     )
-    const u = reach * Math.cos(angle)
-    const v = reach * Math.sin(angle)
+    const u = orbitWeight * Math.cos(angle)
+    const v = orbitWeight * Math.sin(angle)
     return [
       center[0] + u * xAxis[0] + v * yAxis[0],
       center[1] + u * xAxis[1] + v * yAxis[1],

@@ -34,14 +34,20 @@ export interface Route {
 function getTangents(nodes: MapNode[]): Vector3[] {
   return nodes.map(({ center }, i) => {
     const tangent: Vector3 = [0.15, 0, 0.05]
-    const leg: Vector3 = [0, 0, 0]
+    const segmentDirection: Vector3 = [0, 0, 0]
     if (i > 0) {
-      vec3.normalize(leg, vec3.subtract(leg, center, nodes[i - 1].center))
-      vec3.add(tangent, tangent, leg)
+      vec3.normalize(
+        segmentDirection,
+        vec3.subtract(segmentDirection, center, nodes[i - 1].center)
+      )
+      vec3.add(tangent, tangent, segmentDirection)
     }
     if (i + 1 < nodes.length) {
-      vec3.normalize(leg, vec3.subtract(leg, nodes[i + 1].center, center))
-      vec3.add(tangent, tangent, leg)
+      vec3.normalize(
+        segmentDirection,
+        vec3.subtract(segmentDirection, nodes[i + 1].center, center)
+      )
+      vec3.add(tangent, tangent, segmentDirection)
     }
     vec3.normalize(tangent, tangent)
     return tangent

@@ -15,11 +15,11 @@ const RING_ASPECT = 1.7
 const MAX_RING_COUNT = 64
 const INNER_SCALE = 0.16
 const HARMONICS = [2, 3, 4]
-const WOBBLE = 1.15
+const WOBBLE_STRENGTH = 1.15
 const SHADE_COUNT = 10
 const EXPOSURES = { glow: 1, instrument: 0.6 }
 
-export interface Ring {
+interface Ring {
   /** Orthogonal, with the length of the radius. */
   xAxis: Vector3
   yAxis: Vector3
@@ -39,12 +39,13 @@ export function createRingLayouts(
     const heading = TAU * random()
     const winding = lerp(0.5, 2.6, random()) * (random() < 0.5 ? -1 : 1)
     const finalTilt = lerp(0.35, 0.9, random())
-    const turnover = lerp(2.2, 3.6, random())
+    const totalRotation = lerp(2.2, 3.6, random())
     return (growth) => {
       const timeMs = lerp(startMs, departureMs, growth)
       const amount = sampleTrack(twist, timeMs / sound.durationMs)
       // The last ring nearly faces the home camera, which rounds the outline.
-      const tilt = turnover * lerp(0.2, 1.8, amount) * (1 - growth) - finalTilt
+      const tilt =
+        totalRotation * lerp(0.2, 1.8, amount) * (1 - growth) - finalTilt
       const angle = heading + winding * growth
       const scale = radius * lerp(INNER_SCALE, 1, growth ** 0.62)
       const cos = scale * Math.cos(angle)
@@ -103,7 +104,8 @@ export function createShellRibbons(
     const { xAxis, yAxis, timeMs } = ring
     const { center, radius } = node
     const progress = timeMs / sound.durationMs
-    const wobble = WOBBLE * (0.05 + sampleTrack(turbulence, progress) ** 1.5)
+    const wobble =
+      WOBBLE_STRENGTH * (0.05 + sampleTrack(turbulence, progress) ** 1.5)
     const [a, b, c] = timbres.map(
       (track) => wobble * Math.tanh(sampleTrack(track, progress))
     )

@@ -67,7 +67,7 @@ function createRingPlanes(
   const intensity = getPropertyTrack('intensity', 0.25 / ringCount)
   const hue = getPropertyTrack('hue', 1 / ringCount)
   const turbulence = getPropertyTrack('turbulence', 1 / 40)
-  const swell = scaleTrack(features.getTrack('rmsDb', 1 / 20))
+  const smoothedLoudness = scaleTrack(features.getTrack('rmsDb', 1 / 20))
   // Equalizes sounds that are loud throughout and sounds with rare peaks.
   const exposure =
     0.85 / (0.14 + 0.6 * getMean(intensity.map((value) => value ** 4)))
@@ -90,7 +90,10 @@ function createRingPlanes(
         ((0.003 + 0.02 * ripple) * sampleTrack(track, progress)) /
           (1 + 0.7 * j),
       ]),
-      [form.petalCount, form.petalDepth * sampleTrack(swell, progress)],
+      [
+        form.petalCount,
+        form.petalDepth * sampleTrack(smoothedLoudness, progress),
+      ],
       [RIPPLE_ORDER, 0.008 * ripple ** 3],
     ])
 

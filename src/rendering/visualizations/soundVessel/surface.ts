@@ -16,7 +16,7 @@ const LOBE_DEPTH = 0.03
 const MAX_TILT = 0.5
 
 /** Properties of the whole sound, which make its vessel recognizable. */
-export interface Form {
+interface Form {
   /** The progress of the widest section, which follows the climax. */
   bellyProgress: number
   /** Sustained sounds have a longer belly. */

@@ -95,20 +95,21 @@ function bendOrbit(
     const z = source[i + 2] * turnCos - u * turnSin
     const curl =
       roll + (swirl + 1.4 * twisting) * (Math.tanh(x * x + y * y) - 0.45)
-    const swell = scale * (0.68 + 0.5 * sampleTrack(size, progress[point]))
+    const radiusScale =
+      scale * (0.68 + 0.5 * sampleTrack(size, progress[point]))
     const rise = stretch * (0.88 + 0.24 * sampleTrack(height, progress[point]))
-    const curlCos = swell * cos(curl)
-    const curlSin = swell * sin(curl)
+    const curlCos = radiusScale * cos(curl)
+    const curlSin = radiusScale * sin(curl)
     positions[i] = center[0] + x * curlCos - y * curlSin
     positions[i + 1] = center[1] + rise * (x * curlSin + y * curlCos)
-    positions[i + 2] = center[2] + swell * z
+    positions[i + 2] = center[2] + radiusScale * z
 
     const dx = divergences[i] * turnCos + divergences[i + 2] * turnSin
     const dy = divergences[i + 1]
     crossings[i] = dx * curlCos - dy * curlSin
     crossings[i + 1] = rise * (dx * curlSin + dy * curlCos)
     crossings[i + 2] =
-      swell * (divergences[i + 2] * turnCos - divergences[i] * turnSin)
+      radiusScale * (divergences[i + 2] * turnCos - divergences[i] * turnSin)
   }
   return { positions, crossings }
 }

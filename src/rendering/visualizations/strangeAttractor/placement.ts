@@ -14,7 +14,7 @@ const CHAIN_WIDTHS = {
   glow: [0, 0.35, 0.5, 0.6],
   instrument: [0, 0.7, 0.8, 0.9],
 }
-const SCALES = [1, 0.85, 0.76, 0.7]
+const SCALES_BY_ATTRACTOR_COUNT = [1, 0.85, 0.76, 0.7]
 
 /** Where and how a voice's attractor stands in the sculpture. */
 export interface Placement {
@@ -51,7 +51,7 @@ export function getPlacement(
       position * CHAIN_HEIGHTS[style][count - 1],
       0.1 * side,
     ],
-    scale: SCALES[count - 1],
+    scale: SCALES_BY_ATTRACTOR_COUNT[count - 1],
     stretch: STRETCHES[style] ** (1 / count),
     yaw: 0.7 * (range - 0.5),
     roll: 0.7 * (rhythm - contour) + sound.climaxMs / sound.durationMs - 0.5,

@@ -2,7 +2,7 @@ import type { Archetype, Speaker } from '@/domain/speaker'
 
 import type { Vector3 } from '../../math'
 
-const WIDE_RANGE = 0.33
+const WIDE_RANGE = 0.55
 const HIGH_PITCH_HZ = 180
 
 /** A chaotic flow in three dimensions, with one free parameter. */
@@ -151,7 +151,7 @@ export const SYSTEMS: Record<Archetype, ChaoticSystem> = {
   },
 }
 
-/** Most music has the archetype `stone`, which therefore has two more systems. */
+/** Two more systems for `stone`, a common archetype of slow, sustained music. */
 export const STONE_VARIANTS: Record<'wide' | 'high', ChaoticSystem> = {
   wide: {
     name: 'Dadras',

@@ -15,7 +15,7 @@ const COLUMN_COUNT = 1_450
 const RIPPLE_AMPLITUDE = 0.06
 const RIPPLE_FREQUENCY = 7
 
-interface Look {
+interface PetalStyle {
   material: MeshMaterial
   meshGain: number
   edgeIntensity: number
@@ -24,7 +24,7 @@ interface Look {
   hueRange: number
 }
 
-const LOOKS: Record<SceneStyle, Look> = {
+const PETAL_STYLES: Record<SceneStyle, PetalStyle> = {
   glow: {
     material: {
       lighting: 'fold',
@@ -93,7 +93,7 @@ export function createPetals(
 ): { mesh: GridMesh; edge: Ribbons } {
   const { sound, colors, style, budgetShare, getPropertyTrack } = context
   const { material, meshGain, edgeIntensity, edgeHalfWidth, hueRange } =
-    LOOKS[style]
+    PETAL_STYLES[style]
   const columnCount = Math.floor(COLUMN_COUNT * budgetShare)
   const intensity = getPropertyTrack('intensity', 1.5 * FINE_SIGMA)
   const hue = getPropertyTrack('hue', 2 * FINE_SIGMA)
