@@ -1,5 +1,4 @@
-import { rmSync } from 'node:fs'
-import { mkdtemp } from 'node:fs/promises'
+import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
@@ -7,7 +6,7 @@ import { join } from 'node:path'
 export async function withTemporaryDirectory<Value>(
   action: (directory: string) => Promise<Value>
 ): Promise<Value> {
-  const directory = await mkdtemp(join(tmpdir(), 'phonolith-'))
+  const directory = mkdtempSync(join(tmpdir(), 'phonolith-'))
   const removeDirectory = (): void =>
     rmSync(directory, { recursive: true, force: true })
   // `finally` does not run after Ctrl-C.
