@@ -10,11 +10,7 @@ export type { SceneInput } from './composeScene'
 export { getDirectorCamera } from './director'
 export { loadSceneFonts, type SceneFonts } from './draw/fonts'
 export type { Rectangle } from './draw/projection'
-export {
-  createRenderer,
-  type Renderer,
-  type Viewport,
-} from './draw/renderer'
+export { createRenderer, type Renderer, type Viewport } from './draw/renderer'
 export { PALETTES, type Palette } from './palettes'
 export type { Scene, Strike } from './scene'
 export {

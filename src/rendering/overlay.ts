@@ -9,7 +9,9 @@ function createLegend(
   texts: SceneTexts
 ): LegendEntry[] {
   return sound.speakers.map(({ index, label, medianPitchHz }) => {
-    const totalMs = sumDurationsMs(sound.segments.filter((segment) => segment.speakerIndex === index))
+    const totalMs = sumDurationsMs(
+      sound.segments.filter((segment) => segment.speakerIndex === index)
+    )
     const duration = formatTime(totalMs, texts)
     const defaultLabel = sound.hasSpeech
       ? texts('speakerLabel', { ns: 'common', number: index + 1 })
