@@ -2,9 +2,9 @@
 import { estimatePercentiles } from '@/analysis/statistics'
 import { FRAME_HOP_MS } from '@/domain/frames'
 import type { SoundAnalysis } from '@/domain/sound'
-import type { TimeRange } from '@/domain/time'
+import { countUntil, type TimeRange } from '@/domain/time'
 
-import { clamp, countUntil } from './math'
+import { clamp } from './math'
 import type { Strike } from './scene'
 
 /** Keeps flashes at three or fewer in any second (WCAG 2.3.1). */

@@ -1,6 +1,8 @@
+import { countUntil } from '@/domain/time'
+
 import { blendCameras, HOME_CAMERA, type Camera } from './camera'
 import { getStrikeEnvelope, MIN_PAUSE_MS } from './cues'
-import { countUntil, lerp, smoothstep, TAU } from './math'
+import { lerp, smoothstep, TAU } from './math'
 import type { Scene } from './scene'
 
 const DEFAULT_START_ZOOM = 1.5

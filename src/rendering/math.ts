@@ -16,19 +16,3 @@ export function smoothstep(start: number, end: number, value: number): number {
   const weight = clamp((value - start) / (end - start))
   return weight * weight * (3 - 2 * weight)
 }
-
-/** Returns the number of leading `items` whose time is at most `timeMs`. */
-export function countUntil<Item>(
-  items: readonly Item[],
-  timeMs: number,
-  getTimeMs: (item: Item) => number
-): number {
-  let low = 0
-  let high = items.length
-  while (low < high) {
-    const middle = (low + high) >> 1
-    if (getTimeMs(items[middle]) <= timeMs) low = middle + 1
-    else high = middle
-  }
-  return low
-}

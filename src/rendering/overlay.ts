@@ -1,7 +1,7 @@
 import { sumDurationsMs } from '@/domain/time'
 
 import type { LegendEntry, Overlay, SceneObject, SceneTexts } from './scene'
-import { formatTime } from './toolkit/scales'
+import { formatSceneTime } from './toolkit/scales'
 import type { Visualization } from './visualization'
 
 function createLegend(
@@ -12,7 +12,7 @@ function createLegend(
     const totalMs = sumDurationsMs(
       sound.segments.filter((segment) => segment.speakerIndex === index)
     )
-    const duration = formatTime(totalMs, texts)
+    const duration = formatSceneTime(totalMs, texts)
     const defaultLabel = sound.hasSpeech
       ? texts('speakerLabel', { ns: 'common', number: index + 1 })
       : texts('sourceLabel', { ns: 'common' })
@@ -40,7 +40,7 @@ export function createOverlay(
     createLegend(object, texts).slice(0, speakerLimit)
   )
   const durations = objects
-    .map(({ sound }) => formatTime(sound.durationMs, texts))
+    .map(({ sound }) => formatSceneTime(sound.durationMs, texts))
     .join(' + ')
   return {
     title: texts(`visualizations.${id}`).toUpperCase(),

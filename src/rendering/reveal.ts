@@ -1,13 +1,15 @@
 /** How bright geometry is during playback, by its birth time. */
+import { countUntil } from '@/domain/time'
+
 import { MIN_STRIKE_INTERVAL_MS } from './cues'
 import { getClimaxWeight, getCompletion, getOpening } from './director'
-import { countUntil, lerp, smoothstep } from './math'
+import { lerp, smoothstep } from './math'
 import { ALWAYS_VISIBLE_MS } from './primitives'
 import type { Scene, SceneObject, Strike } from './scene'
 
 /** After its birth, geometry fades from DIM_GAIN + FRESH_GAIN to DIM_GAIN. */
 const DIM_GAIN = 0.7
-const FRESH_GAIN = 0.7
+const BIRTH_GAIN = 0.7
 const FADE_MS = 1_200
 /** `Screen` inverts a color whose product with the gain exceeds 1. */
 const MAX_REVEAL_GAIN = 1.45
@@ -92,7 +94,7 @@ export function getRevealGain(
     return previewGain + wave * Math.min(waveGain, MAX_PREVIEW_WAVE_GAIN)
   }
   const gain =
-    DIM_GAIN + FRESH_GAIN * Math.exp(-ageMs / FADE_MS) + WAVE_GAIN * wave
+    DIM_GAIN + BIRTH_GAIN * Math.exp(-ageMs / FADE_MS) + WAVE_GAIN * wave
   return lerp(Math.min(gain, MAX_REVEAL_GAIN), 1, completion)
 }
 
@@ -110,6 +112,6 @@ float getRevealGain(float birthMs) {
   float2 profiles = max(1.0 - offsets * offsets, 0.0);
   float wave = dot(waves.yw, profiles * profiles);
   if (ageMs < 0.0) return previewGain + wave * min(${PREVIEW_WAVE_FACTOR}.0 * previewGain, ${MAX_PREVIEW_WAVE_GAIN});
-  float light = ${DIM_GAIN} + ${FRESH_GAIN} * exp(-ageMs / ${FADE_MS}.0) + ${WAVE_GAIN} * wave;
+  float light = ${DIM_GAIN} + ${BIRTH_GAIN} * exp(-ageMs / ${FADE_MS}.0) + ${WAVE_GAIN} * wave;
   return mix(min(light, ${MAX_REVEAL_GAIN}), 1.0, completion);
 }`

@@ -1,4 +1,4 @@
-import type { TimeRange } from '@/domain/time'
+import { countUntil, type TimeRange } from '@/domain/time'
 import type { TranscriptLine } from '@/domain/transcript'
 
 /**
@@ -19,15 +19,5 @@ export function countStartedRanges(
   ranges: TimeRange[],
   timeMs: number
 ): number {
-  let low = 0
-  let high = ranges.length
-  while (low < high) {
-    const middle = (low + high) >> 1
-    if (ranges[middle].startMs <= timeMs) {
-      low = middle + 1
-    } else {
-      high = middle
-    }
-  }
-  return low
+  return countUntil(ranges, timeMs, (range) => range.startMs)
 }

@@ -1,5 +1,5 @@
+import { countUntil } from '@/domain/time'
 import type { Strike } from '@/rendering'
-import { countUntil } from '@/rendering/math'
 
 const MIN_HAPTIC_STRENGTH = 0.85
 /** More frequent pulses feel like a continuous buzz. */

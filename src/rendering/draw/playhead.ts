@@ -5,8 +5,9 @@
  * follow the frames; the halo follows the rate-limited strikes.
  */
 import { FRAME_HOP_MS } from '@/domain/frames'
+import { countUntil } from '@/domain/time'
 
-import { clamp, countUntil, smoothstep, TAU } from '../math'
+import { clamp, smoothstep, TAU } from '../math'
 import type { SceneObject } from '../scene'
 import { packColor, type LinearColor } from '../toolkit/colors'
 import { samplePath } from '../toolkit/points'

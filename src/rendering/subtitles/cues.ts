@@ -1,7 +1,7 @@
-import type { SpeakerRange, TimeRange } from '@/domain/time'
+import { countUntil, type SpeakerRange, type TimeRange } from '@/domain/time'
 import type { TranscriptLine, TranscriptWord } from '@/domain/transcript'
 
-import { countUntil, lerp } from '../math'
+import { lerp } from '../math'
 
 /** Two rows of average Latin text in a portrait frame. */
 export const MAX_CUE_COLUMN_COUNT = 60

@@ -7,10 +7,12 @@ import type {
   TextDirection,
 } from '@shopify/react-native-skia'
 
+import { countUntil } from '@/domain/time'
+
 import { FONT_FAMILIES, type SceneFonts } from '../draw/fonts'
 import type { Viewport } from '../draw/renderer'
 import { BLEND_SOURCE_OVER, TILE_CLAMP, type SkiaApi } from '../draw/skia'
-import { countUntil, smoothstep } from '../math'
+import { smoothstep } from '../math'
 import type { Scene } from '../scene'
 import { findNearestCue, type SubtitleCue } from './cues'
 import { getSubtitleArea, type SubtitleArea } from './safeArea'

@@ -6,8 +6,9 @@ import {
 } from 'culori/fn'
 
 import type { SoundAnalysis } from '@/domain/sound'
+import { countUntil } from '@/domain/time'
 
-import { clamp, countUntil } from '../math'
+import { clamp } from '../math'
 import type { PackedColor } from '../primitives'
 
 /** Red, green and blue in linear light. */

@@ -6,15 +6,11 @@ import type { BuildContext } from '../visualization'
 import { createFloorDial } from './floorDial'
 import { mergeGeometry } from './geometry'
 import {
-  createLevelPlate,
-  createPitchPlate,
-  type PlateLayout,
-} from './instrument'
-import {
   createScaleLabel,
   INSTRUMENT_COLORS,
   INSTRUMENT_PAINTS,
 } from './instrumentStyle'
+import { createLevelPlate, createPitchPlate, type PlateLayout } from './plates'
 import { getTicks } from './scales'
 import { createRectangle, createStroke, type Polyline } from './shapes'
 

@@ -29,7 +29,7 @@ export function getTicks(
 }
 
 /** "12.5 s" below one minute, otherwise "2:05". */
-export function formatTime(timeMs: number, texts: SceneTexts): string {
+export function formatSceneTime(timeMs: number, texts: SceneTexts): string {
   if (timeMs < 60_000) {
     return texts('units.seconds', { value: Math.round(timeMs / 100) / 10 })
   }
@@ -37,7 +37,7 @@ export function formatTime(timeMs: number, texts: SceneTexts): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
 }
 
-/** Like `getTimeStepMs`, but no finer than `formatTime` resolves at `endMs`. */
+/** Like `getTimeStepMs`, but no finer than `formatSceneTime` resolves at `endMs`. */
 export function getLabelStepMs(
   spanMs: number,
   maxStepCount: number,

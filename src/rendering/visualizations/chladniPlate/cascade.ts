@@ -2,13 +2,9 @@
  * The Glow layout. Each phrase arrives on top and pushes the earlier plates
  * down a winding stair; the oldest of a long sound tile a disc at its foot.
  */
-import {
-  countUntil,
-  GOLDEN_ANGLE,
-  lerp,
-  smoothstep,
-  type Vector3,
-} from '../../math'
+import { countUntil } from '@/domain/time'
+
+import { GOLDEN_ANGLE, lerp, smoothstep, type Vector3 } from '../../math'
 import type { Figure } from './figures'
 import type { Placement } from './plateShapes'
 

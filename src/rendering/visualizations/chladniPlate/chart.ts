@@ -1,5 +1,7 @@
 /** The Instrument layout: plates that face the camera, at the height of their time. */
-import { countUntil, type Vector3 } from '../../math'
+import { countUntil } from '@/domain/time'
+
+import type { Vector3 } from '../../math'
 import type { Geometry, Label, Plane, PlanePose } from '../../primitives'
 import { LABEL_BUDGET, type CreateStage, type FrameShape } from '../../scene'
 import { mergeGeometry } from '../../toolkit/geometry'

@@ -7,7 +7,7 @@ import {
   INSTRUMENT_COLORS,
 } from '../../toolkit/instrumentStyle'
 import { createPitchScale, type PitchScale } from '../../toolkit/pitchScale'
-import { formatTime, getLabelStepMs, getTicks } from '../../toolkit/scales'
+import { formatSceneTime, getLabelStepMs, getTicks } from '../../toolkit/scales'
 import type { BuildContext } from '../../visualization'
 import type { Helix } from './helix'
 import { getLanes, LANE_DIRECTIONS } from './lanes'
@@ -109,7 +109,7 @@ export function createScaleLabels(
       const progress = timeMs / sound.durationMs
       const angle = helix.getAngle(progress)
       return createScaleLabel(
-        formatTime(timeMs, texts),
+        formatSceneTime(timeMs, texts),
         helix.getPosition(progress),
         {
           color: INSTRUMENT_COLORS.title,

@@ -1,5 +1,7 @@
+import { countUntil } from '@/domain/time'
+
 import { getOpening } from '../../director'
-import { clamp, countUntil, lerp, smoothstep, type Vector3 } from '../../math'
+import { clamp, lerp, smoothstep, type Vector3 } from '../../math'
 import {
   HIDDEN_POSE,
   type FrameContext,

@@ -37,7 +37,7 @@ function createPetal(form: PetalForm): Surface {
   const depths = lateralPositions.map(
     (across) => 0.55 * across * across + 0.2 * sin(4.2 * across + 3 * phase)
   )
-  const lengthFactors = lateralPositions.map(
+  const lengthReductions = lateralPositions.map(
     (across) => 0.11 * across ** 4 + 0.03 * sin(5 * across + 2 * phase)
   )
   const points = new Float32Array(3 * ROW_COUNT * COLUMN_COUNT)
@@ -57,7 +57,7 @@ function createPetal(form: PetalForm): Surface {
       const x = across * cosine - depth * sine
       points[i] = centerX + x
       points[i + 1] =
-        centerY - curl * (length * lengthFactors[column] + bend * x)
+        centerY - curl * (length * lengthReductions[column] + bend * x)
       points[i + 2] = across * sine + depth * cosine
     }
   }

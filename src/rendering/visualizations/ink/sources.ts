@@ -1,8 +1,8 @@
 /** Divides a sound between the ink above the pond and the ink below it. */
 import { estimatePercentiles } from '@/analysis/statistics'
 import type { Speaker, VoiceWeight } from '@/domain/speaker'
+import { countUntil } from '@/domain/time'
 
-import { countUntil } from '../../math'
 import { sampleTrack, TRACK_LENGTH } from '../../toolkit/tracks'
 import type { BuildContext } from '../../visualization'
 

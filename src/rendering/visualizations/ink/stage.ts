@@ -7,7 +7,7 @@ import {
   createScaleLabel,
   INSTRUMENT_PAINTS,
 } from '../../toolkit/instrumentStyle'
-import { formatTime, getTicks, getTimeStepMs } from '../../toolkit/scales'
+import { formatSceneTime, getTicks, getTimeStepMs } from '../../toolkit/scales'
 import {
   createCircle,
   createFill,
@@ -66,7 +66,7 @@ function createTimeDial({ sound, texts, budgetShare }: BuildContext): Geometry {
   }
   const labels = getTimesMs(MAJOR_TICK_COUNT * budgetShare).map((timeMs) =>
     createScaleLabel(
-      formatTime(timeMs, texts),
+      formatSceneTime(timeMs, texts),
       getPondPoint(timeMs / durationMs, 1.02 * DIAL_RADIUS),
       { normal: getPondPoint(timeMs / durationMs, 1), offset: [0, 14] }
     )

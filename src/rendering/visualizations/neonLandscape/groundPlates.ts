@@ -7,8 +7,8 @@ import {
   type PlanePose,
 } from '../../primitives'
 import { mergeGeometry } from '../../toolkit/geometry'
-import { createLevelPlate, createPitchPlate } from '../../toolkit/instrument'
 import { INSTRUMENT_PAINTS } from '../../toolkit/instrumentStyle'
+import { createLevelPlate, createPitchPlate } from '../../toolkit/plates'
 import { getTicks, getTimeStepMs } from '../../toolkit/scales'
 import { createRectangle, createStroke } from '../../toolkit/shapes'
 import type { BuildContext } from '../../visualization'

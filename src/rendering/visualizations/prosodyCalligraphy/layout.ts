@@ -1,6 +1,6 @@
 /** The size and position of each column. */
 import type { Vector3 } from '../../math'
-import type { PlateLayout } from '../../toolkit/instrument'
+import type { PlateLayout } from '../../toolkit/plates'
 import { sampleTrack } from '../../toolkit/tracks'
 import type { BuildContext } from '../../visualization'
 import type { Column } from './columns'

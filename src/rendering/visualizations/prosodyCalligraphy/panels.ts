@@ -2,15 +2,15 @@
 import { FRAME_HOP_MS } from '@/domain/frames'
 
 import type { Geometry, Label, Plane, Sprites } from '../../primitives'
-import { getPlatePoint, type PlateLayout } from '../../toolkit/instrument'
 import {
   createScaleLabel,
   INSTRUMENT_COLORS,
   INSTRUMENT_PAINTS,
 } from '../../toolkit/instrumentStyle'
 import { createPitchScale, type PitchScale } from '../../toolkit/pitchScale'
+import { getPlatePoint, type PlateLayout } from '../../toolkit/plates'
 import { createSpriteBuilder } from '../../toolkit/points'
-import { formatTime, getLabelStepMs, getTicks } from '../../toolkit/scales'
+import { formatSceneTime, getLabelStepMs, getTicks } from '../../toolkit/scales'
 import {
   createRectangle,
   createStroke,
@@ -146,7 +146,7 @@ export function createPanel(context: BuildContext, column: Column): Geometry {
     .filter((_, i) => i % stride === 0)
     .map(({ timeMs, fraction }) =>
       createScaleLabel(
-        formatTime(timeMs, texts),
+        formatSceneTime(timeMs, texts),
         getPlatePoint(
           panel,
           -LABEL_MARGINS.time / budgetShare ** 0.5,

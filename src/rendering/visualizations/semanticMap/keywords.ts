@@ -41,12 +41,12 @@ export function findKeywords(passages: string[][]): string[][] {
       const passageCount = countsByPassage.filter((other) =>
         other.has(word)
       ).length
-      const inverseDocumentFrequency =
+      const wordWeight =
         Math.min(word.length, MAX_SCORED_LENGTH) *
         (WEAK_SUFFIX.test(word) ? WEAK_SUFFIX_WEIGHT : 1)
       return {
         word,
-        score: inverseDocumentFrequency * Math.sqrt(count / passageCount),
+        score: wordWeight * Math.sqrt(count / passageCount),
       }
     }).sort((a, b) => b.score - a.score)
   )

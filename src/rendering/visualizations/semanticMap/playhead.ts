@@ -1,4 +1,6 @@
-import { clamp, countUntil, smoothstep, TAU, type Vector3 } from '../../math'
+import { countUntil } from '@/domain/time'
+
+import { clamp, smoothstep, TAU, type Vector3 } from '../../math'
 import { createPath, samplePath } from '../../toolkit/points'
 import type { MapNode } from './layout'
 import type { Route } from './routes'

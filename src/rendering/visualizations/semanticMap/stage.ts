@@ -3,14 +3,14 @@ import type { Geometry, Plane } from '../../primitives'
 import { packColor, parseLinearColor } from '../../toolkit/colors'
 import { mergeGeometry } from '../../toolkit/geometry'
 import {
-  createLevelPlate,
-  createPitchPlate,
-  type PlateLayout,
-} from '../../toolkit/instrument'
-import {
   INSTRUMENT_COLORS,
   INSTRUMENT_PAINTS,
 } from '../../toolkit/instrumentStyle'
+import {
+  createLevelPlate,
+  createPitchPlate,
+  type PlateLayout,
+} from '../../toolkit/plates'
 import { getTicks } from '../../toolkit/scales'
 import {
   createRectangle,

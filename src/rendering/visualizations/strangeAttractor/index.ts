@@ -3,8 +3,9 @@
  * pitch moves the system's parameter, and the orbit grows while it speaks.
  */
 import { estimatePercentiles } from '@/analysis/statistics'
+import { countUntil } from '@/domain/time'
 
-import { clamp, countUntil, lerp, type Vector3 } from '../../math'
+import { clamp, lerp, type Vector3 } from '../../math'
 import type { HomeView, Sculpture } from '../../scene'
 import { createPlayheadRings } from '../../toolkit/playheadRings'
 import { createPath, samplePath } from '../../toolkit/points'
