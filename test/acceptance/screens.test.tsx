@@ -161,7 +161,7 @@ test('check 6: a tap on the line at 0:42 seeks there and highlights it', async (
   )
 })
 
-// The section is the first second of the spec's 0:10 to 0:25.
+// The section is 0:10 to 0:11, because a longer one takes minutes without a GPU.
 test('check 10: a 9:16, 1080p, 60 fps section with subtitles is saved to Photos', async () => {
   const services = await createServices()
   services.graphics = createClippedGraphics(services.graphics, SUBTITLE_AREA)

@@ -11,7 +11,7 @@ import type { SceneFonts } from './fonts'
 import { drawScaled, retainText, type RetainedText } from './labels'
 import {
   createProjection,
-  getDot,
+  computeDotProduct,
   projectPoint,
   scaleRectangle,
   type Projection,
@@ -70,7 +70,7 @@ function projectSphere(
   scale: number
 ): Circle {
   const point = projectPoint(projection, position)
-  const w = getDot(projection.w, position) + projection.w[3]
+  const w = computeDotProduct(projection.w, position) + projection.w[3]
   return {
     x: point[0] / scale,
     y: point[1] / scale,

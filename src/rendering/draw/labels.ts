@@ -3,7 +3,7 @@ import type { SkCanvas, SkParagraph } from '@shopify/react-native-skia'
 import type { Label, TextStyle } from '../primitives'
 import type { DrawContext, RetainContext } from './context'
 import { FONT_FAMILIES, type SceneFonts } from './fonts'
-import { getDot, projectPoint, type Rectangle } from './projection'
+import { computeDotProduct, projectPoint, type Rectangle } from './projection'
 
 const MAX_TEXT_WIDTH = 600
 const MIN_GAP = 5
@@ -92,7 +92,10 @@ export function retainLabels(
     drawScaled(canvas, scale, () => {
       labels.forEach(({ position, normal, offset, align, birthMs = 0 }, i) => {
         if (birthMs > timeMs) return
-        if (normal && getDot(projection.towardCamera, normal) < MIN_FACING)
+        if (
+          normal &&
+          computeDotProduct(projection.towardCamera, normal) < MIN_FACING
+        )
           return
         const { paragraph, width, height } = texts[i]
         const anchor = projectPoint(projection, position)

@@ -7,7 +7,7 @@ import type {
 import type { Plane, PlanePose, PlaneShape } from '../primitives'
 import { getRevealGain } from '../reveal'
 import type { DrawContext, DrawFunction, RetainContext } from './context'
-import { getDot } from './projection'
+import { computeDotProduct } from './projection'
 import { PLANE_PREAMBLE } from './shaders'
 import {
   BLEND_DESTINATION,
@@ -158,7 +158,8 @@ export function retainPlanes(
       if (getPose) posed.pose = getPose(frame)
       const { gain, sortDepth, origin } = posed.pose
       if (gain === 0) continue
-      if (needsSorting) posed.depth = sortDepth ?? getDot(towardCamera, origin)
+      if (needsSorting)
+        posed.depth = sortDepth ?? computeDotProduct(towardCamera, origin)
       visiblePlanes.push(posed)
     }
     if (needsSorting) visiblePlanes.sort((a, b) => a.depth - b.depth)

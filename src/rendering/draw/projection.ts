@@ -73,7 +73,7 @@ export function scaleRectangle(rectangle: Rectangle, scale: number): Rectangle {
   }
 }
 
-export function getDot(row: number[], point: Vector3): number {
+export function computeDotProduct(row: number[], point: Vector3): number {
   return row[0] * point[0] + row[1] * point[1] + row[2] * point[2]
 }
 
@@ -81,8 +81,11 @@ export function projectPoint(
   { x, y, w }: Projection,
   point: Vector3
 ): [x: number, y: number] {
-  const scale = 1 / (getDot(w, point) + w[3])
-  return [(getDot(x, point) + x[3]) * scale, (getDot(y, point) + y[3]) * scale]
+  const scale = 1 / (computeDotProduct(w, point) + w[3])
+  return [
+    (computeDotProduct(x, point) + x[3]) * scale,
+    (computeDotProduct(y, point) + y[3]) * scale,
+  ]
 }
 
 /** The camera's yaw turns about the upright axis, also in a rolled home view. */
@@ -237,7 +240,7 @@ export function createProjection(
     const [x, y, z] = axis.map(
       (value, i) => value * axisScale - (origin * towardCamera[i]) / distance
     )
-    return [x, y, z, origin - getDot([x, y, z], bounds.center)]
+    return [x, y, z, origin - computeDotProduct([x, y, z], bounds.center)]
   }
 
   const referenceFrame = REFERENCE_FRAMES[object.stageShape]

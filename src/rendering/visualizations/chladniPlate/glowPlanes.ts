@@ -1,4 +1,4 @@
-import { getDot } from '../../draw/projection'
+import { computeDotProduct } from '../../draw/projection'
 import { lerp, smoothstep, type Vector3 } from '../../math'
 import {
   HIDDEN_POSE,
@@ -30,7 +30,7 @@ function getSpillPose(
   towardCamera: Vector3
 ): PlanePose {
   const outward = axis === 'xAxis' ? plate.yAxis : plate.xAxis
-  const side = getDot(towardCamera, outward) < 0 ? -1 : 1
+  const side = computeDotProduct(towardCamera, outward) < 0 ? -1 : 1
   const [x, y, z] = plate.origin
   return {
     origin: [x + side * outward[0], y, z + side * outward[2]],
