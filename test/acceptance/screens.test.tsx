@@ -3,7 +3,6 @@ import { basename } from 'node:path'
 import { pathToFileURL } from 'node:url'
 
 import {
-  configure,
   fireEvent,
   screen,
   userEvent,
@@ -33,7 +32,6 @@ import { createClippedGraphics } from './support/clippedGraphics'
 const SUBTITLE_AREA = { x: 460, y: 1416, width: 160, height: 24 }
 const MIN_TEXT_LUMA = 128
 
-configure({ asyncUtilTimeout: 90_000 })
 vi.setConfig({ testTimeout: 240_000 })
 
 // With a screen reader the Viewer's controls never hide.

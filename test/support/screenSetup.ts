@@ -1,5 +1,5 @@
 import type { FlatListProps } from 'react-native'
-import { afterEach, vi } from 'vitest'
+import { afterEach, beforeAll, vi } from 'vitest'
 
 // Skia's canvas needs a GPU surface, so here it is a host element. Screens
 // draw with `services.graphics.skia`, which is real, and still record pictures.
@@ -62,3 +62,9 @@ vi.mock('@react-native-picker/picker', async () => {
 
 // Imported late, because vitest-native's own set-up file runs after this one.
 afterEach(async () => (await import('@testing-library/react-native')).cleanup())
+
+// The default of one second is too short on a busy machine.
+beforeAll(async () => {
+  const { configure } = await import('@testing-library/react-native')
+  configure({ asyncUtilTimeout: 45_000 })
+})

@@ -1,10 +1,4 @@
-import {
-  act,
-  configure,
-  fireEvent,
-  screen,
-  waitFor,
-} from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { expect, test } from 'vitest'
 
 import { listExportJobs } from '@/database/repositories/exportJobRepository'
@@ -18,7 +12,6 @@ import { pressControl } from '../../../test/support/screenControls'
 import { ExportScreen } from './ExportScreen'
 
 // Thirty frames can take longer than the default timeout of a second.
-configure({ asyncUtilTimeout: 20_000 })
 
 async function openExport(
   sound: Partial<SeededSound> = {},
