@@ -25,6 +25,7 @@ import {
   createFakeServices,
   type FakeServices,
 } from '../../dev/fakes/fakeServices'
+import { readAsset } from '../../dev/node/bundledAssets'
 import { getValue } from '../../dev/support/resultValue'
 import { createSoundAnalysis } from '../../dev/fakes/soundAnalysis'
 import { createSilentWav, SILENT_WAV_SAMPLE_RATE } from '../../dev/support/wav'
@@ -35,7 +36,7 @@ export interface TestApp extends AppInstance {
 
 const EXAMPLE_DURATION_MS = 1_000
 
-/** Bundled assets that hold only the named one-second examples. */
+/** The bundled assets, with only the named examples, each one second long. */
 export function createExampleAssets(
   fileSystem: FileSystem,
   names: ExampleName[],
@@ -63,7 +64,8 @@ export function createExampleAssets(
     assets.set(paths.thumbnail, encodeText('jpeg'))
   }
   return {
-    readAsset: async (assetPath) => assets.get(assetPath)!,
+    readAsset: async (assetPath) =>
+      assets.get(assetPath) ?? readAsset(assetPath),
     copyAsset: (assetPath, destinationPath) =>
       fileSystem.writeFile(destinationPath, assets.get(assetPath)!),
   }

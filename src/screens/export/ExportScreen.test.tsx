@@ -11,8 +11,6 @@ import { renderScreen } from '../../../test/support/renderScreen'
 import { pressControl } from '../../../test/support/screenControls'
 import { ExportScreen } from './ExportScreen'
 
-// Thirty frames can take longer than the default timeout of a second.
-
 async function openExport(
   sound: Partial<SeededSound> = {},
   viewpoint?: Viewpoint
