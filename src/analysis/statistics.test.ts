@@ -1,3 +1,4 @@
+import fc from 'fast-check'
 import { expect, test } from 'vitest'
 
 import { computeMovingAverage, estimatePercentiles } from './statistics'
@@ -8,6 +9,24 @@ test('computeMovingAverage counts values outside the series as zero', () => {
 
 test('estimatePercentiles is exact for a short series', () => {
   expect(estimatePercentiles([10, 2, 30], [0, 0.5, 1])).toEqual([2, 10, 30])
+})
+
+test('estimatePercentiles agrees with sorting, also for repeated values', () => {
+  const series = fc.array(fc.nat(20), {
+    minLength: 1,
+    size: 'large',
+    maxLength: 200,
+  })
+
+  fc.assert(
+    fc.property(series, (values) => {
+      const fractions = values.map((_, i) => i / (values.length - 1 || 1))
+
+      expect(estimatePercentiles(values, fractions)).toEqual(
+        [...values].sort((a, b) => a - b)
+      )
+    })
+  )
 })
 
 test('estimatePercentiles samples the whole of a long series', () => {

@@ -20,21 +20,44 @@ export function computeMovingAverage(
   return averages
 }
 
+/** Quickselect: returns the value at index `rank` in sorted order. Reorders `values`. */
+function selectRank(values: Float32Array, rank: number): number {
+  let low = 0
+  let high = values.length - 1
+  while (low < high) {
+    const pivot = values[rank]
+    let left = low
+    let right = high
+    while (left <= right) {
+      while (values[left] < pivot) left++
+      while (values[right] > pivot) right--
+      if (left > right) break
+      const value = values[left]
+      values[left++] = values[right]
+      values[right--] = value
+    }
+    if (right < rank) low = left
+    if (left > rank) high = right
+  }
+  return values[rank]
+}
+
 /**
  * Returns the value at each of `fractions` (0 to 1), or zeros if `values` is
- * empty. A long series is sampled evenly, because sorting is slow on Hermes.
+ * empty. A long series is sampled evenly, which bounds the cost.
  */
 export function estimatePercentiles(
   values: ArrayLike<number>,
   fractions: number[]
 ): number[] {
-  const sample = new Float32Array(Math.min(values.length, MAX_SAMPLE_SIZE))
-  const stride = values.length / sample.length
-  for (let index = 0; index < sample.length; index++) {
-    sample[index] = values[Math.floor(index * stride)]
+  const count = Math.min(values.length, MAX_SAMPLE_SIZE)
+  if (count === 0) return fractions.map(() => 0)
+  const sample = new Float32Array(count)
+  const stride = values.length / count
+  for (let index = 0; index < count; index++) {
+    sample[index] = values[(index * stride) | 0]
   }
-  sample.sort()
-  return fractions.map(
-    (fraction) => sample[Math.round(fraction * (sample.length - 1))] ?? 0
+  return fractions.map((fraction) =>
+    selectRank(sample, Math.round(fraction * (count - 1)))
   )
 }
