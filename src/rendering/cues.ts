@@ -37,11 +37,20 @@ function getStrongOnsets({ frames, onsetsMs }: SoundAnalysis): Strike[] {
     .filter(({ strength }) => strength > 0)
 }
 
+/** Merges two sorted lists; Hermes is slow to sort their concatenation. */
+function mergeStrikes(first: Strike[], second: Strike[]): Strike[] {
+  let i = 0
+  let j = 0
+  return Array.from({ length: first.length + second.length }, () =>
+    (first[i]?.timeMs ?? Infinity) <= (second[j]?.timeMs ?? Infinity)
+      ? first[i++]
+      : second[j++]
+  )
+}
+
 /** Onsets above the 90th percentile of `onsetStrength`, rate-limited. */
 export function findStrikes(sounds: SoundAnalysis[]): Strike[] {
-  const candidates = sounds.flatMap(getStrongOnsets)
-  if (sounds.length > 1) candidates.sort((a, b) => a.timeMs - b.timeMs)
-
+  const candidates = sounds.map(getStrongOnsets).reduce(mergeStrikes)
   const strikes: Strike[] = []
   let previousMs = -Infinity
   for (const { timeMs, strength } of candidates) {

@@ -129,6 +129,27 @@ function findHomeAngles(
   })
 }
 
+const homeAnglesCache = new WeakMap<
+  RetainedCallout[],
+  { framing: string; angles: number[] }
+>()
+
+/** Repeats `findHomeAngles` only when the framing of the scene changes. */
+function getHomeAngles(
+  groups: CalloutGroup[],
+  scale: number,
+  area: Rectangle
+): number[] {
+  const { callouts } = groups[0]
+  const subjects = groups.map(({ subject }) => subject)
+  const framing = JSON.stringify([scale, area, subjects])
+  const cached = homeAnglesCache.get(callouts)
+  if (cached?.framing === framing) return cached.angles
+  const angles = findHomeAngles(groups, scale, area)
+  homeAnglesCache.set(callouts, { framing, angles })
+  return angles
+}
+
 /** Earlier callouts choose first. `boxes` is shared with `DrawLabels`. */
 export function drawCallouts(
   groups: CalloutGroup[],
@@ -150,7 +171,7 @@ export function drawCallouts(
   if (entries.length === 0) return
   const { canvas, timeMs } = groups[0].context
   const area = scaleRectangle(pixelArea, 1 / scale)
-  const angles = findHomeAngles(groups, scale, area)
+  const angles = getHomeAngles(groups, scale, area)
   const obstacles = {
     circles: entries.map(({ circle }) => circle),
     boxes,

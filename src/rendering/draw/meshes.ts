@@ -24,8 +24,10 @@ import {
 
 /** One strip: each pair of rows has two vertices a column and one at each end. */
 interface MeshBuffers {
-  /** The index into `GridMesh.positions` of each drawn column of row 0. */
-  columnOffsets: number[]
+  /** The distance between drawn columns; the last column is always drawn. */
+  stride: number
+  /** The number of values that a pair of rows has in `positions`. */
+  stripSize: number
   positions: Float32Array
   textureCoordinates: Float32Array
   colors: Uint32Array
@@ -49,45 +51,45 @@ function createBuffers(mesh: GridMesh, stride: number): MeshBuffers {
     }
   }
   return {
-    columnOffsets: columns.map((column) => 3 * column),
+    stride,
+    stripSize: 4 * columns.length + 4,
     positions: new Float32Array(2 * vertexCount),
     textureCoordinates,
     colors,
   }
 }
 
-/** The hot loop: each point is written to the strips above and below its row. */
+/** The hot loop: each point is projected and written once. */
 function projectMesh(
   { rowCount, columnCount, positions: points }: GridMesh,
-  { columnOffsets, positions }: MeshBuffers,
+  { stride, stripSize, positions }: MeshBuffers,
   projection: Projection
 ): void {
   const [xx, xy, xz, x0] = projection.x
   const [yx, yy, yz, y0] = projection.y
   const [wx, wy, wz, w0] = projection.w
-  const drawnCount = columnOffsets.length
-  const stripSize = 4 * drawnCount + 4
+  const step = 3 * stride
   for (let row = 0; row < rowCount; row++) {
-    const rowOffset = 3 * row * columnCount
-    // The first and last rows belong to one strip, and are written to it twice.
-    let below = row * stripSize + 2
-    let above = below - stripSize + 2
-    if (row === 0) above = below
-    if (row === rowCount - 1) below = above
-    for (let column = 0; column < drawnCount; column++) {
-      const i = rowOffset + columnOffsets[column]
+    // Row 0 is the first edge of strip 0; any other is the second edge of a strip.
+    const start = row === 0 ? 0 : (row - 1) * stripSize
+    const end = start + stripSize - 2
+    const last = 3 * ((row + 1) * columnCount - 1)
+    let i = 3 * row * columnCount
+    for (let output = row === 0 ? 2 : start + 4; output < end; output += 4) {
       const x = points[i]
       const y = points[i + 1]
       const z = points[i + 2]
       const w = wx * x + wy * y + wz * z + w0
-      positions[above] = positions[below] = (xx * x + xy * y + xz * z + x0) / w
-      positions[above + 1] = positions[below + 1] =
-        (yx * x + yy * y + yz * z + y0) / w
-      above += 4
-      below += 4
+      positions[output] = (xx * x + xy * y + xz * z + x0) / w
+      positions[output + 1] = (yx * x + yy * y + yz * z + y0) / w
+      i += step
+      if (i > last) i = last
     }
+    // Shifted by one vertex, the second edge is the first edge of the next strip.
+    if (row > 0) positions.copyWithin(start + stripSize + 2, start + 4, end)
   }
-  for (let start = 0; start < positions.length; start += stripSize) {
+  for (let strip = 0; strip < rowCount - 1; strip++) {
+    const start = strip * stripSize
     const end = start + stripSize
     positions[start] = positions[start + 2]
     positions[start + 1] = positions[start + 3]

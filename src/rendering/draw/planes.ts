@@ -42,6 +42,9 @@ function drawPlanes(context: DrawContext, planes: PosedPlane[]): void {
   const [yx, yy, yz, y0] = projection.y
   const [wx, wy, wz, w0] = projection.w
   const fog = object.fog * projection.distance
+  const { lineScale, lineGain } = projection
+  const [firstDistanceMs, firstStrength, secondDistanceMs, secondStrength] =
+    waves
   const matrix = [0, 0, 0, 0, 0, 0, 0, 0, 0]
 
   for (let index = 0; index < planes.length; index++) {
@@ -60,6 +63,10 @@ function drawPlanes(context: DrawContext, planes: PosedPlane[]): void {
     const w = (matrix[8] += w0)
     const screenX = (matrix[2] += x0) / w
     const screenY = (matrix[5] += y0) / w
+    const jacobianXx = (matrix[0] - screenX * matrix[6]) / w
+    const jacobianXy = (matrix[3] - screenY * matrix[6]) / w
+    const jacobianYx = (matrix[1] - screenX * matrix[7]) / w
+    const jacobianYy = (matrix[4] - screenY * matrix[7]) / w
     const planeGain = gain * Math.exp(fog * (1 - w))
 
     canvas.save()
@@ -77,17 +84,17 @@ function drawPlanes(context: DrawContext, planes: PosedPlane[]): void {
       uniforms[0] = timeMs
       uniforms[1] = completion
       uniforms[2] = previewGain
-      uniforms[3] = waves[0]
-      uniforms[4] = waves[1]
-      uniforms[5] = waves[2]
-      uniforms[6] = waves[3]
+      uniforms[3] = firstDistanceMs
+      uniforms[4] = firstStrength
+      uniforms[5] = secondDistanceMs
+      uniforms[6] = secondStrength
       uniforms[7] = shapeGain < MAX_GAIN ? shapeGain : MAX_GAIN
-      uniforms[8] = (matrix[0] - screenX * matrix[6]) / w
-      uniforms[9] = (matrix[3] - screenY * matrix[6]) / w
-      uniforms[10] = (matrix[1] - screenX * matrix[7]) / w
-      uniforms[11] = (matrix[4] - screenY * matrix[7]) / w
-      uniforms[12] = projection.lineScale
-      uniforms[13] = projection.lineGain
+      uniforms[8] = jacobianXx
+      uniforms[9] = jacobianXy
+      uniforms[10] = jacobianYx
+      uniforms[11] = jacobianYy
+      uniforms[12] = lineScale
+      uniforms[13] = lineGain
       uniforms[14] = signals ? signals[0] : 0
       uniforms[15] = signals ? signals[1] : 0
       const shader = effect.makeShader(uniforms)

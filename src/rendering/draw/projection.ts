@@ -108,7 +108,7 @@ function getAxes(view: HomeView, camera: Camera): Axes {
 /** The projected bounding box of `points`, in scene units with y up. */
 function measureExtent(
   points: ArrayLike<number>,
-  { center }: Bounds,
+  { center: [centerX, centerY, centerZ] }: Bounds,
   [[rx, ry, rz], [ux, uy, uz], [tx, ty, tz]]: Axes,
   distance: number
 ): Extent {
@@ -116,10 +116,10 @@ function measureExtent(
   let right = -Infinity
   let bottom = Infinity
   let top = -Infinity
-  for (let i = 0; i < points.length; i += 3) {
-    const x = points[i] - center[0]
-    const y = points[i + 1] - center[1]
-    const z = points[i + 2] - center[2]
+  for (let i = 0, length = points.length; i < length; i += 3) {
+    const x = points[i] - centerX
+    const y = points[i + 1] - centerY
+    const z = points[i + 2] - centerZ
     const scale = distance / (distance - (tx * x + ty * y + tz * z))
     const viewX = (rx * x + ry * y + rz * z) * scale
     const viewY = (ux * x + uy * y + uz * z) * scale

@@ -85,6 +85,7 @@ function projectRibbons(
   const fogBase = centerFog - fogSlope
   const pointStride = POINT_STRIDE
   const alphaByte = ALPHA_BYTE
+  const lineCount = pointCounts.length
 
   let i = 0
   let output = 0
@@ -94,7 +95,7 @@ function projectRibbons(
   let nextW = wx * x + wy * y + wz * z + w0
   let nextX = (xx * x + xy * y + xz * z + x0) / nextW
   let nextY = (yx * x + yy * y + yz * z + y0) / nextW
-  for (let line = 0; line < pointCounts.length; line++) {
+  for (let line = 0; line < lineCount; line++) {
     const last = i + pointStride * (pointCounts[line] - 1)
     const start = output
     let previousX = nextX
@@ -104,9 +105,8 @@ function projectRibbons(
       const screenY = nextY
       if (hasFog) {
         const factor = fogBase + fogSlope * nextW
-        colorBytes[2 * output + alphaByte] = colorBytes[
-          2 * output + alphaByte + 4
-        ] = points[i + 4] * factor * factor
+        const j = 2 * output + alphaByte
+        colorBytes[j] = colorBytes[j + 4] = points[i + 4] * factor * factor
       }
       x = points[i + 5]
       y = points[i + 6]
@@ -114,8 +114,12 @@ function projectRibbons(
       nextW = wx * x + wy * y + wz * z + w0
       nextX = (xx * x + xy * y + xz * z + x0) / nextW
       nextY = (yx * x + yy * y + yz * z + y0) / nextW
-      let dx = (i < last ? nextX : screenX) - previousX
-      let dy = (i < last ? nextY : screenY) - previousY
+      let dx = nextX - previousX
+      let dy = nextY - previousY
+      if (i === last) {
+        dx = screenX - previousX
+        dy = screenY - previousY
+      }
       const scale = (points[i + 3] * lineScale) / sqrt(dx * dx + dy * dy + 1e-9)
       dx *= scale
       dy *= scale

@@ -10,7 +10,7 @@ import type { AcousticFeature } from '@/domain/viewState'
 import { clamp, lerp } from '../math'
 import { getPrincipalComponents } from './pca'
 import {
-  sampleTrack,
+  resizeTrack,
   scaleTrack,
   smoothTrack,
   smoothWeightedTrack,
@@ -58,11 +58,7 @@ export function resampleFrames(
     for (let j = 0; j < poolSize; j++, index += poolStride) sum += values[index]
     pooled[i] = sum / poolSize
   }
-  return count === length
-    ? pooled
-    : new Float32Array(length).map((_, i) =>
-        sampleTrack(pooled, i / (length - 1))
-      )
+  return count === length ? pooled : resizeTrack(pooled, length)
 }
 
 function bridgeLogPitch({ pitchHz, frameCount }: FrameFeatures): Track {

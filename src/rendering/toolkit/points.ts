@@ -12,6 +12,7 @@ import type {
 /** Thinner geometry would alias, so it is dimmed instead. */
 const MIN_HALF_WIDTH = 1.2
 const MIN_SPRITE_RADIUS = 1.4
+const INITIAL_CAPACITY = 1_024
 /** Mesh attributes are stored in a texture; every GPU supports this size. */
 export const MAX_MESH_COLUMN_COUNT = 4096
 
@@ -27,34 +28,61 @@ type AddPoint = (
 
 interface PointBuilder {
   addPoint: AddPoint
-  sizes: number[]
+  getPointCount(): number
   buildPoints(): PointList
+  buildSizes(): Float32Array
 }
 
+/** Returns `target`, which starts with the values of `source`. */
+function copyValues<Values extends Float32Array | Uint32Array>(
+  source: Values,
+  target: Values
+): Values {
+  target.set(source)
+  return target
+}
+
+/** Grows typed arrays, because `push` is several times slower on Hermes. */
 function createPointBuilder(minimumSize: number): PointBuilder {
-  const positions: number[] = []
-  const sizes: number[] = []
-  const colors: number[] = []
-  const birthsMs: number[] = []
+  let count = 0
+  let capacity = 0
+  let positions = new Float32Array(0)
+  let sizes = new Float32Array(0)
+  let colors = new Uint32Array(0)
+  let birthsMs = new Float32Array(0)
+
+  function growArrays(): void {
+    capacity = Math.max(INITIAL_CAPACITY, 2 * capacity)
+    positions = copyValues(positions, new Float32Array(3 * capacity))
+    sizes = copyValues(sizes, new Float32Array(capacity))
+    colors = copyValues(colors, new Uint32Array(capacity))
+    birthsMs = copyValues(birthsMs, new Float32Array(capacity))
+  }
+
   return {
-    sizes,
     addPoint(x, y, z, size, color, birthMs) {
-      positions.push(x, y, z)
-      birthsMs.push(birthMs)
+      if (count === capacity) growArrays()
+      const i = count++
+      positions[3 * i] = x
+      positions[3 * i + 1] = y
+      positions[3 * i + 2] = z
+      birthsMs[i] = birthMs
       if (size >= minimumSize) {
-        sizes.push(size)
-        colors.push(color)
+        sizes[i] = size
+        colors[i] = color
       } else {
         const alpha = (color >>> 24) * clamp(size / minimumSize)
-        sizes.push(minimumSize)
-        colors.push((alpha << 24) | (color & 0xffffff))
+        sizes[i] = minimumSize
+        colors[i] = (alpha << 24) | (color & 0xffffff)
       }
     },
+    getPointCount: () => count,
     buildPoints: () => ({
-      positions: new Float32Array(positions),
-      colors: new Uint32Array(colors),
-      birthsMs: new Float32Array(birthsMs),
+      positions: positions.slice(0, 3 * count),
+      colors: colors.slice(0, count),
+      birthsMs: birthsMs.slice(0, count),
     }),
+    buildSizes: () => sizes.slice(0, count),
   }
 }
 
@@ -66,12 +94,13 @@ export interface RibbonBuilder {
 }
 
 export function createRibbonBuilder(): RibbonBuilder {
-  const { addPoint, sizes, buildPoints } = createPointBuilder(MIN_HALF_WIDTH)
+  const { addPoint, getPointCount, buildPoints, buildSizes } =
+    createPointBuilder(MIN_HALF_WIDTH)
   const polylineEnds: number[] = []
 
   function endPolyline(): void {
     const previousEnd = polylineEnds[polylineEnds.length - 1] ?? 0
-    if (sizes.length > previousEnd) polylineEnds.push(sizes.length)
+    if (getPointCount() > previousEnd) polylineEnds.push(getPointCount())
   }
 
   return {
@@ -79,8 +108,7 @@ export function createRibbonBuilder(): RibbonBuilder {
     endPolyline,
     buildRibbons() {
       endPolyline()
-      const halfWidths = new Float32Array(sizes)
-      return { ...buildPoints(), halfWidths, polylineEnds }
+      return { ...buildPoints(), halfWidths: buildSizes(), polylineEnds }
     },
   }
 }
@@ -91,10 +119,11 @@ export interface SpriteBuilder {
 }
 
 export function createSpriteBuilder(): SpriteBuilder {
-  const { addPoint, sizes, buildPoints } = createPointBuilder(MIN_SPRITE_RADIUS)
+  const { addPoint, buildPoints, buildSizes } =
+    createPointBuilder(MIN_SPRITE_RADIUS)
   return {
     addPoint,
-    buildSprites: () => ({ ...buildPoints(), radii: new Float32Array(sizes) }),
+    buildSprites: () => ({ ...buildPoints(), radii: buildSizes() }),
   }
 }
 

@@ -1,5 +1,5 @@
 import type { BuildContext } from '../visualization'
-import { sampleTrack, TRACK_LENGTH, type Track } from './tracks'
+import { sampleTrack, sampleTrackAt, TRACK_LENGTH, type Track } from './tracks'
 
 /** The time axis of one speaker, which advances only during their turns. */
 export interface SpeakerClock {
@@ -46,8 +46,7 @@ function createClock(
     share: intervals.length / INTERVAL_COUNT,
     getTimeMs: (progress) => durationMs * sampleTrack(soundProgress, progress),
     getProgress: (timeMs) => sampleTrack(ownProgress, timeMs / durationMs),
-    selectTrack: (track) =>
-      soundProgress.map((progress) => sampleTrack(track, progress)),
+    selectTrack: (track) => sampleTrackAt(track, soundProgress),
   }
 }
 

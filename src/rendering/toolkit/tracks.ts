@@ -1,7 +1,5 @@
 import { estimatePercentiles } from '@/analysis/statistics'
 
-import { clamp } from '../math'
-
 /** Values at equal time steps, from the start to the end of a sound. */
 export type Track = Float32Array
 
@@ -19,10 +17,39 @@ export function sampleTrack(track: Track, progress: number): number {
   return value + (track[index + 1] - value) * (position - index)
 }
 
+/** `sampleTrack` at each of `progresses`, without a call for each. */
+export function sampleTrackAt(
+  track: Track,
+  progresses: Float32Array | Float64Array
+): Track {
+  const lastIndex = track.length - 1
+  const count = progresses.length
+  const values = new Float32Array(count)
+  for (let i = 0; i < count; i++) {
+    const progress = progresses[i]
+    const position = progress > 0 ? progress * lastIndex : 0
+    const index = position < lastIndex ? position | 0 : lastIndex
+    const value = track[index]
+    values[i] =
+      index < lastIndex
+        ? value + (track[index + 1] - value) * (position - index)
+        : value
+  }
+  return values
+}
+
+/** Interpolates linearly to `length` entries, keeping both ends. */
+export function resizeTrack(track: Track, length: number): Track {
+  const progresses = new Float64Array(length)
+  for (let i = 1; i < length; i++) progresses[i] = i / (length - 1)
+  return sampleTrackAt(track, progresses)
+}
+
 export function getMean(values: Float32Array): number {
+  const { length } = values
   let sum = 0
-  for (let i = 0; i < values.length; i++) sum += values[i]
-  return sum / Math.max(1, values.length)
+  for (let i = 0; i < length; i++) sum += values[i]
+  return sum / Math.max(1, length)
 }
 
 /**
@@ -33,19 +60,34 @@ export function scaleTrack(track: Track, minimumRange = 0.05): Track {
   const [low, high] = estimatePercentiles(track, [0.02, 0.98])
   const range = Math.max(high - low, minimumRange)
   const middle = (low + high) / 2
-  return track.map((value) => clamp(0.5 + (value - middle) / range))
+  const { length } = track
+  const result = new Float32Array(length)
+  for (let i = 0; i < length; i++) {
+    const value = 0.5 + (track[i] - middle) / range
+    result[i] = value < 0 ? 0 : value > 1 ? 1 : value
+  }
+  return result
+}
+
+export function getVariance(track: Track, mean = getMean(track)): number {
+  const { length } = track
+  let sumOfSquares = 0
+  for (let i = 0; i < length; i++) {
+    const deviation = track[i] - mean
+    sumOfSquares += deviation * deviation
+  }
+  return sumOfSquares / length
 }
 
 /** Returns the track with mean 0 and a standard deviation of at most 1. */
 export function standardizeTrack(track: Track, minimumDeviation = 1e-3): Track {
   const mean = getMean(track)
-  let sumOfSquares = 0
-  for (let i = 0; i < track.length; i++) {
-    sumOfSquares += (track[i] - mean) * (track[i] - mean)
-  }
-  const deviation = Math.sqrt(sumOfSquares / track.length)
+  const deviation = Math.sqrt(getVariance(track, mean))
   const scale = 1 / Math.max(deviation, minimumDeviation)
-  return track.map((value) => (value - mean) * scale)
+  const { length } = track
+  const result = new Float32Array(length)
+  for (let i = 0; i < length; i++) result[i] = (track[i] - mean) * scale
+  return result
 }
 
 /**
@@ -78,13 +120,18 @@ export function smoothWeightedTrack(
   weights: Track,
   sigma: number
 ): Track {
-  const weighted = track.map((value, i) => value * weights[i])
+  const { length } = track
+  const weighted = new Float32Array(length)
+  for (let i = 0; i < length; i++) weighted[i] = track[i] * weights[i]
   const totals = smoothTrack(weights, sigma)
-  return smoothTrack(weighted, sigma).map((value, i) => value / totals[i])
+  const result = smoothTrack(weighted, sigma)
+  for (let i = 0; i < length; i++) result[i] /= totals[i]
+  return result
 }
 
 /** Entry `i` is the integral of the track over progress, up to that entry. */
 export function integrateTrack(track: Track): Track {
+  const { length } = track
   let sum = 0
-  return track.map((value) => (sum += value / track.length))
+  return track.map((value) => (sum += value / length))
 }

@@ -105,7 +105,7 @@ export function createCascade(figures: Figure[]): Cascade {
     turn: steps[0].turn - STEP_TURN,
   }
 
-  function getTopIndex(timeMs: number): number {
+  function findTopIndex(timeMs: number): number {
     // A plate arrives before its phrase, so that it is there for the first sound.
     const index = countUntil(figures, timeMs, (figure) => figure.startMs)
     if (index === 0) return 0
@@ -116,6 +116,15 @@ export function createCascade(figures: Figure[]): Cascade {
       figures[index - 1].startMs
     )
     return index - 1 + smoothstep(departureMs, startMs, timeMs)
+  }
+
+  // Every plane asks for the same time in a frame.
+  let latest = { timeMs: 0, topIndex: findTopIndex(0) }
+  function getTopIndex(timeMs: number): number {
+    if (timeMs !== latest.timeMs) {
+      latest = { timeMs, topIndex: findTopIndex(timeMs) }
+    }
+    return latest.topIndex
   }
 
   function getRestingPlacement(index: number, age: number): Placement {

@@ -7,7 +7,7 @@ import {
   setMeshPoint,
 } from '../../toolkit/points'
 import type { SpeakerClock } from '../../toolkit/speakerClocks'
-import { getMean, sampleTrack, type Track } from '../../toolkit/tracks'
+import { getMean, sampleTrackAt, type Track } from '../../toolkit/tracks'
 import type { BuildContext } from '../../visualization'
 import type { OrbitSamples } from './orbit'
 import type { Placement } from './placement'
@@ -71,38 +71,42 @@ function bendOrbit(
 ): { positions: Float32Array; crossings: Float32Array } {
   const { scale, stretch, center, yaw, roll, swirl } = voice.placement
   const sigma = getBendSigma(voice)
-  const [height, size, twist, turbulence] = [
+  const [heights, sizes, twists, turbulences] = [
     getPropertyTrack('height', 2 * sigma),
     getPropertyTrack('size', sigma),
     getPropertyTrack('twist', sigma),
     getPropertyTrack('turbulence', sigma),
-  ].map(voice.clock.selectTrack)
+  ].map((track) => sampleTrackAt(voice.clock.selectTrack(track), progress))
   const source = voice.samples.positions
   const { divergences } = voice.samples
   const positions = new Float32Array(source.length)
   const crossings = new Float32Array(source.length)
+  const pointCount = progress.length
+  const [centerX, centerY, centerZ] = center
   const { sin, cos } = Math
 
-  for (let point = 0, i = 0; i < source.length; point++, i += 3) {
-    const ripple = RIPPLE_AMPLITUDE * sampleTrack(turbulence, progress[point])
-    const u = source[i] + ripple * sin(RIPPLE_FREQUENCY * source[i + 1])
-    const y = source[i + 1] + ripple * sin(RIPPLE_FREQUENCY * source[i])
-    const twisting = sampleTrack(twist, progress[point]) - 0.5
+  for (let point = 0, i = 0; point < pointCount; point++, i += 3) {
+    const sourceX = source[i]
+    const sourceY = source[i + 1]
+    const sourceZ = source[i + 2]
+    const ripple = RIPPLE_AMPLITUDE * turbulences[point]
+    const u = sourceX + ripple * sin(RIPPLE_FREQUENCY * sourceY)
+    const y = sourceY + ripple * sin(RIPPLE_FREQUENCY * sourceX)
+    const twisting = twists[point] - 0.5
     const turn = yaw + 1.6 * y * twisting
     const turnCos = cos(turn)
     const turnSin = sin(turn)
-    const x = u * turnCos + source[i + 2] * turnSin
-    const z = source[i + 2] * turnCos - u * turnSin
+    const x = u * turnCos + sourceZ * turnSin
+    const z = sourceZ * turnCos - u * turnSin
     const curl =
       roll + (swirl + 1.4 * twisting) * (Math.tanh(x * x + y * y) - 0.45)
-    const radiusScale =
-      scale * (0.68 + 0.5 * sampleTrack(size, progress[point]))
-    const rise = stretch * (0.88 + 0.24 * sampleTrack(height, progress[point]))
+    const radiusScale = scale * (0.68 + 0.5 * sizes[point])
+    const rise = stretch * (0.88 + 0.24 * heights[point])
     const curlCos = radiusScale * cos(curl)
     const curlSin = radiusScale * sin(curl)
-    positions[i] = center[0] + x * curlCos - y * curlSin
-    positions[i + 1] = center[1] + rise * (x * curlSin + y * curlCos)
-    positions[i + 2] = center[2] + radiusScale * z
+    positions[i] = centerX + x * curlCos - y * curlSin
+    positions[i + 1] = centerY + rise * (x * curlSin + y * curlCos)
+    positions[i + 2] = centerZ + radiusScale * z
 
     const dx = divergences[i] * turnCos + divergences[i + 2] * turnSin
     const dy = divergences[i + 1]
@@ -135,11 +139,13 @@ function shadeOrbit(
     (TAPER_POINT_COUNT * strandCount) / pointCount
   )
 
+  const levels = sampleTrackAt(intensity, progress)
+  const hues = sampleTrackAt(hue, progress)
   const pointColors = new Uint32Array(pointCount)
   const halfWidths = new Float32Array(pointCount)
   for (let point = 0; point < pointCount; point++) {
     const position = progress[point]
-    const level = sampleTrack(intensity, position)
+    const level = levels[point]
     const speed = Math.min(samples.speeds[point], 1.8)
     const fade = smoothstep(
       0.1 * taper,
@@ -147,9 +153,7 @@ function shadeOrbit(
       Math.min(position, 1 - position)
     )
     const hueShift =
-      1.15 * Math.tanh(2 * (speed - 1)) +
-      2.2 * sampleTrack(hue, position) -
-      2.15
+      1.15 * Math.tanh(2 * (speed - 1)) + 2.2 * hues[point] - 2.15
     pointColors[point] = colors.getColor(
       clock.speakerIndex,
       HUE_RANGES[style] * hueShift,

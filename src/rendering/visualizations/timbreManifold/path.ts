@@ -4,12 +4,14 @@ import type { VisualProperty } from '@/domain/viewState'
 import { lerp, smoothstep, TAU } from '../../math'
 import {
   getMean,
+  getVariance,
   smoothTrack,
   standardizeTrack,
+  TRACK_LENGTH,
   type Track,
 } from '../../toolkit/tracks'
 import type { BuildContext } from '../../visualization'
-import { getVariance, type TimbreAxis } from './timbreSpace'
+import type { TimbreAxis } from './timbreSpace'
 
 /** The smoothing of the first and last traces, as fractions of the duration. */
 export const FINE_SIGMA = 1 / 135
@@ -87,7 +89,7 @@ function createTrend(axes: TimbreAxis[]): Track[] {
     (progress: number) => 1.4 * Math.cos(1.5 * TAU * progress),
   ]
   return trends.map((trend, axis) => {
-    const guide = trend.map((_, i) => helix[axis](i / trend.length))
+    const guide = trend.map((_, i) => helix[axis](i / TRACK_LENGTH))
     return blendTracks(limitTrack(trend), guide, 1 - weight)
   })
 }
@@ -117,7 +119,7 @@ function createFinePath(
   const trendY = blendTracks(firstTrend, height, 0.2)
 
   const path: Path = [size.slice(), size.slice(), size.slice()]
-  for (let i = 0; i < size.length; i++) {
+  for (let i = 0; i < TRACK_LENGTH; i++) {
     const radius = PETAL_RADIUS * (0.2 + 1.6 * size[i])
     // Petals lean away from the vertical axis, like leaves on a stem.
     const lean =

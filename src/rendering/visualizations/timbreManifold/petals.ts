@@ -7,7 +7,7 @@ import {
   createRibbonBuilder,
   setMeshPoint,
 } from '../../toolkit/points'
-import { sampleTrack } from '../../toolkit/tracks'
+import { resizeTrack, sampleTrack, TRACK_LENGTH } from '../../toolkit/tracks'
 import type { BuildContext } from '../../visualization'
 import { FINE_SIGMA, type Path } from './path'
 
@@ -54,7 +54,7 @@ const PETAL_STYLES: Record<SceneStyle, PetalStyle> = {
 /** A long path overlaps itself more, so its petals are dimmer. */
 function getExposure([x, y]: Path): number {
   let length = 0
-  for (let i = 1; i < x.length; i++) {
+  for (let i = 1; i < TRACK_LENGTH; i++) {
     length += Math.hypot(x[i] - x[i - 1], y[i] - y[i - 1])
   }
   return 7.6 / (15 + length)
@@ -102,6 +102,9 @@ export function createPetals(
   const speakers = getColumnSpeakers(context, columnCount)
   const mesh = createGridMesh(traces.length, columnCount, material)
   const edge = createRibbonBuilder()
+  const rows = traces.map((trace) =>
+    trace.map((track) => resizeTrack(track, columnCount))
+  )
 
   for (let column = 0; column < columnCount; column++) {
     const progress = column / (columnCount - 1)
@@ -120,11 +123,11 @@ export function createPetals(
         hueRange * (hueShift - 2 * depth),
         exposure * level * (1 - depth) * Math.sqrt(1 - depth)
       )
-      const trace = traces[row]
-      const y = sampleTrack(trace[1], progress)
+      const trace = rows[row]
+      const y = trace[1][column]
       const ripplePhase = RIPPLE_FREQUENCY * y + 3 * depth
-      const x = sampleTrack(trace[0], progress) + ripple * Math.sin(ripplePhase)
-      const z = sampleTrack(trace[2], progress) + ripple * Math.cos(ripplePhase)
+      const x = trace[0][column] + ripple * Math.sin(ripplePhase)
+      const z = trace[2][column] + ripple * Math.cos(ripplePhase)
       setMeshPoint(mesh, row * columnCount + column, x, y, z, color, birthMs)
       if (row > 0) continue
       const edgeColor = colors.getColor(

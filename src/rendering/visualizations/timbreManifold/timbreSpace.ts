@@ -5,7 +5,7 @@ import { TAU } from '../../math'
 import { resampleFrames } from '../../toolkit/features'
 import { getPrincipalComponents } from '../../toolkit/pca'
 import {
-  getMean,
+  getVariance,
   smoothTrack,
   smoothWeightedTrack,
   TRACK_LENGTH,
@@ -30,11 +30,6 @@ export interface TimbreAxis {
   varianceShare: number
 }
 
-export function getVariance(track: Track): number {
-  const mean = getMean(track)
-  return getMean(track.map((value) => (value - mean) * (value - mean)))
-}
-
 function subtractSpeakerMeans(
   track: Track,
   weights: Track,
@@ -42,14 +37,14 @@ function subtractSpeakerMeans(
 ): Track {
   const sums = new Float64Array(MAX_SPEAKER_COUNT)
   const totalWeights = new Float64Array(MAX_SPEAKER_COUNT)
-  for (let i = 0; i < track.length; i++) {
-    sums[speakerIndexes[i]] += weights[i] * track[i]
-    totalWeights[speakerIndexes[i]] += weights[i]
+  for (let i = 0; i < TRACK_LENGTH; i++) {
+    const speakerIndex = speakerIndexes[i]
+    const weight = weights[i]
+    sums[speakerIndex] += weight * track[i]
+    totalWeights[speakerIndex] += weight
   }
-  return track.map(
-    (value, i) =>
-      value - sums[speakerIndexes[i]] / totalWeights[speakerIndexes[i]]
-  )
+  const means = sums.map((sum, i) => sum / totalWeights[i])
+  return track.map((value, i) => value - means[speakerIndexes[i]])
 }
 
 /** The three principal components of the MFCCs, smoothed by `sigma`. */
