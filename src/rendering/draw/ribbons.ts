@@ -100,6 +100,8 @@ function projectRibbons(
     const start = output
     let previousX = nextX
     let previousY = nextY
+    let dx = 0
+    let dy = 0
     for (output += 2; i <= last; i += pointStride, output += 4) {
       const screenX = nextX
       const screenY = nextY
@@ -114,8 +116,8 @@ function projectRibbons(
       nextW = wx * x + wy * y + wz * z + w0
       nextX = (xx * x + xy * y + xz * z + x0) / nextW
       nextY = (yx * x + yy * y + yz * z + y0) / nextW
-      let dx = nextX - previousX
-      let dy = nextY - previousY
+      dx = nextX - previousX
+      dy = nextY - previousY
       if (i === last) {
         dx = screenX - previousX
         dy = screenY - previousY
@@ -132,8 +134,8 @@ function projectRibbons(
     }
     positions[start] = positions[start + 2]
     positions[start + 1] = positions[start + 3]
-    positions[output] = positions[output - 2]
-    positions[output + 1] = positions[output - 1]
+    positions[output] = previousX + dy
+    positions[output + 1] = previousY - dx
     output += 2
   }
 }

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest'
 
 import { getPrincipalComponents } from './pca'
-import { scaleTrack, smoothTrack } from './tracks'
+import { sampleTrackAt, scaleTrack, smoothTrack } from './tracks'
 
 it('smooths an impulse to the standard deviation sigma', () => {
   const impulse = new Float32Array(1_000)
@@ -30,4 +30,11 @@ it('finds the axis of greatest variance', () => {
 it('gives zero scores for constant variables', () => {
   const [{ scores }] = getPrincipalComponents([Float32Array.of(1, 1)], 1)
   expect([...scores]).toEqual([0, 0])
+})
+
+it('samples a track at each progress, clamped to [0, 1]', () => {
+  const track = new Float32Array([2, 4, 8])
+  const progresses = new Float32Array([-1, 0.25, 0.75, 1, 2])
+
+  expect([...sampleTrackAt(track, progresses)]).toEqual([2, 3, 6, 8, 8])
 })

@@ -50,6 +50,8 @@ export function createGlowPlanes(
 ): Plane[] {
   const figure = figures[index]
   const finalPose = getPlatePose(getPlacement(index, figures.length - 1))
+  // A plate on the disc no longer moves, so frames reuse its pose.
+  const tilePose = { ...finalPose }
   const spillLength = 0.7 + 0.45 * figure.properties.intensity
   const brightness = lerp(0.55, 1.3, figure.properties.intensity)
 
@@ -57,7 +59,8 @@ export function createGlowPlanes(
     const topIndex = getTopIndex(timeMs)
     const age = topIndex - index
     if (age <= -1) return HIDDEN_POSE
-    const pose = getPlatePose(getPlacement(index, topIndex))
+    const pose =
+      age >= stairCount ? tilePose : getPlatePose(getPlacement(index, topIndex))
     pose.gain =
       brightness * (age < 0 ? 1 + age : MIN_GAIN + (1 - MIN_GAIN) * 0.22 ** age)
     pose.signals = getSandSignals(context, figure, timeMs)

@@ -2,12 +2,12 @@
 import type { VisualProperty } from '@/domain/viewState'
 
 import { lerp, smoothstep, TAU } from '../../math'
+import { resampleFrames } from '../../toolkit/features'
 import {
   getMean,
   getVariance,
   smoothTrack,
   standardizeTrack,
-  TRACK_LENGTH,
   type Track,
 } from '../../toolkit/tracks'
 import type { BuildContext } from '../../visualization'
@@ -89,7 +89,8 @@ function createTrend(axes: TimbreAxis[]): Track[] {
     (progress: number) => 1.4 * Math.cos(1.5 * TAU * progress),
   ]
   return trends.map((trend, axis) => {
-    const guide = trend.map((_, i) => helix[axis](i / TRACK_LENGTH))
+    const { length } = trend
+    const guide = trend.map((_, i) => helix[axis](i / length))
     return blendTracks(limitTrack(trend), guide, 1 - weight)
   })
 }
@@ -106,8 +107,11 @@ function createFinePath(
   { getPropertyTrack, style }: BuildContext,
   axes: TimbreAxis[]
 ): Path {
+  const { length } = axes[0].track
+
   function getSmoothTrack(property: VisualProperty): Track {
-    return smoothTrack(getPropertyTrack(property, TREND_SIGMA), FINE_SIGMA)
+    const track = getPropertyTrack(property, TREND_SIGMA)
+    return smoothTrack(resampleFrames(track, { length }), FINE_SIGMA)
   }
 
   const size = getSmoothTrack('size')
@@ -119,7 +123,7 @@ function createFinePath(
   const trendY = blendTracks(firstTrend, height, 0.2)
 
   const path: Path = [size.slice(), size.slice(), size.slice()]
-  for (let i = 0; i < TRACK_LENGTH; i++) {
+  for (let i = 0; i < length; i++) {
     const radius = PETAL_RADIUS * (0.2 + 1.6 * size[i])
     // Petals lean away from the vertical axis, like leaves on a stem.
     const lean =

@@ -7,7 +7,7 @@ import {
   createRibbonBuilder,
   setMeshPoint,
 } from '../../toolkit/points'
-import { resizeTrack, sampleTrack, TRACK_LENGTH } from '../../toolkit/tracks'
+import { resizeTrack, sampleTrack } from '../../toolkit/tracks'
 import type { BuildContext } from '../../visualization'
 import { FINE_SIGMA, type Path } from './path'
 
@@ -54,7 +54,7 @@ const PETAL_STYLES: Record<SceneStyle, PetalStyle> = {
 /** A long path overlaps itself more, so its petals are dimmer. */
 function getExposure([x, y]: Path): number {
   let length = 0
-  for (let i = 1; i < TRACK_LENGTH; i++) {
+  for (let i = 1, count = x.length; i < count; i++) {
     length += Math.hypot(x[i] - x[i - 1], y[i] - y[i - 1])
   }
   return 7.6 / (15 + length)

@@ -37,7 +37,7 @@ function subtractSpeakerMeans(
 ): Track {
   const sums = new Float64Array(MAX_SPEAKER_COUNT)
   const totalWeights = new Float64Array(MAX_SPEAKER_COUNT)
-  for (let i = 0; i < TRACK_LENGTH; i++) {
+  for (let i = 0, length = track.length; i < length; i++) {
     const speakerIndex = speakerIndexes[i]
     const weight = weights[i]
     sums[speakerIndex] += weight * track[i]
@@ -47,20 +47,23 @@ function subtractSpeakerMeans(
   return track.map((value, i) => value - means[speakerIndexes[i]])
 }
 
-/** The three principal components of the MFCCs, smoothed by `sigma`. */
+/**
+ * The three principal components of the MFCCs, smoothed by `sigma`. Their tracks
+ * have `TRACK_LENGTH * budgetShare` entries.
+ */
 export function getTimbreAxes(
-  { sound, features, colors }: BuildContext,
+  { sound, features, colors, budgetShare }: BuildContext,
   sigma: number
 ): TimbreAxis[] {
   // The spectrum of a quiet frame describes noise.
-  const weights = features
+  const fullWeights = features
     .getTrack('rmsDb')
     .map((level) => level * level + 0.02)
   const coefficients = Array.from({ length: COEFFICIENT_COUNT }, (_, i) =>
     features.getMfccTrack(i + 1)
   )
   const options = { length: OBSERVATION_COUNT }
-  const observedWeights = resampleFrames(weights, options)
+  const observedWeights = resampleFrames(fullWeights, options)
   const observations = coefficients.map((track) =>
     resampleFrames(track, options)
   )
@@ -78,8 +81,10 @@ export function getTimbreAxes(
     1e-6
   )
 
+  const length = TRACK_LENGTH * budgetShare
+  const weights = resampleFrames(fullWeights, { length })
   const speakerIndexes = weights.map((_, i) =>
-    colors.getSpeakerIndex((i / TRACK_LENGTH) * sound.durationMs)
+    colors.getSpeakerIndex((i / length) * sound.durationMs)
   )
 
   function smoothProjection(projection: Track): Track {
@@ -90,15 +95,16 @@ export function getTimbreAxes(
   }
 
   return getPrincipalComponents(variables, 3).map(({ axis, scores }, index) => {
-    const projection = new Float32Array(TRACK_LENGTH).map(
+    const sum = new Float32Array(TRACK_LENGTH).map(
       (_, i) =>
         IDLE_AMPLITUDE *
         Math.sin((TAU * IDLE_CYCLE_COUNTS[index] * i) / TRACK_LENGTH + index)
     )
     coefficients.forEach((values, j) => {
       const weight = axis[j] * scales[j]
-      for (let i = 0; i < TRACK_LENGTH; i++) projection[i] += weight * values[i]
+      for (let i = 0; i < TRACK_LENGTH; i++) sum[i] += weight * values[i]
     })
+    const projection = resampleFrames(sum, { length })
     return {
       track: smoothProjection(projection),
       residual: smoothProjection(
