@@ -23,8 +23,10 @@ export default defineConfig({
     alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) },
   },
   test: {
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    // The default leaves one core idle, which is half of a two-core machine.
+    maxWorkers: '100%',
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
     onConsoleLog: (log) => !STARTUP_WARNING_PATTERN.test(log),
     projects: [
       {
